@@ -1,0 +1,78 @@
+import { z } from "zod";
+import { type Day, dayOf } from "./days";
+import { longText } from "./text";
+
+export const CONTACT_KINDS = ["call", "message", "visit", "letter", "other"] as const;
+export type ContactKind = (typeof CONTACT_KINDS)[number];
+
+export const contactKindLabels: Record<ContactKind, string> = {
+  call: "Call",
+  message: "Message",
+  visit: "Visit",
+  letter: "Letter",
+  other: "Other",
+};
+
+export const WARMTHS = [1, 2, 3, 4, 5] as const;
+export type Warmth = (typeof WARMTHS)[number];
+
+export const warmthLabels: Record<Warmth, string> = {
+  1: "Strained",
+  2: "Cool",
+  3: "Neutral",
+  4: "Warm",
+  5: "Close",
+};
+
+export const CONTACT_NOTE_LIMIT = 2000;
+
+export interface ContactDetails {
+  at: Date;
+  kind: ContactKind;
+  warmth: Warmth;
+  note: string;
+}
+
+export interface Contact extends ContactDetails {
+  id: string;
+  personId: string;
+  /** The order of logging, which decides between contacts at the same instant. */
+  sequence: number;
+}
+
+/** A contact as the rules see it. */
+export interface DatedContact {
+  /** The instant, in milliseconds. */
+  time: number;
+  day: Day;
+  kind: ContactKind;
+  warmth: Warmth;
+}
+
+/** The latest stretch of one person's contacts, reaching as far back as a rule needs. */
+export interface ContactLog {
+  /** The day of their first contact ever, which may lie before the stretch. */
+  firstDay: Day | null;
+  /** Newest first. */
+  contacts: readonly DatedContact[];
+}
+
+/** `savedAt` lets an edited contact keep its time when the clock has been set back behind it. */
+export function contactSchema(
+  today: Day,
+  savedAt?: Date,
+): z.ZodType<ContactDetails, ContactDetails> {
+  const isAllowed = (at: Date): boolean =>
+    dayOf(at) <= today || at.getTime() === savedAt?.getTime();
+  return contactFields.refine(({ at }) => isAllowed(at), {
+    path: ["at"],
+    error: "Choose today or an earlier day.",
+  });
+}
+
+const contactFields = z.object({
+  at: z.date("Choose a date."),
+  kind: z.enum(CONTACT_KINDS, "Choose a kind of contact."),
+  warmth: z.literal(WARMTHS, "Choose a warmth from 1 to 5."),
+  note: longText(CONTACT_NOTE_LIMIT),
+});

@@ -1,0 +1,51 @@
+import { contactDay, type Day } from "./days";
+import type { Person, Stage } from "./people";
+import type { ReminderStatus } from "./reminders";
+import { compareNames } from "./text";
+import { daysAgo } from "./wording";
+
+/** A person with what every screen shows beside their name. */
+export interface PersonProfile extends Person {
+  coverPath: string | null;
+  reminder: ReminderStatus;
+}
+
+export type ListedPerson = Pick<
+  PersonProfile,
+  "id" | "name" | "stage" | "score" | "lastContactAt" | "coverPath" | "reminder"
+>;
+
+export type StageFilter = Stage | "all";
+export type PeopleOrder = "name" | "lastContact" | "score";
+
+export const peopleOrderLabels: Record<PeopleOrder, string> = {
+  name: "Name",
+  lastContact: "Last contact",
+  score: "Score",
+};
+
+/** "24 days ago", or null for someone with no contact. */
+export function sinceLastContact(lastContactAt: Date | null, today: Day): string | null {
+  return lastContactAt && daysAgo(today - contactDay(lastContactAt, today));
+}
+
+/**
+ * By last contact and by score, whoever most needs a thought comes first. People in farewell show
+ * neither figure, so they come last.
+ */
+function rank(person: ListedPerson, order: PeopleOrder): number {
+  if (order === "name") return 0;
+  if (person.stage === "farewell") return Number.MAX_SAFE_INTEGER;
+  if (order === "score") return person.score;
+  return person.lastContactAt?.getTime() ?? Number.MIN_SAFE_INTEGER;
+}
+
+export function arrangePeople(
+  people: readonly ListedPerson[],
+  filter: StageFilter,
+  order: PeopleOrder,
+): ListedPerson[] {
+  return people
+    .filter((person) => filter === "all" || person.stage === filter)
+    .sort((a, b) => rank(a, order) - rank(b, order) || compareNames(a.name, b.name));
+}

@@ -1,0 +1,28 @@
+import { addMinutes } from "date-fns/addMinutes";
+import { dayOf, instantOn } from "./days";
+
+/** A time on the phone's clock: `21:00`. */
+export type TimeOfDay = string;
+
+/** The start is included and the end is not. They may cross midnight; equal times mean none. */
+export interface QuietHours {
+  quietStart: TimeOfDay;
+  quietEnd: TimeOfDay;
+}
+
+export function minutesIntoDay(time: TimeOfDay): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+/** Moves an instant inside quiet hours forward to their end. */
+export function outsideQuietHours(instant: Date, quiet: QuietHours): Date {
+  const start = minutesIntoDay(quiet.quietStart);
+  const end = minutesIntoDay(quiet.quietEnd);
+  const minute = instant.getHours() * 60 + instant.getMinutes();
+  const isQuiet = start <= end ? minute >= start && minute < end : minute >= start || minute < end;
+  if (!isQuiet) return instant;
+
+  const endsAt = instantOn(dayOf(instant) + (minute < end ? 0 : 1), 0, end);
+  // When clocks go back an hour repeats, and a clock time means its first round.
+  return endsAt > instant ? endsAt : addMinutes(instant, end - minute);
+}

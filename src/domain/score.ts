@@ -1,0 +1,54 @@
+import type { ContactLog } from "./contacts";
+import type { Day } from "./days";
+
+export const MAX_POINTS = { recency: 60, frequency: 25, warmth: 15 } as const;
+export const FREQUENCY_WINDOW_DAYS = 90;
+export const WARMTH_SAMPLE_SIZE = 5;
+
+/**
+ * The three parts as whole numbers over one denominator. Their sum is often an exact half, which
+ * adding floating-point fractions could push down.
+ */
+export interface ExactScore {
+  recency: number;
+  frequency: number;
+  warmth: number;
+  denominator: number;
+}
+
+const NO_SCORE: ExactScore = { recency: 0, frequency: 0, warmth: 0, denominator: 1 };
+
+export function exactScoreOn(day: Day, log: ContactLog, intervalDays: number): ExactScore {
+  const contacts = log.contacts.filter((contact) => contact.day <= day);
+  const latest = contacts[0];
+  if (!latest || log.firstDay === null) return NO_SCORE;
+
+  const recencyOutOf = 2 * intervalDays;
+  const recency = Math.max(0, recencyOutOf - (day - latest.day));
+
+  // Each contact covers one interval, and only the days since the first contact need covering.
+  const recent = contacts.filter((contact) => day - contact.day < FREQUENCY_WINDOW_DAYS);
+  const frequencyOutOf = Math.max(
+    intervalDays,
+    Math.min(FREQUENCY_WINDOW_DAYS, day - log.firstDay),
+  );
+  const frequency = Math.min(frequencyOutOf, recent.length * intervalDays);
+
+  const sample = contacts.slice(0, WARMTH_SAMPLE_SIZE);
+  const warmthOutOf = 4 * sample.length;
+  const warmth = sample.reduce((sum, contact) => sum + contact.warmth - 1, 0);
+
+  const denominator = recencyOutOf * frequencyOutOf * warmthOutOf;
+  return {
+    recency: MAX_POINTS.recency * recency * (denominator / recencyOutOf),
+    frequency: MAX_POINTS.frequency * frequency * (denominator / frequencyOutOf),
+    warmth: MAX_POINTS.warmth * warmth * (denominator / warmthOutOf),
+    denominator,
+  };
+}
+
+/** The score from 0 to 100 on a day, from the contacts on or before it. */
+export function scoreOn(day: Day, log: ContactLog, intervalDays: number): number {
+  const { recency, frequency, warmth, denominator } = exactScoreOn(day, log, intervalDays);
+  return Math.round((recency + frequency + warmth) / denominator);
+}

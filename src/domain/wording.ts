@@ -1,0 +1,46 @@
+import { type Day, utcMidnight, yearOf } from "./days";
+
+// Days are formatted in UTC, so that a formatter stays right when the phone changes time zone.
+function dayFormatter(options: Intl.DateTimeFormatOptions): (day: Day) => string {
+  const format = new Intl.DateTimeFormat(undefined, { ...options, timeZone: "UTC" });
+  return (day) => format.format(utcMidnight(day));
+}
+
+/** "December 3, 2026" */
+export const formatFullDate = dayFormatter({ year: "numeric", month: "long", day: "numeric" });
+/** "December 3" */
+export const formatMonthDay = dayFormatter({ month: "long", day: "numeric" });
+/** "Thursday, December 3" */
+export const formatWeekdayDate = dayFormatter({ weekday: "long", month: "long", day: "numeric" });
+/** "Dec 3" */
+export const formatShortMonthDay = dayFormatter({ month: "short", day: "numeric" });
+const formatShortWithYear = dayFormatter({ year: "numeric", month: "short", day: "numeric" });
+
+const DAYS_WITH_OBVIOUS_YEAR = 180;
+
+/** "Dec 3", with the year once that is no longer obvious. */
+export function formatShortDate(day: Day, today: Day): string {
+  const yearIsObvious =
+    yearOf(day) === yearOf(today) || Math.abs(today - day) <= DAYS_WITH_OBVIOUS_YEAR;
+  return yearIsObvious ? formatShortMonthDay(day) : formatShortWithYear(day);
+}
+
+const numberFormat = new Intl.NumberFormat();
+
+export function formatNumber(value: number): string {
+  return numberFormat.format(value);
+}
+
+/** "1 day", "3 days" */
+export function counted(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** "today", "1 day ago", "24 days ago" */
+export function daysAgo(days: number): string {
+  return days === 0 ? "today" : `${counted(days, "day")} ago`;
+}
+
+export function capitalized(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
