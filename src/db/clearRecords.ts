@@ -1,0 +1,11 @@
+import type { Tx } from "./database";
+import { archives } from "./schema/archives";
+import { people } from "./schema/people";
+import { trackers } from "./schema/trackers";
+
+/** Deletes every record but the settings. All other tables cascade from these three. */
+export async function clearRecords(tx: Tx): Promise<void> {
+  await tx.delete(archives);
+  await tx.delete(trackers);
+  await tx.delete(people);
+}

@@ -1,0 +1,51 @@
+import { and, desc, eq, sql } from "drizzle-orm";
+import type { Contact, ContactDetails } from "@/domain/contacts";
+import type { Tx } from "./database";
+import { interactions } from "./schema/contacts";
+import { people } from "./schema/people";
+
+export const TIMELINE_PAGE_SIZE = 30;
+
+/** A page of a person's contacts, newest first, starting after the last one of the page before. */
+export function listContactPage(
+  tx: Tx,
+  personId: string,
+  after: Contact | null,
+): Promise<Contact[]> {
+  const isOlder = after
+    ? sql`(at, sequence) < (${after.at.getTime()}, ${after.sequence})`
+    : undefined;
+  return tx
+    .select()
+    .from(interactions)
+    .where(and(eq(interactions.personId, personId), isOlder))
+    .orderBy(desc(interactions.at), desc(interactions.sequence))
+    .limit(TIMELINE_PAGE_SIZE);
+}
+
+export function findContact(tx: Tx, id: string): Promise<Contact | undefined> {
+  return tx.select().from(interactions).where(eq(interactions.id, id)).get();
+}
+
+export async function insertContact(tx: Tx, contact: Omit<Contact, "sequence">): Promise<void> {
+  await tx.insert(interactions).values(contact);
+}
+
+export async function updateContact(tx: Tx, id: string, details: ContactDetails): Promise<void> {
+  await tx.update(interactions).set(details).where(eq(interactions.id, id));
+}
+
+export async function deleteContactRow(tx: Tx, id: string): Promise<void> {
+  await tx.delete(interactions).where(eq(interactions.id, id));
+}
+
+/** Sets a person's first and last contact from the contacts that they have now. */
+export async function updateContactSpan(tx: Tx, personId: string): Promise<void> {
+  await tx
+    .update(people)
+    .set({
+      firstContactAt: sql`(select min(at) from interactions where person_id = ${personId})`,
+      lastContactAt: sql`(select max(at) from interactions where person_id = ${personId})`,
+    })
+    .where(eq(people.id, personId));
+}

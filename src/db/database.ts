@@ -1,0 +1,46 @@
+import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import type { SqlDriver, SqlValue } from "./driver";
+import { migrate } from "./migrate";
+import { createQueue } from "./queue";
+import { inTransaction } from "./transaction";
+
+/** The handle that queries run on. Pass it down: a nested `read` or `write` would wait for ever. */
+export type Tx = Omit<SqliteRemoteDatabase, "transaction" | "batch">;
+
+type Access = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;
+
+export interface Database {
+  /** Runs between writes, so it never sees half of one. */
+  read: Access;
+  /** Runs as one transaction: all of it is saved, or none. */
+  write: Access;
+  /** Empties the write-ahead log, where deleted text would otherwise linger. */
+  purgeLog: () => Promise<void>;
+}
+
+export async function openDatabase(
+  driver: SqlDriver,
+  migrations: readonly string[],
+): Promise<Database> {
+  await migrate(driver, migrations);
+  await driver.runScript(
+    "pragma foreign_keys = on; pragma journal_mode = wal; pragma secure_delete = on",
+  );
+
+  const tx = drizzle(
+    async (statement, values, method) => {
+      const rows = await driver.runQuery(statement, values as SqlValue[]);
+      // For `get` Drizzle wants the row itself, or undefined, though its type admits only a list.
+      return { rows: method === "get" ? (rows[0] as SqlValue[]) : rows };
+    },
+    // Drizzle reads `casing` only from its third argument.
+    undefined,
+    { casing: "snake_case" },
+  );
+  const inTurn = createQueue();
+  return {
+    read: (work) => inTurn(() => work(tx)),
+    write: (work) => inTurn(() => inTransaction(driver, () => work(tx))),
+    purgeLog: () => inTurn(() => driver.runScript("pragma wal_checkpoint(truncate)")),
+  };
+}

@@ -1,0 +1,13 @@
+import { existing } from "@/domain/failures";
+import type { Tx } from "./database";
+import { deviceState } from "./schema/settings";
+
+export type DeviceState = Omit<typeof deviceState.$inferSelect, "id">;
+
+export async function readDeviceState(tx: Tx): Promise<DeviceState> {
+  return existing(await tx.select().from(deviceState).get(), "setting");
+}
+
+export async function updateDeviceState(tx: Tx, changes: Partial<DeviceState>): Promise<void> {
+  await tx.update(deviceState).set(changes);
+}

@@ -1,0 +1,9 @@
+export type SqlValue = string | number | null;
+
+/** One connection to SQLite. */
+export interface SqlDriver {
+  /** Runs any number of statements that take no values and return nothing. */
+  runScript: (script: string) => Promise<void>;
+  /** Runs one statement, and returns each row as a list of its columns. */
+  runQuery: (statement: string, values: SqlValue[]) => Promise<SqlValue[][]>;
+}

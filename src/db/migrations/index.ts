@@ -1,0 +1,5 @@
+import tables from "./0000_tables.sql";
+import singleRows from "./0001_single_rows.sql";
+
+/** In order. A database's `user_version` is the number of these that it has had. */
+export const migrations: readonly string[] = [tables, singleRows];

@@ -1,0 +1,56 @@
+import { eq, getTableColumns } from "drizzle-orm";
+import type { Person } from "@/domain/people";
+import type { ListedPerson, PersonProfile } from "@/domain/peopleList";
+import type { Tx } from "./database";
+import { people, stageChanges } from "./schema/people";
+import { photos } from "./schema/photos";
+import { reminders } from "./schema/reminders";
+
+type NewPerson = typeof people.$inferInsert;
+
+const coverAndReminder = {
+  coverPath: photos.fileUri,
+  reminder: { state: reminders.state, dueAt: reminders.dueAt },
+};
+
+export function listPeople(tx: Tx): Promise<ListedPerson[]> {
+  const { id, name, stage, score, lastContactAt } = people;
+  return tx
+    .select({ id, name, stage, score, lastContactAt, ...coverAndReminder })
+    .from(people)
+    .innerJoin(reminders, eq(reminders.personId, people.id))
+    .leftJoin(photos, eq(photos.id, people.coverPhotoId));
+}
+
+export function findProfile(tx: Tx, id: string): Promise<PersonProfile | undefined> {
+  return tx
+    .select({ ...getTableColumns(people), ...coverAndReminder })
+    .from(people)
+    .innerJoin(reminders, eq(reminders.personId, people.id))
+    .leftJoin(photos, eq(photos.id, people.coverPhotoId))
+    .where(eq(people.id, id))
+    .get();
+}
+
+export function findPerson(tx: Tx, id: string): Promise<Person | undefined> {
+  return tx.select().from(people).where(eq(people.id, id)).get();
+}
+
+export async function insertPerson(tx: Tx, person: NewPerson): Promise<void> {
+  await tx.insert(people).values(person);
+}
+
+export async function updatePerson(tx: Tx, id: string, changes: Partial<NewPerson>): Promise<void> {
+  await tx.update(people).set(changes).where(eq(people.id, id));
+}
+
+export async function deletePersonRow(tx: Tx, id: string): Promise<void> {
+  await tx.delete(people).where(eq(people.id, id));
+}
+
+export async function insertStageChange(
+  tx: Tx,
+  change: typeof stageChanges.$inferInsert,
+): Promise<void> {
+  await tx.insert(stageChanges).values(change);
+}

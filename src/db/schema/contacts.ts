@@ -1,0 +1,32 @@
+import { check, index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import { CONTACT_KINDS, CONTACT_NOTE_LIMIT, type Warmth } from "@/domain/contacts";
+import { hasLength, isBetween, isOneOf } from "./checks";
+import { people } from "./people";
+
+export const interactions = sqliteTable(
+  "interactions",
+  {
+    sequence: integer().primaryKey(),
+    id: text().notNull().unique(),
+    personId: text()
+      .notNull()
+      .references(() => people.id, { onDelete: "cascade" }),
+    at: integer({ mode: "timestamp_ms" }).notNull(),
+    kind: text({ enum: CONTACT_KINDS }).notNull(),
+    warmth: integer().$type<Warmth>().notNull(),
+    note: text().notNull(),
+  },
+  (table) => [
+    // Holds all that the rules read, so scoring never touches the rows and their notes.
+    index("interactions_by_person").on(
+      table.personId,
+      table.at,
+      table.sequence,
+      table.warmth,
+      table.kind,
+    ),
+    check("interactions_kind", isOneOf(table.kind, CONTACT_KINDS)),
+    check("interactions_warmth", isBetween(table.warmth, 1, 5)),
+    check("interactions_note", hasLength(table.note, 0, CONTACT_NOTE_LIMIT)),
+  ],
+);

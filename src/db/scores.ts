@@ -1,0 +1,80 @@
+import { and, eq, gte, lt, or, sql } from "drizzle-orm";
+import type { ContactLog } from "@/domain/contacts";
+import { type Day, dayToText, mondayOf } from "@/domain/days";
+import { historyStart, type WeekScore } from "@/domain/history";
+import { packedContacts, scoringReach, unpackContactLog } from "./contactLogs";
+import type { Tx } from "./database";
+import { people, scoreHistory } from "./schema/people";
+
+export interface ScoreInput {
+  personId: string;
+  reminderDays: number;
+  savedScore: number;
+  log: ContactLog;
+}
+
+/** What it takes to score any day from `firstDay` to today, for one person or for everyone. */
+export async function listScoreInputs(
+  tx: Tx,
+  firstDay: Day,
+  today: Day,
+  personId?: string,
+): Promise<ScoreInput[]> {
+  const rows = await tx
+    .select({
+      id: people.id,
+      reminderDays: people.reminderDays,
+      score: people.score,
+      firstContactAt: people.firstContactAt,
+      contacts: packedContacts(scoringReach(firstDay)),
+    })
+    .from(people)
+    .where(personId === undefined ? undefined : eq(people.id, personId));
+  return rows.map((row) => ({
+    personId: row.id,
+    reminderDays: row.reminderDays,
+    savedScore: row.score,
+    log: unpackContactLog(row.contacts, row.firstContactAt, today),
+  }));
+}
+
+// The two writes below pass their rows as one JSON value: one statement, however many people.
+
+export async function updateScores(tx: Tx, scoreByPerson: Record<string, number>): Promise<void> {
+  if (Object.keys(scoreByPerson).length === 0) return;
+  await tx.run(sql`
+    update people set score = scored.value
+    from json_each(${JSON.stringify(scoreByPerson)}) as scored where people.id = scored.key
+  `);
+}
+
+/** A week that is already recorded stays as it is. */
+export async function insertMissingWeeks(
+  tx: Tx,
+  weeks: (WeekScore & { personId: string })[],
+): Promise<void> {
+  if (weeks.length === 0) return;
+  const rows = weeks.map((week) => [week.personId, dayToText(week.monday), week.score]);
+  await tx.run(sql`
+    insert or ignore into score_history (person_id, week_start, score)
+    select value ->> 0, value ->> 1, value ->> 2 from json_each(${JSON.stringify(rows)})
+  `);
+}
+
+export async function deleteWeeksFrom(tx: Tx, personId: string, day: Day): Promise<void> {
+  await tx
+    .delete(scoreHistory)
+    .where(
+      and(
+        eq(scoreHistory.personId, personId),
+        gte(scoreHistory.weekStart, dayToText(mondayOf(day))),
+      ),
+    );
+}
+
+/** Drops weeks too old to show, and any that a clock set back has made unfinished again. */
+export async function deleteWeeksOutsideHistory(tx: Tx, today: Day): Promise<void> {
+  const tooOld = lt(scoreHistory.weekStart, dayToText(historyStart(today)));
+  const unfinished = gte(scoreHistory.weekStart, dayToText(mondayOf(today)));
+  await tx.delete(scoreHistory).where(or(tooOld, unfinished));
+}
