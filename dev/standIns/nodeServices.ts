@@ -1,0 +1,30 @@
+import { randomUUID } from "node:crypto";
+import { openDatabase } from "@/db/database";
+import type { Services } from "@/services/services";
+import { InputDatePicker } from "./InputDatePicker";
+import { createMemoryScheduler, type MemoryScheduler } from "./memoryScheduler";
+import { readMigrations } from "./readMigrations";
+import { type MemoryDriver, openMemoryDriver } from "./sqlJsDriver";
+import { createStoppedClock, type StoppedClock } from "./stoppedClock";
+
+export interface NodeServices extends Services {
+  driver: MemoryDriver;
+  clock: StoppedClock;
+  reminders: MemoryScheduler;
+}
+
+/** An empty journal on real SQLite, with a stand-in for everything else. */
+export async function createNodeServices(now: Date | string): Promise<NodeServices> {
+  const driver = await openMemoryDriver();
+  const clock = createStoppedClock(now);
+  return {
+    driver,
+    db: await openDatabase(driver, readMigrations()),
+    clock,
+    newId: randomUUID,
+    reminders: createMemoryScheduler(clock),
+    photos: { uriOf: (path) => path },
+    device: { confirm: async () => true, openSettings: async () => {}, lightHaptic: () => {} },
+    DatePicker: InputDatePicker,
+  };
+}

@@ -1,0 +1,7 @@
+import type { Services } from "@/services/services";
+import { syncNotifications } from "./syncNotifications";
+
+export async function allowNotifications(services: Services): Promise<void> {
+  await services.reminders.requestPermission();
+  await syncNotifications(services);
+}

@@ -1,0 +1,16 @@
+import { findReminder, replaceReminders } from "@/db/reminders";
+import { readSettings } from "@/db/settings";
+import { existing, Refusal } from "@/domain/failures";
+import { isPaused, snoozed } from "@/domain/reminders";
+import type { Services } from "@/services/services";
+import { syncNotifications } from "./syncNotifications";
+
+export async function snoozeReminder(services: Services, personId: string): Promise<void> {
+  await services.db.write(async (tx) => {
+    const reminder = existing(await findReminder(tx, personId), "person");
+    if (isPaused(reminder)) throw new Refusal("Reminders are paused for this person.");
+    const later = snoozed(reminder, await readSettings(tx), services.clock.now());
+    await replaceReminders(tx, [{ ...reminder, ...later }]);
+  });
+  await syncNotifications(services);
+}

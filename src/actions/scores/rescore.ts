@@ -1,0 +1,25 @@
+import type { Tx } from "@/db/database";
+import { insertMissingWeeks, listScoreInputs, updateScores } from "@/db/scores";
+import type { Day } from "@/domain/days";
+import { finishedWeekScores, firstDayToScore } from "@/domain/history";
+import { scoreOn } from "@/domain/score";
+
+/** Saves today's score and each unrecorded week from `since` on, for one person or for everyone. */
+export async function rescore(tx: Tx, since: Day, today: Day, personId?: string): Promise<void> {
+  const inputs = await listScoreInputs(tx, firstDayToScore(since, today), today, personId);
+
+  const changedScores: Record<string, number> = {};
+  for (const input of inputs) {
+    const score = scoreOn(today, input.log, input.reminderDays);
+    if (score !== input.savedScore) changedScores[input.personId] = score;
+  }
+  await updateScores(tx, changedScores);
+
+  const weeks = inputs.flatMap((input) =>
+    finishedWeekScores(input.log, input.reminderDays, since, today).map((week) => ({
+      ...week,
+      personId: input.personId,
+    })),
+  );
+  await insertMissingWeeks(tx, weeks);
+}

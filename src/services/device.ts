@@ -1,0 +1,15 @@
+/** The system draws this above the app lock, so it never quotes the journal. */
+export interface Question {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+}
+
+/** The phone's one-line calls. */
+export interface Device {
+  /** Asks before something that cannot be undone. */
+  confirm: (question: Question) => Promise<boolean>;
+  openSettings: () => Promise<void>;
+  lightHaptic: () => void;
+}

@@ -1,0 +1,29 @@
+/** "askable" means not allowed yet, while the system would still show its request. */
+export type PermissionState = "granted" | "askable" | "denied";
+
+export interface PendingNotification {
+  id: string;
+  text: string;
+}
+
+/** What the user did with a notification. */
+export interface ReminderResponse {
+  personId: string;
+  choice: "open" | "snooze";
+}
+
+export interface ReminderScheduler {
+  /**
+   * Returns the notification's id, or null without permission. Scheduling the same person and
+   * time again replaces the first.
+   */
+  schedule: (personId: string, dueAt: Date, text: string) => Promise<string | null>;
+  /** Removes a notification, whether it is pending or already delivered. */
+  cancel: (notificationId: string) => Promise<void>;
+  permissionState: () => Promise<PermissionState>;
+  requestPermission: () => Promise<PermissionState>;
+  listPending: () => Promise<PendingNotification[]>;
+  listDeliveredIds: () => Promise<string[]>;
+  /** Reports each response once, the one that launched the app included. Returns how to stop. */
+  onResponse: (listener: (response: ReminderResponse) => void) => () => void;
+}

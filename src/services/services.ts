@@ -1,0 +1,17 @@
+import type { Database } from "@/db/database";
+import type { Clock } from "./clock";
+import type { DatePicker } from "./datePicker";
+import type { Device } from "./device";
+import type { PhotoStore } from "./photoStore";
+import type { ReminderScheduler } from "./reminderScheduler";
+
+/** All that the app needs from outside itself. An entry point builds it and hands it in. */
+export interface Services {
+  db: Database;
+  clock: Clock;
+  newId: () => string;
+  reminders: ReminderScheduler;
+  photos: PhotoStore;
+  device: Device;
+  DatePicker: DatePicker;
+}
