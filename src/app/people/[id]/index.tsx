@@ -1,0 +1,42 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { LoadedPage } from "@/components/common/Loaded";
+import { Page } from "@/components/common/Page";
+import { PersonFacts } from "@/components/people/PersonFacts";
+import { PersonSummary } from "@/components/people/PersonSummary";
+import { Timeline } from "@/components/people/Timeline";
+import { type Person, relationshipLabels } from "@/domain/people";
+import { useRouteId } from "@/hooks/navigation";
+import { usePerson } from "@/hooks/people";
+import { IconButton } from "@/ui/IconButton";
+
+export default function PersonPage(): ReactNode {
+  const id = useRouteId();
+  return (
+    <LoadedPage query={usePerson(id)} noun="person">
+      {(person) => (
+        <Page
+          overline={overlineFor(person)}
+          title={person.name}
+          trailing={
+            <IconButton
+              icon="create-outline"
+              label="Edit person"
+              onPress={() => router.navigate(`/people/${id}/edit`)}
+            />
+          }
+        >
+          <Timeline personId={id}>
+            <PersonSummary person={person} />
+            <PersonFacts person={person} />
+          </Timeline>
+        </Page>
+      )}
+    </LoadedPage>
+  );
+}
+
+function overlineFor({ type, stage, reminderDays }: Person): string {
+  const relationship = relationshipLabels[type];
+  return stage === "farewell" ? relationship : `${relationship} · every ${reminderDays} days`;
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+import { LoadedPage } from "@/components/common/Loaded";
+import { Page } from "@/components/common/Page";
+import { ContactFields } from "@/components/people/ContactFields";
+import { contactSchema } from "@/domain/contacts";
+import { dayOf } from "@/domain/days";
+import type { Person } from "@/domain/people";
+import { useLogContact } from "@/hooks/contacts";
+import { useRouteId } from "@/hooks/navigation";
+import { usePerson } from "@/hooks/people";
+import { useEditorForm } from "@/hooks/useEditorForm";
+import { useNow } from "@/state/now";
+import { Button } from "@/ui/Button";
+import { ScrollBody } from "@/ui/ScrollBody";
+
+export default function LogContact(): ReactNode {
+  return (
+    <LoadedPage query={usePerson(useRouteId())} noun="person">
+      {(person) => <LogContactForm person={person} />}
+    </LoadedPage>
+  );
+}
+
+function LogContactForm({ person }: { person: Person }): ReactNode {
+  const now = useNow();
+  const logContact = useLogContact();
+  const form = useEditorForm({
+    schema: contactSchema(dayOf(now)),
+    initial: { at: now, kind: "call", warmth: 4, note: "" },
+    save: (details) => logContact(person.id, details),
+  });
+  return (
+    <Page overline={person.name} title="Log contact">
+      <ScrollBody footer={<Button label="Save" onPress={form.submit} />}>
+        <ContactFields control={form.control} />
+      </ScrollBody>
+    </Page>
+  );
+}

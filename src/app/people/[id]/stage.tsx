@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { LoadedPage } from "@/components/common/Loaded";
+import { Page } from "@/components/common/Page";
+import { type Stage, stageLabels, stageMeanings, STAGES } from "@/domain/people";
+import { useCloseScreen, useRouteId } from "@/hooks/navigation";
+import { useChangeStage, usePerson } from "@/hooks/people";
+import { ChoiceList } from "@/ui/ChoiceList";
+import { ScrollBody } from "@/ui/ScrollBody";
+import { Text } from "@/ui/Text";
+
+const OPTIONS = STAGES.map((value) => ({
+  value,
+  label: stageLabels[value],
+  detail: stageMeanings[value],
+}));
+
+export default function ChangeStage(): ReactNode {
+  const id = useRouteId();
+  const changeStage = useChangeStage();
+  const close = useCloseScreen();
+
+  async function choose(stage: Stage): Promise<void> {
+    if ((await changeStage(id, stage)).ok) close();
+  }
+
+  return (
+    <LoadedPage query={usePerson(id)} noun="person">
+      {(person) => (
+        <Page overline={person.name} title="Change stage">
+          <ScrollBody>
+            <Text color="secondary">
+              Where does this relationship stand? You can change it again at any time.
+            </Text>
+            <ChoiceList label="Stage" options={OPTIONS} value={person.stage} onChange={choose} />
+          </ScrollBody>
+        </Page>
+      )}
+    </LoadedPage>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import { LoadedPage } from "@/components/common/Loaded";
+import { Page } from "@/components/common/Page";
+import { PersonFields } from "@/components/people/PersonFields";
+import { personSchema } from "@/domain/people";
+import { goBack } from "@/hooks/navigation";
+import { useAddPerson } from "@/hooks/people";
+import { useSettings } from "@/hooks/settings";
+import { useEditorForm } from "@/hooks/useEditorForm";
+import { useToday } from "@/state/now";
+import { filterPeople } from "@/state/peopleView";
+import { Button } from "@/ui/Button";
+import { ScrollBody } from "@/ui/ScrollBody";
+
+export default function NewPerson(): ReactNode {
+  return (
+    <LoadedPage query={useSettings()} noun="page">
+      {(settings) => <NewPersonForm reminderDays={settings.defaultReminderDays} />}
+    </LoadedPage>
+  );
+}
+
+function NewPersonForm({ reminderDays }: { reminderDays: number }): ReactNode {
+  const form = useEditorForm({
+    schema: personSchema(useToday()),
+    initial: {
+      name: "",
+      type: "friend",
+      stage: "active",
+      reminderDays: String(reminderDays),
+      birthday: null,
+      notes: "",
+    },
+    save: useAddPerson(),
+    onSaved: () => {
+      // A filter could hide the person who was just added.
+      filterPeople("all");
+      goBack();
+    },
+  });
+  return (
+    <Page overline="Someone who matters" title="Add a person">
+      <ScrollBody footer={<Button label="Save" onPress={form.submit} />}>
+        <PersonFields control={form.control} />
+      </ScrollBody>
+    </Page>
+  );
+}

@@ -1,0 +1,73 @@
+import { type ReactNode, useState } from "react";
+import { useAllowNotifications } from "@/hooks/reminders";
+import { useFinishWelcome } from "@/hooks/settings";
+import { Button } from "@/ui/Button";
+import { IconTile } from "@/ui/Icon";
+import { Column } from "@/ui/Layout";
+import { ListRow } from "@/ui/ListRow";
+import { Notice } from "@/ui/Notice";
+import { CenteredScreen } from "@/ui/Screen";
+
+export default function Welcome(): ReactNode {
+  const [hasBegun, setHasBegun] = useState(false);
+  return (
+    <CenteredScreen>
+      {hasBegun ? <NotificationRequest /> : <Greeting onBegin={() => setHasBegun(true)} />}
+    </CenteredScreen>
+  );
+}
+
+function Greeting({ onBegin }: { onBegin: () => void }): ReactNode {
+  return (
+    <Notice
+      icon="heart-outline"
+      title="Welcome to Stillnear"
+      message="A private journal for the people who matter to you."
+    >
+      <Column gap="none">
+        <ListRow
+          leading={<IconTile name="pulse-outline" />}
+          title="Notice in time"
+          detail="See when a bond is going quiet."
+        />
+        <ListRow
+          leading={<IconTile name="checkmark-circle-outline" />}
+          title="Say what is unsaid"
+          detail="Keep the words and plans that are waiting."
+        />
+        <ListRow
+          leading={<IconTile name="leaf-outline" />}
+          title="Honor those who are gone"
+          detail="Keep a letter, photos and dates together."
+        />
+        <ListRow
+          leading={<IconTile name="lock-closed-outline" />}
+          title="Yours alone"
+          detail="No account. Everything stays on this phone."
+        />
+      </Column>
+      <Button label="Begin" onPress={onBegin} />
+    </Notice>
+  );
+}
+
+function NotificationRequest(): ReactNode {
+  const allowNotifications = useAllowNotifications();
+  const finishWelcome = useFinishWelcome();
+
+  async function allow(): Promise<void> {
+    await allowNotifications();
+    await finishWelcome();
+  }
+
+  return (
+    <Notice
+      icon="notifications-outline"
+      title="A gentle nudge"
+      message="Stillnear can remind you when it has been a while since you talked with someone. You choose how long a while is."
+    >
+      <Button label="Allow notifications" onPress={allow} />
+      <Button label="Not now" emphasis="quiet" onPress={finishWelcome} />
+    </Notice>
+  );
+}

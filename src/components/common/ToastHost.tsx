@@ -1,0 +1,70 @@
+import { type ReactNode, useEffect } from "react";
+import { AccessibilityInfo } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { hideToast, type Toast, useToast } from "@/state/toast";
+import { radius, space, tabBarHeight } from "@/theme/metrics";
+import { themedStyles } from "@/theme/themed";
+import { TextButton } from "@/ui/Button";
+import { Row } from "@/ui/Layout";
+import { useTabBarOffset } from "@/ui/tabSpace";
+import { Text } from "@/ui/Text";
+
+const BASE_MS = 3000;
+const MS_PER_CHARACTER = 50;
+const OFFER_MS = 4000;
+
+function durationOf({ message, offer }: Toast): number {
+  return BASE_MS + message.length * MS_PER_CHARACTER + (offer ? OFFER_MS : 0);
+}
+
+export function ToastHost(): ReactNode {
+  const styles = useStyles();
+  const { toast } = useToast();
+  const offset = useTabBarOffset();
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, durationOf(toast));
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, offer } = toast;
+
+  function acceptOffer(): unknown {
+    hideToast();
+    return offer?.onPress();
+  }
+
+  return (
+    <KeyboardStickyView
+      offset={{ opened: offset }}
+      style={[
+        styles.anchor,
+        { bottom: offset + tabBarHeight + space.gap },
+        !offer && styles.untouchable,
+      ]}
+    >
+      <Row style={styles.toast}>
+        <Text role="alert" color="onAction" style={styles.message}>
+          {message}
+        </Text>
+        {offer && <TextButton label={offer.label} color="onAction" onPress={acceptOffer} />}
+      </Row>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  anchor: { position: "absolute", left: space.screen, right: space.screen },
+  untouchable: { pointerEvents: "none" },
+  toast: {
+    minHeight: 56,
+    paddingHorizontal: space.screen,
+    borderRadius: radius.card + 2,
+    backgroundColor: colors.action,
+    boxShadow: `0 6px 18px ${colors.shadow}`,
+  },
+  message: { flex: 1, paddingVertical: space.gap },
+}));

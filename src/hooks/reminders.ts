@@ -1,0 +1,34 @@
+import { router } from "expo-router";
+import { useCallback, useEffect } from "react";
+import { allowNotifications } from "@/actions/reminders/allowNotifications";
+import { snoozeReminder } from "@/actions/reminders/snoozeReminder";
+import { SNOOZE_DAYS } from "@/domain/reminders";
+import { useServices } from "@/state/ServicesProvider";
+import { showToast } from "@/state/toast";
+import { type Bound, useAction } from "./useAction";
+
+export const useAllowNotifications = (): Bound<typeof allowNotifications> =>
+  useAction(allowNotifications);
+
+export function useSnooze(): (personId: string) => Promise<void> {
+  const snooze = useAction(snoozeReminder);
+  return useCallback(
+    async (personId) => {
+      if ((await snooze(personId)).ok) showToast(`Snoozed for ${SNOOZE_DAYS} days`);
+    },
+    [snooze],
+  );
+}
+
+/** Opens the person whose notification was tapped, and snoozes if that was the button. */
+export function useReminderResponses(isReady: boolean): void {
+  const { reminders } = useServices();
+  const snooze = useSnooze();
+  useEffect(() => {
+    if (!isReady) return;
+    return reminders.onResponse(({ personId, choice }) => {
+      router.push(`/people/${personId}`);
+      if (choice === "snooze") void snooze(personId);
+    });
+  }, [isReady, reminders, snooze]);
+}

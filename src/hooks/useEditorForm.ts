@@ -1,0 +1,51 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useRef } from "react";
+import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from "react-hook-form";
+import type { z } from "zod";
+import { goBack } from "./navigation";
+import type { Outcome } from "./useAction";
+import { useDiscardGuard } from "./useDiscardGuard";
+
+interface Options<Input, Output, Saved> {
+  schema: z.ZodType<Output, Input>;
+  initial: NoInfer<DefaultValues<Input>>;
+  save: (values: Output) => Promise<Outcome<Saved>>;
+  /** Leaves the screen. By default it goes back. */
+  onSaved?: ((saved: Saved) => void) | undefined;
+}
+
+export interface EditorForm<Input extends FieldValues, Output> extends Pick<
+  UseFormReturn<Input, unknown, Output>,
+  "control"
+> {
+  submit: () => Promise<void>;
+  /** Leaves without asking about changes, as after a deletion. */
+  leave: (navigate: () => void) => void;
+}
+
+/** A form that saves once, stays as typed if saving fails, and asks before changes are dropped. */
+export function useEditorForm<Input extends FieldValues, Output, Saved>({
+  schema,
+  initial,
+  save,
+  onSaved = goBack,
+}: Options<Input, Output, Saved>): EditorForm<Input, Output> {
+  const form = useForm<Input, unknown, Output>({
+    resolver: zodResolver(schema),
+    defaultValues: initial,
+    mode: "onChange",
+  });
+  const leave = useDiscardGuard(form.formState.isDirty);
+  // The screen can still be tapped while it slides away.
+  const isSaved = useRef(false);
+
+  async function saveAndLeave(values: Output): Promise<void> {
+    if (isSaved.current) return;
+    const outcome = await save(values);
+    if (!outcome.ok) return;
+    isSaved.current = true;
+    leave(() => onSaved(outcome.value));
+  }
+
+  return { control: form.control, submit: () => form.handleSubmit(saveAndLeave)(), leave };
+}

@@ -1,0 +1,111 @@
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+import { SNOOZE_DAYS } from "@/domain/reminders";
+import type {
+  PendingNotification,
+  PermissionState,
+  ReminderResponse,
+  ReminderScheduler,
+} from "@/services/reminderScheduler";
+
+const CHANNEL = "reminders";
+const CATEGORY = "reminder";
+const SNOOZE_BUTTON = "snooze";
+
+export async function createReminderScheduler(): Promise<ReminderScheduler> {
+  Notifications.setNotificationHandler({
+    // On Android, turning the sound off would hide the banner too.
+    handleNotification: () =>
+      Promise.resolve({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+  });
+  // Android needs its channel before it will ask for permission.
+  if (Platform.OS === "android") {
+    await Notifications.setNotificationChannelAsync(CHANNEL, {
+      name: "Reminders to reconnect",
+      importance: Notifications.AndroidImportance.DEFAULT,
+    });
+  }
+  await Notifications.setNotificationCategoryAsync(CATEGORY, [
+    {
+      identifier: SNOOZE_BUTTON,
+      buttonTitle: `Snooze ${SNOOZE_DAYS} days`,
+      options: { opensAppToForeground: true },
+    },
+  ]);
+  return {
+    schedule,
+    cancel,
+    permissionState,
+    requestPermission,
+    listPending,
+    listDeliveredIds,
+    onResponse,
+  };
+}
+
+async function schedule(personId: string, dueAt: Date, text: string): Promise<string | null> {
+  if ((await permissionState()) !== "granted") return null;
+  return Notifications.scheduleNotificationAsync({
+    identifier: `${personId}@${dueAt.getTime()}`,
+    content: { body: text, data: { personId }, categoryIdentifier: CATEGORY },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: dueAt,
+      channelId: CHANNEL,
+    },
+  });
+}
+
+async function cancel(notificationId: string): Promise<void> {
+  await Notifications.cancelScheduledNotificationAsync(notificationId);
+  await Notifications.dismissNotificationAsync(notificationId);
+}
+
+async function permissionState(): Promise<PermissionState> {
+  return stateOf(await Notifications.getPermissionsAsync());
+}
+
+async function requestPermission(): Promise<PermissionState> {
+  return stateOf(await Notifications.requestPermissionsAsync());
+}
+
+function stateOf(permission: Notifications.NotificationPermissionsStatus): PermissionState {
+  const isProvisional = permission.ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL;
+  if (permission.granted || isProvisional) return "granted";
+  // Android 13 reports "denied" before it has ever asked.
+  return permission.canAskAgain ? "askable" : "denied";
+}
+
+async function listPending(): Promise<PendingNotification[]> {
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  return requests.map(({ identifier, content }) => ({ id: identifier, text: content.body ?? "" }));
+}
+
+async function listDeliveredIds(): Promise<string[]> {
+  const delivered = await Notifications.getPresentedNotificationsAsync();
+  return delivered.map(({ request }) => request.identifier);
+}
+
+function onResponse(listener: (response: ReminderResponse) => void): () => void {
+  // The response that launched the app can arrive twice: as the last one, and as an event.
+  const answered = new Set<string>();
+
+  function report({ notification, actionIdentifier }: Notifications.NotificationResponse): void {
+    const { identifier, content } = notification.request;
+    const personId = content.data?.personId;
+    if (answered.has(identifier) || typeof personId !== "string") return;
+    answered.add(identifier);
+    Notifications.clearLastNotificationResponse();
+    listener({ personId, choice: actionIdentifier === SNOOZE_BUTTON ? "snooze" : "open" });
+  }
+
+  const subscription = Notifications.addNotificationResponseReceivedListener(report);
+  const waiting = Notifications.getLastNotificationResponse();
+  if (waiting) report(waiting);
+  return () => subscription.remove();
+}

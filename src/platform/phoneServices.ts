@@ -1,0 +1,24 @@
+import { randomUUID } from "expo-crypto";
+import { Directory, File, Paths } from "expo-file-system";
+import { openDatabase } from "@/db/database";
+import { migrations } from "@/db/migrations";
+import type { Services } from "@/services/services";
+import { phoneDevice } from "./device";
+import { createReminderScheduler } from "./notifications";
+import { PhoneDatePicker } from "./PhoneDatePicker";
+import { openSqliteDriver } from "./sqliteDriver";
+
+/** The real services, over a journal that lives in one folder of the app's documents. */
+export async function createPhoneServices(folderName = "journal"): Promise<Services> {
+  const folder = new Directory(Paths.document, folderName);
+  return {
+    db: await openDatabase(await openSqliteDriver(folder.uri), migrations),
+    // eslint-disable-next-line no-restricted-syntax -- This is the clock service.
+    clock: { now: () => new Date() },
+    newId: randomUUID,
+    reminders: await createReminderScheduler(),
+    photos: { uriOf: (path) => new File(folder, path).uri },
+    device: phoneDevice,
+    DatePicker: PhoneDatePicker,
+  };
+}

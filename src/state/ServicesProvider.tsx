@@ -1,0 +1,35 @@
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { createContext, type ReactNode, use, useState } from "react";
+import type { Services } from "@/services/services";
+
+const ServicesContext = createContext<Services | null>(null);
+
+interface Props {
+  services: Services;
+  children: ReactNode;
+}
+
+export function ServicesProvider({ services, children }: Props): ReactNode {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    </ServicesContext>
+  );
+}
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error("useServices needs a ServicesProvider above it.");
+  return services;
+}
+
+// Only this app writes to the journal, so a result stays fresh until an action invalidates it.
+// None is kept once its screen has gone, so a form never opens on an outdated record.
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: "always", staleTime: Infinity, retry: false, gcTime: 0 },
+    },
+  });
+}
