@@ -1,0 +1,69 @@
+import { clearRecords } from "@/db/clearRecords";
+import { updateDeviceState } from "@/db/deviceState";
+import type { PermissionState } from "@/services/reminderScheduler";
+import type { Services } from "@/services/services";
+import { addDays } from "date-fns/addDays";
+import Storage from "expo-sqlite/kv-store";
+import { Platform } from "react-native";
+import { loadSample } from "./sample/loadSample";
+import { createBrowserServices } from "./standIns/browserServices";
+import { createMemoryScheduler, type MemoryScheduler } from "./standIns/memoryScheduler";
+
+const KNOBS_KEY = "dev-knobs";
+
+/** What the dev panel has set. It outlives a reload. */
+export interface Knobs {
+  daysAhead: number;
+  notifications: PermissionState;
+}
+
+const DEFAULT_KNOBS: Knobs = { daysAhead: 0, notifications: "granted" };
+
+export interface DevJournal {
+  services: Services & { reminders: MemoryScheduler };
+  knobs: Readonly<Knobs>;
+  turn: (changes: Partial<Knobs>) => Promise<void>;
+  resetToFirstRun: () => Promise<void>;
+  resetToSample: () => Promise<void>;
+}
+
+export async function openDevJournal(): Promise<DevJournal> {
+  const saved = await Storage.getItemAsync(KNOBS_KEY);
+  const knobs = { ...DEFAULT_KNOBS, ...(JSON.parse(saved ?? "{}") as Partial<Knobs>) };
+  const clock = { now: () => addDays(new Date(), knobs.daysAhead) };
+  const services = {
+    ...(await openHostServices()),
+    clock,
+    reminders: createMemoryScheduler(clock),
+  };
+  services.reminders.setPermission(knobs.notifications);
+
+  async function turn(changes: Partial<Knobs>): Promise<void> {
+    Object.assign(knobs, changes);
+    services.reminders.setPermission(knobs.notifications);
+    await Storage.setItemAsync(KNOBS_KEY, JSON.stringify(knobs));
+  }
+
+  async function resetToFirstRun(): Promise<void> {
+    await turn(DEFAULT_KNOBS);
+    await services.db.write(async (tx) => {
+      await clearRecords(tx);
+      await updateDeviceState(tx, { welcomed: false });
+    });
+  }
+
+  async function resetToSample(): Promise<void> {
+    await resetToFirstRun();
+    await loadSample(services);
+  }
+
+  if (saved === null) await resetToSample();
+  return { services, knobs, turn, resetToFirstRun, resetToSample };
+}
+
+async function openHostServices(): Promise<Omit<Services, "clock" | "reminders">> {
+  if (Platform.OS === "web") return createBrowserServices();
+  // Imported late, because some of the phone's modules complain as soon as a browser loads them.
+  const { createPhoneServices } = await import("@/platform/phoneServices");
+  return createPhoneServices("dev-journal");
+}

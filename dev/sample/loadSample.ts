@@ -1,0 +1,24 @@
+import { finishWelcome } from "@/actions/settings/finishWelcome";
+import { updateDeviceState } from "@/db/deviceState";
+import type { Services } from "@/services/services";
+import { createMemoryScheduler } from "../standIns/memoryScheduler";
+import { addSamplePeople } from "./addSamplePeople";
+import { createStory } from "./story";
+
+/** Lives through a year in an empty journal, by the app's own actions and in one transaction. */
+export function loadSample(services: Services): Promise<void> {
+  // The past has no notifications. The next launch schedules those that are still to come.
+  const reminders = createMemoryScheduler(services.clock);
+  reminders.setPermission("denied");
+
+  return services.db.write(async (tx) => {
+    const story = createStory({
+      ...services,
+      reminders,
+      db: { read: (work) => work(tx), write: (work) => work(tx), purgeLog: async () => {} },
+    });
+    await addSamplePeople(story);
+    await finishWelcome(story.back(0));
+    await updateDeviceState(tx, { scoredOn: null });
+  });
+}

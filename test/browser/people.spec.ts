@@ -1,0 +1,36 @@
+import { expect } from "@playwright/test";
+import { button, field, inDevPanel, test } from "./preview";
+
+test("a newcomer adds someone, logs a call, sees the score and is reminded", async ({ page }) => {
+  await inDevPanel(page, "Reset to first run");
+  await button(page, "Begin").click();
+  await button(page, "Allow notifications").click();
+  await button(page, "Add a person").click();
+  await field(page, "Name").fill("Noor");
+  await field(page, "Remind me after (days)").fill("14");
+  await button(page, "Save").click();
+  await button(page, "Noor, Active, No contact yet, score 0").click();
+  await button(page, "Log contact").click();
+  await page.getByRole("radio", { name: "5 Close" }).click();
+  await button(page, "Save").click();
+  await expect(page.getByLabel("Score 100", { exact: true })).toBeVisible();
+  await button(page, "Back").click();
+
+  await inDevPanel(page, "Clock +30 days");
+  await expect(button(page, /^Noor, Due/)).toBeVisible();
+  await inDevPanel(page, "It's been a while since you talked with Noor.");
+
+  await expect(page.getByText("Time to reconnect")).toBeVisible();
+});
+
+test("a change is still there after a reload", async ({ page }) => {
+  await button(page, /^Amara Okafor,/).click();
+  await button(page, "Log contact").click();
+  await field(page, "Note").fill("Talked until midnight");
+  await button(page, "Save").click();
+  await expect(button(page, /Talked until midnight/)).toBeVisible();
+
+  await page.reload();
+
+  await expect(button(page, /Talked until midnight/)).toBeVisible();
+});

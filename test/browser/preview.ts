@@ -1,0 +1,27 @@
+import { test as base, expect } from "@playwright/test";
+
+/** Each test starts on the sample journal, and fails if the page reports an error. */
+export const test = base.extend({
+  page: async ({ page }, run) => {
+    const errors = [];
+    page.on("pageerror", (error) => errors.push(error.message));
+    page.on("console", (message) => message.type() === "error" && errors.push(message.text()));
+    page.on("dialog", (dialog) => dialog.accept());
+    await page.goto("/");
+    await expect(button(page, /^Amara Okafor,/)).toBeVisible({ timeout: 180_000 });
+
+    await run(page);
+
+    expect(errors).toEqual([]);
+  },
+});
+
+export const button = (page, name) => page.getByRole("button", { name, exact: true });
+export const field = (page, name) => page.getByRole("textbox", { name, exact: true });
+export const openTab = (page, name) => page.getByRole("tab", { name }).click();
+
+export async function inDevPanel(page, command) {
+  await expect(button(page, "Dev panel")).not.toContainText("preparing", { timeout: 180_000 });
+  await button(page, "Dev panel").click();
+  await button(page, command).click();
+}
