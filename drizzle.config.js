@@ -1,6 +1,6 @@
 module.exports = {
   dialect: "sqlite",
   casing: "snake_case",
-  schema: "./src/db/schema",
+  schema: "./src/db/schema/index.ts",
   out: "./src/db/migrations",
 };

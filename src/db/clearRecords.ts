@@ -1,7 +1,5 @@
 import type { Tx } from "./database";
-import { archives } from "./schema/archives";
-import { people } from "./schema/people";
-import { trackers } from "./schema/trackers";
+import { archives, people, trackers } from "./schema";
 
 /** Deletes every record but the settings. All other tables cascade from these three. */
 export async function clearRecords(tx: Tx): Promise<void> {

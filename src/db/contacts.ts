@@ -1,8 +1,7 @@
 import { and, desc, eq, sql } from "drizzle-orm";
 import type { Contact, ContactDetails } from "@/domain/contacts";
 import type { Tx } from "./database";
-import { interactions } from "./schema/contacts";
-import { people } from "./schema/people";
+import { interactions, people } from "./schema";
 
 export const TIMELINE_PAGE_SIZE = 30;
 

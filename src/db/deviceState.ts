@@ -1,6 +1,6 @@
 import { existing } from "@/domain/failures";
 import type { Tx } from "./database";
-import { deviceState } from "./schema/settings";
+import { deviceState } from "./schema";
 
 export type DeviceState = Omit<typeof deviceState.$inferSelect, "id">;
 

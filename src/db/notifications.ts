@@ -2,8 +2,7 @@ import { and, eq, isNotNull, isNull, lte, sql } from "drizzle-orm";
 import { MAX_PENDING_NOTIFICATIONS } from "@/domain/reminders";
 import type { Tx } from "./database";
 import { isAmong } from "./isAmong";
-import { people } from "./schema/people";
-import { reminders } from "./schema/reminders";
+import { people, reminders } from "./schema";
 
 /** A reminder that should have a pending notification. */
 export interface WantedNotification {

@@ -2,13 +2,12 @@ import { eq, getTableColumns } from "drizzle-orm";
 import type { Person } from "@/domain/people";
 import type { ListedPerson, PersonProfile } from "@/domain/peopleList";
 import type { Tx } from "./database";
-import { people, stageChanges } from "./schema/people";
-import { photos } from "./schema/photos";
-import { reminders } from "./schema/reminders";
+import { people, photos, reminders, stageChanges } from "./schema";
 
 type NewPerson = typeof people.$inferInsert;
 
-const coverAndReminder = {
+/** Columns for a select that joins `people` to its cover photo and its reminder. */
+export const coverAndReminder = {
   coverPath: photos.fileUri,
   reminder: { state: reminders.state, dueAt: reminders.dueAt },
 };

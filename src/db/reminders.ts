@@ -3,8 +3,7 @@ import type { Reminder, ReminderFacts } from "@/domain/reminders";
 import type { Tx } from "./database";
 import { insertRows } from "./insertRows";
 import { isAmong } from "./isAmong";
-import { people, stageChanges } from "./schema/people";
-import { reminders } from "./schema/reminders";
+import { people, reminders, stageChanges } from "./schema";
 
 export type ReminderRow = Reminder & { id: string; personId: string };
 

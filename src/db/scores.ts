@@ -4,7 +4,7 @@ import { type Day, dayToText, mondayOf } from "@/domain/days";
 import { historyStart, type WeekScore } from "@/domain/history";
 import { packedContacts, scoringReach, unpackContactLog } from "./contactLogs";
 import type { Tx } from "./database";
-import { people, scoreHistory } from "./schema/people";
+import { people, scoreHistory } from "./schema";
 
 export interface ScoreInput {
   personId: string;

@@ -1,7 +1,7 @@
 import { check, index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import { CONTACT_KINDS, CONTACT_NOTE_LIMIT, type Warmth } from "@/domain/contacts";
 import { hasLength, isBetween, isOneOf } from "./checks";
-import { people } from "./people";
+import { people } from "./core";
 
 export const interactions = sqliteTable(
   "interactions",

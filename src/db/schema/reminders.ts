@@ -1,7 +1,7 @@
 import { check, index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import { REMINDER_STATES } from "@/domain/reminders";
 import { isOneOf } from "./checks";
-import { people } from "./people";
+import { people } from "./core";
 
 /** Every person has exactly one. */
 export const reminders = sqliteTable(

@@ -6,7 +6,7 @@ import {
   TRACKER_TITLE_LIMIT,
 } from "@/domain/trackers";
 import { hasLength, isOneOf } from "./checks";
-import { people } from "./people";
+import { people } from "./core";
 
 export const trackers = sqliteTable(
   "trackers",

@@ -1,0 +1,6 @@
+export * from "./contacts";
+export * from "./core";
+export * from "./reminders";
+export * from "./reports";
+export * from "./settings";
+export * from "./trackers";
