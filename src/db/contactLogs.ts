@@ -19,6 +19,28 @@ export function scoringReach(day: Day): SQL<number> {
   return sql`min(${windowStart}, coalesce(${warmthSampleStart}, people.first_contact_at))`;
 }
 
+// Two contacts this far apart fall on different days, whatever the time zone does.
+const LONGEST_DAY_MS = 26 * 60 * 60 * 1000;
+
+/**
+ * The instant from which a person's contacts hold their latest gaps. A fixed number of contacts
+ * would not do, as any number can share a day, so it steps back from one day to an earlier one.
+ */
+export function gapsReach(gaps: number, today: Day): SQL<number> {
+  return sql`(
+    with recursive steps (taken, reached) as (
+      select 0, max(at) from interactions
+      where person_id = people.id and at < ${instantOn(today + 1, 0).getTime()}
+      union all
+      select taken + 1, (
+        select max(at) from interactions
+        where person_id = people.id and at <= reached - ${LONGEST_DAY_MS}
+      ) from steps where taken < ${gaps}
+    )
+    select coalesce(reached, people.first_contact_at) from steps where taken = ${gaps}
+  )`;
+}
+
 /** A person's contacts from an instant on, for `unpackContactLog`. */
 export function packedContacts(from: SQL<number>): SQL<string> {
   return sql`(

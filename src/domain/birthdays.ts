@@ -1,4 +1,4 @@
-import { type Day, dayFromText, dayToText, isDateText } from "./days";
+import { type Day, dayFromParts, dayFromText, dayToText, isDateText, yearOf } from "./days";
 import { formatFullDate, formatMonthDay } from "./wording";
 
 /** `1990-03-14`, or `--03-14` when the year is unknown. */
@@ -27,6 +27,25 @@ export function isBirthday(text: string): boolean {
 export function formatBirthday(birthday: Birthday): string {
   const day = birthdayToDay(birthday);
   return hasYear(birthday) ? formatFullDate(day) : formatMonthDay(day);
+}
+
+/** The first birthday on or after today. */
+export function nextBirthday(birthday: Birthday, today: Day): Day {
+  const thisYears = birthdayIn(yearOf(today), birthday);
+  return thisYears >= today ? thisYears : birthdayIn(yearOf(today) + 1, birthday);
+}
+
+/** The last birthday on or before today. */
+export function latestBirthday(birthday: Birthday, today: Day): Day {
+  const thisYears = birthdayIn(yearOf(today), birthday);
+  return thisYears <= today ? thisYears : birthdayIn(yearOf(today) - 1, birthday);
+}
+
+/** 29 February is observed on the 28th in other years. */
+function birthdayIn(year: number, birthday: Birthday): Day {
+  const month = Number(birthday.slice(-5, -3));
+  const lastOfMonth = dayFromParts(year, month + 1, 1) - 1;
+  return Math.min(dayFromParts(year, month, Number(birthday.slice(-2))), lastOfMonth);
 }
 
 function withSomeYear(birthday: Birthday): string {

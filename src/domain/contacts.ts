@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { type Day, dayOf } from "./days";
 import { longText } from "./text";
+import { counted } from "./wording";
 
 export const CONTACT_KINDS = ["call", "message", "visit", "letter", "other"] as const;
 export type ContactKind = (typeof CONTACT_KINDS)[number];
@@ -12,6 +13,16 @@ export const contactKindLabels: Record<ContactKind, string> = {
   letter: "Letter",
   other: "Other",
 };
+
+export interface KindCount {
+  kind: ContactKind;
+  count: number;
+}
+
+/** "3 visits" */
+export function countedContacts({ kind, count }: KindCount): string {
+  return counted(count, kind === "other" ? "other contact" : contactKindLabels[kind].toLowerCase());
+}
 
 export const WARMTHS = [1, 2, 3, 4, 5] as const;
 export type Warmth = (typeof WARMTHS)[number];

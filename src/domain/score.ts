@@ -5,14 +5,13 @@ export const MAX_POINTS = { recency: 60, frequency: 25, warmth: 15 } as const;
 export const FREQUENCY_WINDOW_DAYS = 90;
 export const WARMTH_SAMPLE_SIZE = 5;
 
+export type ScoreParts = Record<keyof typeof MAX_POINTS, number>;
+
 /**
  * The three parts as whole numbers over one denominator. Their sum is often an exact half, which
  * adding floating-point fractions could push down.
  */
-export interface ExactScore {
-  recency: number;
-  frequency: number;
-  warmth: number;
+interface ExactScore extends ScoreParts {
   denominator: number;
 }
 
@@ -51,4 +50,20 @@ export function exactScoreOn(day: Day, log: ContactLog, intervalDays: number): E
 export function scoreOn(day: Day, log: ContactLog, intervalDays: number): number {
   const { recency, frequency, warmth, denominator } = exactScoreOn(day, log, intervalDays);
   return Math.round((recency + frequency + warmth) / denominator);
+}
+
+/** The parts in whole points that add up to the score: the largest remainders round up. */
+export function scorePartsOn(day: Day, log: ContactLog, intervalDays: number): ScoreParts {
+  const { denominator, ...exact } = exactScoreOn(day, log, intervalDays);
+  const parts = {
+    recency: Math.floor(exact.recency / denominator),
+    frequency: Math.floor(exact.frequency / denominator),
+    warmth: Math.floor(exact.warmth / denominator),
+  };
+  const pointsLeft =
+    scoreOn(day, log, intervalDays) - parts.recency - parts.frequency - parts.warmth;
+  const names: (keyof ScoreParts)[] = ["recency", "frequency", "warmth"];
+  names.sort((a, b) => (exact[b] % denominator) - (exact[a] % denominator));
+  for (const name of names.slice(0, pointsLeft)) parts[name] += 1;
+  return parts;
 }

@@ -12,6 +12,8 @@ export const formatFullDate = dayFormatter({ year: "numeric", month: "long", day
 export const formatMonthDay = dayFormatter({ month: "long", day: "numeric" });
 /** "Thursday, December 3" */
 export const formatWeekdayDate = dayFormatter({ weekday: "long", month: "long", day: "numeric" });
+/** "Thursday" */
+export const formatWeekday = dayFormatter({ weekday: "long" });
 /** "Dec 3" */
 export const formatShortMonthDay = dayFormatter({ month: "short", day: "numeric" });
 const formatShortWithYear = dayFormatter({ year: "numeric", month: "short", day: "numeric" });
@@ -31,6 +33,16 @@ export function formatNumber(value: number): string {
   return numberFormat.format(value);
 }
 
+const tenthsFormat = new Intl.NumberFormat(undefined, {
+  minimumFractionDigits: 1,
+  maximumFractionDigits: 1,
+});
+
+/** "4.3" */
+export function formatTenths(value: number): string {
+  return tenthsFormat.format(value);
+}
+
 /** "1 day", "3 days" */
 export function counted(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
@@ -39,6 +51,15 @@ export function counted(count: number, singular: string, plural = `${singular}s`
 /** "today", "1 day ago", "24 days ago" */
 export function daysAgo(days: number): string {
   return days === 0 ? "today" : `${counted(days, "day")} ago`;
+}
+
+const DAYS_IN_MONTH = 365.25 / 12;
+
+/** A length of time in the unit that people would use: "12 days", "5 months", "3 years". */
+export function formatSpan(days: number): string {
+  if (days < 60) return counted(days, "day");
+  const months = Math.round(days / DAYS_IN_MONTH);
+  return months < 24 ? counted(months, "month") : counted(Math.floor(months / 12), "year");
 }
 
 export function capitalized(text: string): string {

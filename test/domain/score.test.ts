@@ -1,5 +1,5 @@
 import { array, assert, integer, property, record } from "fast-check";
-import { scoreOn } from "@/domain/score";
+import { MAX_POINTS, scoreOn, scorePartsOn } from "@/domain/score";
 import { aLog, TODAY } from "../support/builders";
 
 const intervals = integer({ min: 7, max: 365 });
@@ -52,6 +52,16 @@ test("the score never rises without a contact", () => {
     property(logs, intervals, (log, interval) => {
       const scores = Array.from({ length: 120 }, (_, days) => scoreOn(TODAY + days, log, interval));
       expect(scores).toEqual([...scores].sort((a, b) => b - a));
+    }),
+  );
+});
+
+test("the parts add up to the score, and none passes its maximum", () => {
+  assert(
+    property(logs, intervals, (log, interval) => {
+      const parts = scorePartsOn(TODAY, log, interval);
+      expect(parts.recency + parts.frequency + parts.warmth).toBe(scoreOn(TODAY, log, interval));
+      for (const name in parts) expect(parts[name]).toBeLessThanOrEqual(MAX_POINTS[name]);
     }),
   );
 });

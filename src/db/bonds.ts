@@ -1,0 +1,75 @@
+import { eq, sql } from "drizzle-orm";
+import { type Day, DAYS_IN_WEEK, dayToText, mondayOf } from "@/domain/days";
+import { type Bond, GAPS_CONSIDERED } from "@/domain/reports/bond";
+import { gapsReach, packedContacts, scoringReach, unpackContactLog } from "./contactLogs";
+import type { Tx } from "./database";
+import { coverAndReminder } from "./people";
+import { people, photos, reminders, stageChanges } from "./schema";
+
+/** How much of each person's past to read. */
+export interface Slice {
+  today: Day;
+  /** The rules may judge any of this many days back. */
+  days: number;
+  /** The length of the trend, this week included. */
+  weeks: number;
+}
+
+const stageChangedAt = sql`(
+  select at from stage_changes where person_id = people.id order by sequence desc limit 1
+)`.mapWith(stageChanges.at);
+
+const hiddenNotes = sql`(
+  select json_group_object(kind, hidden_at) from hidden_notes where person_id = people.id
+)`.mapWith((json: string) => JSON.parse(json) as Bond["hiddenNotes"]);
+
+const oldestUnsaid = sql`(
+  select json_object('trackerId', tracker.id, 'writtenAt', min(item.created_at))
+  from trackers as tracker join tracker_items as item on item.tracker_id = tracker.id
+  where tracker.person_id = people.id and tracker.kind = 'words' and item.done_at is null
+  having count(*) > 0
+)`.mapWith((json: string) => JSON.parse(json) as Bond["oldestUnsaid"]);
+
+/** One person's bond, or everyone's, in one statement. */
+export async function listBonds(
+  tx: Tx,
+  { today, days, weeks }: Slice,
+  personId?: string,
+): Promise<Bond[]> {
+  const { id, name, stage, reminderDays, birthday, createdAt, firstContactAt } = people;
+  const firstMonday = mondayOf(today) - (weeks - 1) * DAYS_IN_WEEK;
+  const finishedWeeks = sql`(
+    select json_group_array(score) from (
+      select score from score_history
+      where person_id = people.id and week_start >= ${dayToText(firstMonday)} order by week_start
+    )
+  )`.mapWith((json: string) => JSON.parse(json) as number[]);
+
+  const rows = await tx
+    .select({
+      id,
+      name,
+      stage,
+      reminderDays,
+      birthday,
+      createdAt,
+      firstContactAt,
+      ...coverAndReminder,
+      suggestionDeclinedAt: people.suggestionDeclinedAt,
+      stageChangedAt,
+      hiddenNotes,
+      oldestUnsaid,
+      finishedWeeks,
+      contacts: packedContacts(
+        sql`min(${scoringReach(today - days)}, ${gapsReach(GAPS_CONSIDERED, today)})`,
+      ),
+    })
+    .from(people)
+    .innerJoin(reminders, eq(reminders.personId, people.id))
+    .leftJoin(photos, eq(photos.id, people.coverPhotoId))
+    .where(personId === undefined ? undefined : eq(people.id, personId));
+  return rows.map((row) => ({
+    ...row,
+    log: unpackContactLog(row.contacts, row.firstContactAt, today),
+  }));
+}

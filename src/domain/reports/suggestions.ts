@@ -1,0 +1,61 @@
+import { type Day, dayOf } from "../days";
+import type { Stage } from "../people";
+import { exactScoreOn, scoreOn } from "../score";
+import { formatSpan } from "../wording";
+import type { Bond } from "./bond";
+
+export const DRIFTING_BELOW = 40;
+const DRIFTING_FOR_DAYS = 14;
+const DISTANT_BELOW = 15;
+const STEADY_FROM = 70;
+const QUIET_AFTER_CHANGE_DAYS = 14;
+const QUIET_AFTER_NOT_NOW_DAYS = 28;
+
+export interface Suggestion {
+  stage: Stage;
+  reason: string;
+}
+
+/** A stage for the user to confirm. The app never moves one by itself. */
+export function suggestionFor(bond: Bond, today: Day): Suggestion | null {
+  const { stage, log, reminderDays } = bond;
+  const latest = log.contacts[0];
+  if (!latest || stage === "farewell" || wasSettledLately(bond, today)) return null;
+  const score = scoreOn(today, log, reminderDays);
+
+  if (stage !== "distant" && (score < DISTANT_BELOW || restsOnWarmthAlone(bond, today))) {
+    const reason = `The score is ${score}, after ${formatSpan(today - latest.day)} without contact.`;
+    return { stage: "distant", reason };
+  }
+  if (stage === "active" || stage === "steady") {
+    const reason = `The score has been below ${DRIFTING_BELOW} for two weeks.`;
+    return hasStayedLow(bond, today) ? { stage: "drifting", reason } : null;
+  }
+  const stageSetAt = bond.stageChangedAt ?? bond.createdAt;
+  if (score >= STEADY_FROM && latest.time > stageSetAt.getTime()) {
+    return { stage: "steady", reason: `You are in touch again, and the score is ${score}.` };
+  }
+  return null;
+}
+
+function wasSettledLately(bond: Bond, today: Day): boolean {
+  const isWithin = (days: number, at: Date | null): boolean =>
+    at !== null && today - dayOf(at) <= days;
+  return (
+    isWithin(QUIET_AFTER_CHANGE_DAYS, bond.stageChangedAt) ||
+    isWithin(QUIET_AFTER_NOT_NOW_DAYS, bond.suggestionDeclinedAt)
+  );
+}
+
+// Warmth never fades, so by itself it could hold a score at 15 for ever.
+function restsOnWarmthAlone({ log, reminderDays }: Bond, today: Day): boolean {
+  const { recency, frequency } = exactScoreOn(today, log, reminderDays);
+  return recency === 0 && frequency === 0;
+}
+
+function hasStayedLow({ log, reminderDays }: Bond, today: Day): boolean {
+  for (let day = today; day >= today - DRIFTING_FOR_DAYS; day -= 1) {
+    if (scoreOn(day, log, reminderDays) >= DRIFTING_BELOW) return false;
+  }
+  return true;
+}
