@@ -20,7 +20,7 @@ export function Segments<Value extends string | number>({
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.grow}
+        contentContainerStyle={styles.pills}
       >
         {options.map((option) => {
           const isChosen = option.value === value;
@@ -59,13 +59,14 @@ export function Segments<Value extends string | number>({
 
 const useStyles = themedStyles((colors) => ({
   track: { borderRadius: radius.card, backgroundColor: colors.well, overflow: "hidden" },
+  pills: { flexGrow: 1, paddingHorizontal: space.tiny },
   grow: { flexGrow: 1 },
   pill: {
     flexGrow: 1,
     alignItems: "center",
     justifyContent: "center",
-    margin: space.tiny,
-    paddingHorizontal: space.small + 2,
+    marginVertical: space.tiny,
+    paddingHorizontal: 10,
     paddingVertical: space.tiny,
     borderRadius: radius.card - space.tiny,
   },

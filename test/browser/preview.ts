@@ -8,7 +8,7 @@ export const test = base.extend({
     page.on("console", (message) => message.type() === "error" && errors.push(message.text()));
     page.on("dialog", (dialog) => dialog.accept());
     await page.goto("/");
-    await expect(button(page, /^Amara Okafor,/)).toBeVisible({ timeout: 180_000 });
+    await expect(button(page, /^Amara Okafor,/)).toBeVisible({ timeout: 90_000 });
 
     await run(page);
 
@@ -21,7 +21,7 @@ export const field = (page, name) => page.getByRole("textbox", { name, exact: tr
 export const openTab = (page, name) => page.getByRole("tab", { name }).click();
 
 export async function inDevPanel(page, command) {
-  await expect(button(page, "Dev panel")).not.toContainText("preparing", { timeout: 180_000 });
+  await expect(button(page, "Dev panel")).not.toContainText("preparing", { timeout: 90_000 });
   await button(page, "Dev panel").click();
   await button(page, command).click();
 }

@@ -9,6 +9,7 @@ import { type Person, relationshipLabels } from "@/domain/people";
 import { useRouteId } from "@/hooks/navigation";
 import { usePerson } from "@/hooks/people";
 import { IconButton } from "@/ui/IconButton";
+import { PersonSuggestion } from "@/components/reports/SuggestionCard";
 
 export default function PersonPage(): ReactNode {
   const id = useRouteId();
@@ -28,6 +29,7 @@ export default function PersonPage(): ReactNode {
         >
           <Timeline personId={id}>
             <PersonSummary person={person} />
+            <PersonSuggestion personId={id} />
             <PersonFacts person={person} />
           </Timeline>
         </Page>

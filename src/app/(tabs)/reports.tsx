@@ -1,0 +1,38 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { Loaded } from "@/components/common/Loaded";
+import { SummaryList } from "@/components/reports/SummaryList";
+import { mondayOf } from "@/domain/days";
+import { formatMonthDay } from "@/domain/wording";
+import { useSummary } from "@/hooks/reports";
+import { useToday } from "@/state/now";
+import { Button } from "@/ui/Button";
+import { Notice } from "@/ui/Notice";
+import { Screen } from "@/ui/Screen";
+import { TabBody } from "@/ui/TabBody";
+
+export default function ReportsTab(): ReactNode {
+  return (
+    <Screen overline={`Week of ${formatMonthDay(mondayOf(useToday()))}`} title="Reports">
+      <Loaded query={useSummary()}>
+        {(summary) =>
+          summary.hasEnoughContacts ? <SummaryList summary={summary} /> : <TooFewContacts />
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+function TooFewContacts(): ReactNode {
+  return (
+    <TabBody>
+      <Notice
+        icon="pulse-outline"
+        title="Log a few contacts to see patterns"
+        message="Once you have logged contact with two people, this shows how each bond is changing."
+      >
+        <Button label="Go to People" onPress={() => router.navigate("/")} />
+      </Notice>
+    </TabBody>
+  );
+}

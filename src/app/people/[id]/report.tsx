@@ -1,0 +1,107 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { LoadedPage } from "@/components/common/Loaded";
+import { Page } from "@/components/common/Page";
+import { ChartCard } from "@/components/reports/ChartCard";
+import { NoteRow } from "@/components/reports/NoteRow";
+import { RhythmCard } from "@/components/reports/RhythmCard";
+import { ScoreBreakdown } from "@/components/reports/ScoreBreakdown";
+import { StageHistory } from "@/components/reports/StageHistory";
+import { SuggestionCard } from "@/components/reports/SuggestionCard";
+import type { PersonReport } from "@/domain/reports/personReport";
+import { useRouteId } from "@/hooks/navigation";
+import { usePersonReport } from "@/hooks/reports";
+import { Button } from "@/ui/Button";
+import { RowCard } from "@/ui/Card";
+import { IconTile } from "@/ui/Icon";
+import { IconButton } from "@/ui/IconButton";
+import { ListRow } from "@/ui/ListRow";
+import { Notice } from "@/ui/Notice";
+import { ScrollBody } from "@/ui/ScrollBody";
+import { Section } from "@/ui/Section";
+
+export default function HealthReport(): ReactNode {
+  const id = useRouteId();
+  return (
+    <LoadedPage query={usePersonReport(id)} noun="person">
+      {(report) => (
+        <Page
+          overline="Health report"
+          title={report.person.name}
+          trailing={
+            <IconButton
+              icon="person-outline"
+              label="Open their page"
+              onPress={() => router.dismissTo(`/people/${id}`)}
+            />
+          }
+        >
+          {report.person.stage === "farewell" ? (
+            <ScrollBody>
+              <Notice
+                icon="leaf-outline"
+                title="No report in farewell"
+                message="This bond is no longer scored. Its timeline is still on their page."
+              />
+            </ScrollBody>
+          ) : (
+            <Report report={report} />
+          )}
+        </Page>
+      )}
+    </LoadedPage>
+  );
+}
+
+function Report({ report }: { report: PersonReport }): ReactNode {
+  const { person, basis, notes, suggestion } = report;
+  return (
+    <ScrollBody
+      footer={
+        <Button
+          label="Log contact"
+          icon="add"
+          onPress={() => router.navigate(`/people/${person.id}/log-contact`)}
+        />
+      }
+    >
+      {basis ? (
+        <ChartCard weeks={report.weeks} />
+      ) : (
+        <Notice
+          icon="pulse-outline"
+          title="No contact yet"
+          message="The score and its line begin with the first contact that you log."
+        />
+      )}
+      {suggestion && <SuggestionCard {...suggestion} person={person} />}
+      <Section title="Patterns">
+        <RowCard>
+          {notes.map((note) => (
+            <NoteRow key={note.kind} note={note} />
+          ))}
+          {notes.length === 0 && (
+            <ListRow
+              leading={<IconTile name="checkmark-outline" />}
+              title="Nothing stands out"
+              detail="A change in your rhythm would show here."
+            />
+          )}
+        </RowCard>
+      </Section>
+      {basis && (
+        <>
+          <Section title={`Why ${report.score}`}>
+            <ScoreBreakdown parts={report.parts} basis={basis} />
+          </Section>
+          <Section title="Your rhythm">
+            <RhythmCard report={report} />
+          </Section>
+        </>
+      )}
+      <Section title="Stages">
+        <StageHistory report={report} />
+      </Section>
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,69 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { type Stage, stageLabels } from "@/domain/people";
+import type { Summary } from "@/domain/reports/summary";
+import { describeTrend } from "@/domain/reports/trend";
+import { filterPeople } from "@/state/peopleView";
+import { Card } from "@/ui/Card";
+import { Dot } from "@/ui/Chip";
+import { Column, Row } from "@/ui/Layout";
+import { ShareBar } from "@/ui/ShareBar";
+import { Text } from "@/ui/Text";
+import { Touchable } from "@/ui/Touchable";
+import { Sparkline } from "./Sparkline";
+
+export function AverageCard({ summary }: { summary: Summary }): ReactNode {
+  const { average, averageChange, averageTrend, stageCounts } = summary;
+  return (
+    <Card>
+      {average !== null && (
+        <Column gap="tiny">
+          <Text variant="overline">Average score</Text>
+          <Row>
+            <Text variant="figure" maxFontSizeMultiplier={1.2}>
+              {average}
+            </Text>
+            <Column grow>
+              <Text variant="caption">{describeChange(averageChange)}</Text>
+            </Column>
+            <View accessible role="img" aria-label={`Average. ${describeTrend(averageTrend)}`}>
+              <Sparkline trend={averageTrend} color="text" />
+            </View>
+          </Row>
+        </Column>
+      )}
+      <ShareBar shares={stageCounts.map(({ stage, count }) => ({ color: stage, count }))} />
+      <Row gap="tiny" wrap style={styles.counts}>
+        {stageCounts.map(({ stage, count }) => (
+          <Touchable
+            key={stage}
+            aria-label={`${stageLabels[stage]}: ${count}`}
+            onPress={() => showPeopleAt(stage)}
+          >
+            <Row gap="tiny">
+              <Dot color={stage} />
+              <Text variant="rowTitle">{count}</Text>
+            </Row>
+            <Text variant="caption">{stageLabels[stage]}</Text>
+          </Touchable>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+function showPeopleAt(stage: Stage): void {
+  filterPeople(stage);
+  router.navigate("/");
+}
+
+function describeChange(change: number | null): string {
+  if (change === null) return "Too early to compare";
+  if (change === 0) return "The same as four weeks ago";
+  return `${Math.abs(change)} ${change > 0 ? "higher" : "lower"} than four weeks ago`;
+}
+
+const styles = StyleSheet.create({
+  counts: { justifyContent: "space-between" },
+});
