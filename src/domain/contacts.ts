@@ -1,5 +1,6 @@
 import { z } from "zod";
-import { type Day, dayOf } from "./days";
+import type { Day } from "./days";
+import { pastInstant } from "./pastInstant";
 import { longText } from "./text";
 import { counted } from "./wording";
 
@@ -68,22 +69,14 @@ export interface ContactLog {
   contacts: readonly DatedContact[];
 }
 
-/** `savedAt` lets an edited contact keep its time when the clock has been set back behind it. */
 export function contactSchema(
   today: Day,
-  savedAt?: Date,
+  savedAt: Date | null = null,
 ): z.ZodType<ContactDetails, ContactDetails> {
-  const isAllowed = (at: Date): boolean =>
-    dayOf(at) <= today || at.getTime() === savedAt?.getTime();
-  return contactFields.refine(({ at }) => isAllowed(at), {
-    path: ["at"],
-    error: "Choose today or an earlier day.",
+  return z.object({
+    at: pastInstant(today, savedAt),
+    kind: z.enum(CONTACT_KINDS, "Choose a kind of contact."),
+    warmth: z.literal(WARMTHS, "Choose a warmth from 1 to 5."),
+    note: longText(CONTACT_NOTE_LIMIT),
   });
 }
-
-const contactFields = z.object({
-  at: z.date("Choose a date."),
-  kind: z.enum(CONTACT_KINDS, "Choose a kind of contact."),
-  warmth: z.literal(WARMTHS, "Choose a warmth from 1 to 5."),
-  note: longText(CONTACT_NOTE_LIMIT),
-});

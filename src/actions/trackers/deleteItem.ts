@@ -1,0 +1,19 @@
+import { findItem, takeItemOut } from "@/db/trackerItems";
+import { existing } from "@/domain/failures";
+import type { Completion, TrackerItem } from "@/domain/trackers";
+import type { Services } from "@/services/services";
+import { settleCompletion } from "./settleCompletion";
+
+interface Deletion {
+  /** For `undoDeleteItem`. */
+  item: TrackerItem;
+  completion: Completion | null;
+}
+
+export function deleteItem({ db, clock }: Services, itemId: string): Promise<Deletion> {
+  return db.write(async (tx) => {
+    const item = existing(await findItem(tx, itemId), "item");
+    await takeItemOut(tx, item);
+    return { item, completion: await settleCompletion(tx, item.trackerId, clock.now()) };
+  });
+}

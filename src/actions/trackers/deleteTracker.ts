@@ -1,0 +1,6 @@
+import { deleteTrackerRow } from "@/db/trackers";
+import type { Services } from "@/services/services";
+
+export function deleteTracker({ db }: Services, trackerId: string): Promise<void> {
+  return db.write((tx) => deleteTrackerRow(tx, trackerId));
+}
