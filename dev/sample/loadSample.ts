@@ -3,6 +3,7 @@ import { updateDeviceState } from "@/db/deviceState";
 import type { Services } from "@/services/services";
 import { createMemoryScheduler } from "../standIns/memoryScheduler";
 import { addSamplePeople } from "./addSamplePeople";
+import { addSampleTrackers } from "./addSampleTrackers";
 import { createStory } from "./story";
 
 /** Lives through a year in an empty journal, by the app's own actions and in one transaction. */
@@ -18,6 +19,7 @@ export function loadSample(services: Services): Promise<void> {
       db: { read: (work) => work(tx), write: (work) => work(tx), purgeLog: async () => {} },
     });
     await addSamplePeople(story);
+    await addSampleTrackers(story);
     await finishWelcome(story.back(0));
     await updateDeviceState(tx, { scoredOn: null });
   });

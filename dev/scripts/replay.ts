@@ -1,5 +1,4 @@
 import { readFileSync } from "node:fs";
-import { z } from "zod";
 import { logContact } from "@/actions/contacts/logContact";
 import { addPerson } from "@/actions/people/addPerson";
 import { findProfile } from "@/db/people";
@@ -9,6 +8,7 @@ import { existing } from "@/domain/failures";
 import { TREND_WEEKS } from "@/domain/reports/trend";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
+import { z } from "zod";
 import { createNodeServices, type NodeServices } from "../standIns/nodeServices";
 
 const localTime = z

@@ -10,6 +10,8 @@ interface Options<Input, Output, Saved> {
   schema: z.ZodType<Output, Input>;
   initial: NoInfer<DefaultValues<Input>>;
   save: (values: Output) => Promise<Outcome<Saved>>;
+  /** True when something outside the form's own values would be lost by leaving. */
+  hasOtherChanges?: boolean;
   /** Leaves the screen. By default it goes back. */
   onSaved?: ((saved: Saved) => void) | undefined;
 }
@@ -28,6 +30,7 @@ export function useEditorForm<Input extends FieldValues, Output, Saved>({
   schema,
   initial,
   save,
+  hasOtherChanges = false,
   onSaved = goBack,
 }: Options<Input, Output, Saved>): EditorForm<Input, Output> {
   const form = useForm<Input, unknown, Output>({
@@ -35,7 +38,7 @@ export function useEditorForm<Input extends FieldValues, Output, Saved>({
     defaultValues: initial,
     mode: "onChange",
   });
-  const leave = useDiscardGuard(form.formState.isDirty);
+  const leave = useDiscardGuard(form.formState.isDirty || hasOtherChanges);
   // The screen can still be tapped while it slides away.
   const isSaved = useRef(false);
 

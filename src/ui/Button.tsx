@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import type { ColorName } from "@/theme/colors";
-import { radius, space } from "@/theme/metrics";
+import { radius, space, touchSize } from "@/theme/metrics";
 import { themedStyles } from "@/theme/themed";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -69,6 +69,18 @@ export function TextButton({
   );
 }
 
+/** One of several small offers in a row that wraps. */
+export function PillButton({ label, onPress }: Pick<Props, "label" | "onPress">): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={onPress} style={[styles.button, styles.pill]}>
+      <Text variant="label" color="secondary">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
 const useStyles = themedStyles((colors) => ({
   button: {
     minHeight: 48,
@@ -83,5 +95,6 @@ const useStyles = themedStyles((colors) => ({
   },
   primary: { backgroundColor: colors.action },
   grow: { flexGrow: 1 },
+  pill: { minHeight: touchSize },
   textButton: { flexShrink: 1, maxWidth: "100%", alignItems: "center" },
 }));

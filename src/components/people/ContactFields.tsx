@@ -1,14 +1,12 @@
 import type { ReactNode } from "react";
 import { type Control, Controller } from "react-hook-form";
 import { type ContactDetails, contactKindLabels, warmthLabels, WARMTHS } from "@/domain/contacts";
-import { dayOf, instantForPickedDay } from "@/domain/days";
-import { useServices } from "@/state/ServicesProvider";
 import { Field } from "@/ui/Field";
 import { FormText } from "@/ui/FormText";
 import { optionsOf } from "@/ui/options";
 import { Segments } from "@/ui/Segments";
 import { SelectField } from "@/ui/SelectField";
-import { DayField } from "../common/DayField";
+import { InstantField } from "../common/InstantField";
 
 const KINDS = optionsOf(contactKindLabels);
 const WARMTH_OPTIONS = WARMTHS.map((value) => ({
@@ -22,18 +20,17 @@ export function ContactFields({
 }: {
   control: Control<ContactDetails, unknown, ContactDetails>;
 }): ReactNode {
-  const { clock } = useServices();
   return (
     <>
       <Controller
         control={control}
         name="at"
         render={({ field, fieldState }) => (
-          <DayField
+          <InstantField
             label="Date"
-            value={dayOf(field.value)}
+            value={field.value}
             error={fieldState.error?.message}
-            onChange={(day) => field.onChange(instantForPickedDay(day, clock.now()))}
+            onChange={field.onChange}
           />
         )}
       />

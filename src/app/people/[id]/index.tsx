@@ -5,11 +5,12 @@ import { Page } from "@/components/common/Page";
 import { PersonFacts } from "@/components/people/PersonFacts";
 import { PersonSummary } from "@/components/people/PersonSummary";
 import { Timeline } from "@/components/people/Timeline";
+import { PersonSuggestion } from "@/components/reports/SuggestionCard";
+import { PersonTrackers } from "@/components/trackers/PersonTrackers";
 import { type Person, relationshipLabels } from "@/domain/people";
 import { useRouteId } from "@/hooks/navigation";
 import { usePerson } from "@/hooks/people";
 import { IconButton } from "@/ui/IconButton";
-import { PersonSuggestion } from "@/components/reports/SuggestionCard";
 
 export default function PersonPage(): ReactNode {
   const id = useRouteId();
@@ -31,6 +32,7 @@ export default function PersonPage(): ReactNode {
             <PersonSummary person={person} />
             <PersonSuggestion personId={id} />
             <PersonFacts person={person} />
+            <PersonTrackers personId={id} />
           </Timeline>
         </Page>
       )}

@@ -1,15 +1,18 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { LoadedPage } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
 import { ContactFields } from "@/components/people/ContactFields";
+import { OpenItemsField } from "@/components/trackers/OpenItemsField";
 import { contactSchema } from "@/domain/contacts";
 import { dayOf } from "@/domain/days";
 import type { Person } from "@/domain/people";
+import { completionMessage } from "@/domain/trackers";
 import { useLogContact } from "@/hooks/contacts";
-import { useRouteId } from "@/hooks/navigation";
+import { goBack, useRouteId } from "@/hooks/navigation";
 import { usePerson } from "@/hooks/people";
 import { useEditorForm } from "@/hooks/useEditorForm";
 import { useNow } from "@/state/now";
+import { showToast } from "@/state/toast";
 import { Button } from "@/ui/Button";
 import { ScrollBody } from "@/ui/ScrollBody";
 
@@ -24,15 +27,22 @@ export default function LogContact(): ReactNode {
 function LogContactForm({ person }: { person: Person }): ReactNode {
   const now = useNow();
   const logContact = useLogContact();
+  const [doneItemIds, setDoneItemIds] = useState<string[]>([]);
   const form = useEditorForm({
     schema: contactSchema(dayOf(now)),
     initial: { at: now, kind: "call", warmth: 4, note: "" },
-    save: (details) => logContact(person.id, details),
+    save: (details) => logContact(person.id, details, doneItemIds),
+    hasOtherChanges: doneItemIds.length > 0,
+    onSaved: ({ completions }) => {
+      if (completions.length > 0) showToast(completions.map(completionMessage).join("\n"));
+      goBack();
+    },
   });
   return (
     <Page overline={person.name} title="Log contact">
       <ScrollBody footer={<Button label="Save" onPress={form.submit} />}>
         <ContactFields control={form.control} />
+        <OpenItemsField personId={person.id} tickedIds={doneItemIds} onChange={setDoneItemIds} />
       </ScrollBody>
     </Page>
   );

@@ -1,18 +1,15 @@
 import type { ReactNode } from "react";
 import { LoadedPage } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
-import { type Stage, stageLabels, stageMeanings, STAGES } from "@/domain/people";
+import { type Stage, stageLabels, stageMeanings } from "@/domain/people";
 import { useCloseScreen, useRouteId } from "@/hooks/navigation";
 import { useChangeStage, usePerson } from "@/hooks/people";
 import { ChoiceList } from "@/ui/ChoiceList";
+import { optionsOf } from "@/ui/options";
 import { ScrollBody } from "@/ui/ScrollBody";
 import { Text } from "@/ui/Text";
 
-const OPTIONS = STAGES.map((value) => ({
-  value,
-  label: stageLabels[value],
-  detail: stageMeanings[value],
-}));
+const OPTIONS = optionsOf(stageLabels, stageMeanings);
 
 export default function ChangeStage(): ReactNode {
   const id = useRouteId();

@@ -1,0 +1,95 @@
+import type { ReactNode } from "react";
+import { Controller } from "react-hook-form";
+import { InstantField } from "@/components/common/InstantField";
+import { LoadedPage } from "@/components/common/Loaded";
+import { Page } from "@/components/common/Page";
+import { doneLabels, itemSchema, type Tracker, type TrackerItem } from "@/domain/trackers";
+import { goBack, useRouteId } from "@/hooks/navigation";
+import { useDeleteItem, useEditItem, useItem, useMoveItem } from "@/hooks/trackerItems";
+import { useEditorForm } from "@/hooks/useEditorForm";
+import { useToday } from "@/state/now";
+import { Button } from "@/ui/Button";
+import { FormText } from "@/ui/FormText";
+import { Row } from "@/ui/Layout";
+import { ScrollBody } from "@/ui/ScrollBody";
+import { Section } from "@/ui/Section";
+
+export default function EditItem(): ReactNode {
+  return (
+    <LoadedPage query={useItem(useRouteId())} noun="item">
+      {(found) => <EditItemForm {...found} />}
+    </LoadedPage>
+  );
+}
+
+function EditItemForm({ item, tracker }: { item: TrackerItem; tracker: Tracker }): ReactNode {
+  const { id, position } = item;
+  const editItem = useEditItem();
+  const moveItem = useMoveItem();
+  const deleteItem = useDeleteItem();
+  const form = useEditorForm({
+    schema: itemSchema(useToday(), item.doneAt),
+    initial: item,
+    save: (details) => editItem(id, details),
+  });
+
+  async function deleteAndLeave(): Promise<void> {
+    if (await deleteItem(id)) form.leave(goBack);
+  }
+
+  return (
+    <Page overline={tracker.title} title="Edit item">
+      <ScrollBody footer={<Button label="Save" onPress={form.submit} />}>
+        <FormText control={form.control} name="text" label="Item" multiline />
+        {item.doneAt && (
+          <>
+            <Controller
+              control={form.control}
+              name="doneAt"
+              render={({ field, fieldState }) => (
+                <InstantField
+                  label={`${doneLabels[tracker.kind]} on`}
+                  value={field.value}
+                  error={fieldState.error?.message}
+                  onChange={field.onChange}
+                />
+              )}
+            />
+            <FormText
+              control={form.control}
+              name="outcome"
+              label="How it went"
+              placeholder="A line to remember it by"
+            />
+          </>
+        )}
+        <Section title={`Place ${position + 1} of ${tracker.total}`}>
+          <Row gap="small" wrap>
+            <Button
+              label="Move up"
+              icon="arrow-up"
+              emphasis="quiet"
+              grow
+              disabled={position === 0}
+              onPress={() => moveItem(id, position - 1)}
+            />
+            <Button
+              label="Move down"
+              icon="arrow-down"
+              emphasis="quiet"
+              grow
+              disabled={position === tracker.total - 1}
+              onPress={() => moveItem(id, position + 1)}
+            />
+          </Row>
+        </Section>
+        <Button
+          label="Delete item"
+          icon="trash-outline"
+          emphasis="danger"
+          onPress={deleteAndLeave}
+        />
+      </ScrollBody>
+    </Page>
+  );
+}

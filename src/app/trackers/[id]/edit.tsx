@@ -1,0 +1,44 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { DeleteButton } from "@/components/common/DeleteButton";
+import { LoadedPage } from "@/components/common/Loaded";
+import { Page } from "@/components/common/Page";
+import { TrackerFields } from "@/components/trackers/TrackerFields";
+import { type Tracker, trackerSchema } from "@/domain/trackers";
+import { useRouteId } from "@/hooks/navigation";
+import { useDeleteTracker, useEditTracker, useTracker } from "@/hooks/trackers";
+import { useEditorForm } from "@/hooks/useEditorForm";
+import { Button } from "@/ui/Button";
+import { ScrollBody } from "@/ui/ScrollBody";
+
+export default function EditTracker(): ReactNode {
+  return (
+    <LoadedPage query={useTracker(useRouteId())} noun="tracker">
+      {(tracker) => <EditTrackerForm {...tracker} />}
+    </LoadedPage>
+  );
+}
+
+function EditTrackerForm({ id, title, kind, personId }: Tracker): ReactNode {
+  const editTracker = useEditTracker();
+  const deleteTracker = useDeleteTracker();
+  const form = useEditorForm({
+    schema: trackerSchema,
+    initial: { title, kind, personId },
+    save: (details) => editTracker(id, details),
+  });
+  return (
+    <Page overline="Edit" title={title}>
+      <ScrollBody footer={<Button label="Save" onPress={form.submit} />}>
+        <TrackerFields control={form.control} />
+        <DeleteButton
+          noun="tracker"
+          consequence="All of its items go with it, ticked or not."
+          action={() => deleteTracker(id)}
+          // Back past the tracker's own page, to wherever it was opened from.
+          onDone={() => form.leave(() => router.dismiss(2))}
+        />
+      </ScrollBody>
+    </Page>
+  );
+}

@@ -1,0 +1,76 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { addItems } from "@/actions/trackers/addItems";
+import { deleteItem } from "@/actions/trackers/deleteItem";
+import { editItem } from "@/actions/trackers/editItem";
+import { moveItem } from "@/actions/trackers/moveItem";
+import { tickItem } from "@/actions/trackers/tickItem";
+import { undoDeleteItem } from "@/actions/trackers/undoDeleteItem";
+import { findItem, listOpenItemsFor } from "@/db/trackerItems";
+import { findTracker } from "@/db/trackers";
+import {
+  completionMessage,
+  type Tracker,
+  type TrackerItem,
+  type TrackerWithItems,
+} from "@/domain/trackers";
+import { useServices } from "@/state/ServicesProvider";
+import { showToast } from "@/state/toast";
+import { trackerKey } from "./trackers";
+import { type Bound, useAction } from "./useAction";
+import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
+
+export function useItem(id: string): JournalQuery<{ item: TrackerItem; tracker: Tracker }> {
+  return useJournalQuery(["item", id], async (tx) => {
+    const item = await findItem(tx, id);
+    const tracker = item && (await findTracker(tx, item.trackerId));
+    return item && tracker && { item, tracker };
+  });
+}
+
+export function useOpenItems(personId: string): JournalQuery<TrackerItem[]> {
+  return useJournalQuery(["open-items", personId], (tx) => listOpenItemsFor(tx, personId));
+}
+
+export const useAddItems = (): Bound<typeof addItems> => useAction(addItems);
+export const useEditItem = (): Bound<typeof editItem> => useAction(editItem);
+export const useMoveItem = (): Bound<typeof moveItem> => useAction(moveItem);
+
+export function useTickItem(): (itemId: string, isDone: boolean) => Promise<void> {
+  const { device } = useServices();
+  const tick = useAction(tickItem);
+  return async (itemId, isDone) => {
+    if (isDone) device.lightHaptic();
+    const outcome = await tick(itemId, isDone);
+    if (outcome.ok && outcome.value) showToast(completionMessage(outcome.value));
+  };
+}
+
+/** Shows the new order before it is saved, so that a dropped item does not jump back first. */
+export function useDropItem(tracker: TrackerWithItems): (from: number, to: number) => void {
+  const queryClient = useQueryClient();
+  const move = useMoveItem();
+  return (from, to) => {
+    const items = [...tracker.items];
+    const [dropped] = items.splice(from, 1);
+    if (!dropped) return;
+    items.splice(to, 0, dropped);
+    queryClient.setQueryData(trackerKey(tracker.id), { ...tracker, items });
+    void move(dropped.id, to);
+  };
+}
+
+/** Deletes at once, and offers Undo. Returns whether it was deleted. */
+export function useDeleteItem(): (itemId: string) => Promise<boolean> {
+  const remove = useAction(deleteItem);
+  const undo = useAction(undoDeleteItem);
+  return async (itemId) => {
+    const outcome = await remove(itemId);
+    if (!outcome.ok) return false;
+    const { item, completion } = outcome.value;
+    const message = completion
+      ? `Item deleted. “${completion.title}” is complete.`
+      : "Item deleted";
+    showToast(message, { label: "Undo", onPress: () => undo(item) });
+    return true;
+  };
+}
