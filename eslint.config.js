@@ -115,8 +115,11 @@ module.exports = defineConfig([
       ],
     },
   },
-  // A stand-in answers at once, but keeps the asynchronous shape of the real service.
-  { files: ["dev/**/*.{ts,tsx}"], rules: { "@typescript-eslint/require-await": "off" } },
+  // A service may answer at once, and still has to keep the asynchronous shape of its interface.
+  {
+    files: ["{dev,src/platform}/**/*.{ts,tsx}"],
+    rules: { "@typescript-eslint/require-await": "off" },
+  },
   {
     files: ["test/**/*.{js,ts,tsx}"],
     ignores: ["test/browser/**"],

@@ -6,6 +6,7 @@ import { addDays } from "date-fns/addDays";
 import Storage from "expo-sqlite/kv-store";
 import { Platform } from "react-native";
 import { loadSample } from "./sample/loadSample";
+import { findPicture } from "./sample/pictures";
 import { createBrowserServices } from "./standIns/browserServices";
 import { createMemoryScheduler, type MemoryScheduler } from "./standIns/memoryScheduler";
 
@@ -15,9 +16,10 @@ const KNOBS_KEY = "dev-knobs";
 export interface Knobs {
   daysAhead: number;
   notifications: PermissionState;
+  allowsPhotos: boolean;
 }
 
-const DEFAULT_KNOBS: Knobs = { daysAhead: 0, notifications: "granted" };
+const DEFAULT_KNOBS: Knobs = { daysAhead: 0, notifications: "granted", allowsPhotos: true };
 
 export interface DevJournal {
   services: Services & { reminders: MemoryScheduler };
@@ -31,10 +33,15 @@ export async function openDevJournal(): Promise<DevJournal> {
   const saved = await Storage.getItemAsync(KNOBS_KEY);
   const knobs = { ...DEFAULT_KNOBS, ...(JSON.parse(saved ?? "{}") as Partial<Knobs>) };
   const clock = { now: () => addDays(new Date(), knobs.daysAhead) };
+  const host = await openHostServices();
   const services = {
-    ...(await openHostServices()),
+    ...host,
     clock,
     reminders: createMemoryScheduler(clock),
+    photoLibrary: {
+      ...host.photoLibrary,
+      requestAccess: async () => knobs.allowsPhotos && host.photoLibrary.requestAccess(),
+    },
   };
   services.reminders.setPermission(knobs.notifications);
 
@@ -54,7 +61,7 @@ export async function openDevJournal(): Promise<DevJournal> {
 
   async function resetToSample(): Promise<void> {
     await resetToFirstRun();
-    await loadSample(services);
+    await loadSample(services, findPicture);
   }
 
   if (saved === null) await resetToSample();

@@ -19,5 +19,9 @@ export function commandsFor({ knobs, turn, ...journal }: DevJournal): Command[] 
       label: notifies ? "Deny notifications" : "Grant notifications",
       change: () => turn({ notifications: notifies ? "denied" : "granted" }),
     },
+    {
+      label: knobs.allowsPhotos ? "Deny photos" : "Grant photos",
+      change: () => turn({ allowsPhotos: !knobs.allowsPhotos }),
+    },
   ];
 }

@@ -3,11 +3,12 @@ import { updateDeviceState } from "@/db/deviceState";
 import type { Services } from "@/services/services";
 import { createMemoryScheduler } from "../standIns/memoryScheduler";
 import { addSamplePeople } from "./addSamplePeople";
+import { addSamplePhotos } from "./addSamplePhotos";
 import { addSampleTrackers } from "./addSampleTrackers";
-import { createStory } from "./story";
+import { createStory, type FindPicture } from "./story";
 
 /** Lives through a year in an empty journal, by the app's own actions and in one transaction. */
-export function loadSample(services: Services): Promise<void> {
+export function loadSample(services: Services, findPicture: FindPicture): Promise<void> {
   // The past has no notifications. The next launch schedules those that are still to come.
   const reminders = createMemoryScheduler(services.clock);
   reminders.setPermission("denied");
@@ -20,6 +21,7 @@ export function loadSample(services: Services): Promise<void> {
     });
     await addSamplePeople(story);
     await addSampleTrackers(story);
+    await addSamplePhotos(story, findPicture);
     await finishWelcome(story.back(0));
     await updateDeviceState(tx, { scoredOn: null });
   });

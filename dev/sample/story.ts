@@ -2,6 +2,9 @@ import { dayOf, instantOn } from "@/domain/days";
 import type { Services } from "@/services/services";
 import { createStoppedClock } from "../standIns/stoppedClock";
 
+export type PictureName = "coast" | "dunes" | "dusk" | "garden" | "night";
+export type FindPicture = (name: PictureName) => Promise<string>;
+
 /** What the parts of the sample share. */
 export interface Story {
   /** The services, with the clock set back by this many days. */

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { openDatabase } from "@/db/database";
 import type { Services } from "@/services/services";
 import { InputDatePicker } from "./InputDatePicker";
+import { createEmptyLibrary, createMemoryPhotoStore, type MemoryPhotoStore } from "./memoryPhotos";
 import { createMemoryScheduler, type MemoryScheduler } from "./memoryScheduler";
 import { readMigrations } from "./readMigrations";
 import { type MemoryDriver, openMemoryDriver } from "./sqlJsDriver";
@@ -11,6 +12,7 @@ export interface NodeServices extends Services {
   driver: MemoryDriver;
   clock: StoppedClock;
   reminders: MemoryScheduler;
+  photos: MemoryPhotoStore;
 }
 
 /** An empty journal on real SQLite, with a stand-in for everything else. */
@@ -23,7 +25,8 @@ export async function createNodeServices(now: Date | string): Promise<NodeServic
     clock,
     newId: randomUUID,
     reminders: createMemoryScheduler(clock),
-    photos: { uriOf: (path) => path },
+    photos: createMemoryPhotoStore(),
+    photoLibrary: createEmptyLibrary(),
     device: { confirm: async () => true, openSettings: async () => {}, lightHaptic: () => {} },
     DatePicker: InputDatePicker,
   };

@@ -1,4 +1,6 @@
 import type { Services } from "@/services/services";
+import { sweepPhotoFiles } from "./photos/photoFiles";
+import { recoverPickedPhotos } from "./photos/recoverPickedPhotos";
 import { syncNotifications } from "./reminders/syncNotifications";
 import { retriedLater } from "./retriedLater";
 
@@ -8,4 +10,13 @@ export type Occasion = "launch" | "return";
 export async function tidyUp(services: Services, occasion: Occasion): Promise<void> {
   await syncNotifications(services, { renewAll: occasion === "launch" });
   await retriedLater(services.db.purgeLog());
+  // On a return, the caches may hold what the user has just picked.
+  if (occasion === "return") return;
+
+  await retriedLater(sweepPhotoFiles(services));
+  try {
+    await recoverPickedPhotos(services);
+  } finally {
+    await retriedLater(services.photos.clearCaches());
+  }
 }

@@ -43,6 +43,11 @@ function Routes({ welcomed }: { welcomed: boolean }): ReactNode {
     <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.base } }}>
       <Stack.Protected guard={welcomed}>
         <Stack.Screen name="(tabs)" />
+        {/* A swipe in the slideshow skips a photo, so it must not also go back. */}
+        <Stack.Screen
+          name="slideshow/[id]"
+          options={{ animation: "fade", gestureEnabled: false }}
+        />
       </Stack.Protected>
       <Stack.Protected guard={!welcomed}>
         <Stack.Screen name="welcome" />

@@ -20,8 +20,8 @@ export function existing<Found>(record: Found | null | undefined, noun: string):
   return record;
 }
 
-// Only the innermost error is read: the query errors around it quote the user's own text.
-function isStorageFull(error: unknown): boolean {
+/** Only the innermost error is read: the query errors around it quote the user's own text. */
+export function isStorageFull(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   if (error.cause) return isStorageFull(error.cause);
   return /disk is full|no space left|enough space/i.test(error.message);

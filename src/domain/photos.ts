@@ -1,6 +1,10 @@
-import type { DateText } from "./days";
+import { z } from "zod";
+import { type DateText, isDateText } from "./days";
+import { optionalLine } from "./text";
 
 export const PHOTO_OWNER_TYPES = ["person", "archive"] as const;
+export const PHOTO_FOLDER = "photos";
+export const MAX_PHOTO_EDGE = 2048;
 export const CAPTION_LIMIT = 280;
 
 export interface PhotoOwner {
@@ -8,12 +12,37 @@ export interface PhotoOwner {
   ownerId: string;
 }
 
-export interface Photo extends PhotoOwner {
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface PhotoDetails {
+  caption: string;
+  takenAt: DateText | null;
+}
+
+export interface PhotoFile {
   id: string;
   /** Relative to the journal's folder: `photos/<name>.jpg`. Several rows may share one file. */
   fileUri: string;
-  width: number;
-  height: number;
-  caption: string;
+}
+
+export type Photo = PhotoFile & PhotoOwner & PhotoDetails & Size;
+
+/** A temporary copy of a photo in the phone's library. */
+export interface PickedPhoto {
+  uri: string;
   takenAt: DateText | null;
+}
+
+export const photoSchema: z.ZodType<PhotoDetails, PhotoDetails> = z.object({
+  caption: optionalLine(CAPTION_LIMIT),
+  takenAt: z.string().refine(isDateText, "Choose a real date.").nullable(),
+});
+
+/** EXIF writes `2019:07:14 18:02:33`. It may be missing, or all zeros. */
+export function readExifDate(value: unknown): DateText | null {
+  const date = typeof value === "string" ? value.slice(0, 10).replaceAll(":", "-") : "";
+  return isDateText(date) ? date : null;
 }

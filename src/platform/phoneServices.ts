@@ -1,11 +1,13 @@
 import { randomUUID } from "expo-crypto";
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, Paths } from "expo-file-system";
 import { openDatabase } from "@/db/database";
 import { migrations } from "@/db/migrations";
 import type { Services } from "@/services/services";
 import { phoneDevice } from "./device";
 import { createReminderScheduler } from "./notifications";
 import { PhoneDatePicker } from "./PhoneDatePicker";
+import { phonePhotoLibrary } from "./photoLibrary";
+import { createPhotoStore } from "./photoStore";
 import { openSqliteDriver } from "./sqliteDriver";
 
 /** The real services, over a journal that lives in one folder of the app's documents. */
@@ -17,7 +19,8 @@ export async function createPhoneServices(folderName = "journal"): Promise<Servi
     clock: { now: () => new Date() },
     newId: randomUUID,
     reminders: await createReminderScheduler(),
-    photos: { uriOf: (path) => new File(folder, path).uri },
+    photos: createPhotoStore(folder),
+    photoLibrary: phonePhotoLibrary,
     device: phoneDevice,
     DatePicker: PhoneDatePicker,
   };

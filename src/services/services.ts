@@ -2,6 +2,7 @@ import type { Database } from "@/db/database";
 import type { Clock } from "./clock";
 import type { DatePicker } from "./datePicker";
 import type { Device } from "./device";
+import type { PhotoLibrary } from "./photoLibrary";
 import type { PhotoStore } from "./photoStore";
 import type { ReminderScheduler } from "./reminderScheduler";
 
@@ -12,6 +13,7 @@ export interface Services {
   newId: () => string;
   reminders: ReminderScheduler;
   photos: PhotoStore;
+  photoLibrary: PhotoLibrary;
   device: Device;
   DatePicker: DatePicker;
 }

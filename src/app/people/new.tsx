@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
 import { LoadedPage } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
+import { CoverField } from "@/components/people/CoverField";
 import { PersonFields } from "@/components/people/PersonFields";
 import { personSchema } from "@/domain/people";
 import { goBack } from "@/hooks/navigation";
 import { useAddPerson } from "@/hooks/people";
 import { useSettings } from "@/hooks/settings";
+import { useCoverChoice } from "@/hooks/useCoverChoice";
 import { useEditorForm } from "@/hooks/useEditorForm";
 import { useToday } from "@/state/now";
 import { filterPeople } from "@/state/peopleView";
@@ -21,6 +23,8 @@ export default function NewPerson(): ReactNode {
 }
 
 function NewPersonForm({ reminderDays }: { reminderDays: number }): ReactNode {
+  const addPerson = useAddPerson();
+  const cover = useCoverChoice();
   const form = useEditorForm({
     schema: personSchema(useToday()),
     initial: {
@@ -31,7 +35,12 @@ function NewPersonForm({ reminderDays }: { reminderDays: number }): ReactNode {
       birthday: null,
       notes: "",
     },
-    save: useAddPerson(),
+    hasOtherChanges: cover.picked !== undefined,
+    async save(details) {
+      const outcome = await addPerson(details);
+      if (outcome.ok) await cover.saveFor(outcome.value.id);
+      return outcome;
+    },
     onSaved: () => {
       // A filter could hide the person who was just added.
       filterPeople("all");
@@ -41,6 +50,7 @@ function NewPersonForm({ reminderDays }: { reminderDays: number }): ReactNode {
   return (
     <Page overline="Someone who matters" title="Add a person">
       <ScrollBody footer={<Button label="Save" onPress={form.submit} />}>
+        <CoverField cover={cover} />
         <PersonFields control={form.control} />
       </ScrollBody>
     </Page>

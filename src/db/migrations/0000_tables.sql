@@ -1,3 +1,19 @@
+CREATE TABLE `interactions` (
+	`sequence` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`person_id` text NOT NULL,
+	`at` integer NOT NULL,
+	`kind` text NOT NULL,
+	`warmth` integer NOT NULL,
+	`note` text NOT NULL,
+	FOREIGN KEY (`person_id`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "interactions_kind" CHECK("interactions"."kind" in ('call', 'message', 'visit', 'letter', 'other')),
+	CONSTRAINT "interactions_warmth" CHECK("interactions"."warmth" between 1 and 5),
+	CONSTRAINT "interactions_note" CHECK(length("interactions"."note") between 0 and 2000)
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `interactions_id_unique` ON `interactions` (`id`);--> statement-breakpoint
+CREATE INDEX `interactions_by_person` ON `interactions` (`person_id`,`at`,`sequence`,`warmth`,`kind`);--> statement-breakpoint
 CREATE TABLE `archives` (
 	`id` text PRIMARY KEY NOT NULL,
 	`person_id` text,
@@ -18,30 +34,6 @@ CREATE TABLE `archives` (
 --> statement-breakpoint
 CREATE INDEX `archives_by_person` ON `archives` (`person_id`,`finished_at`);--> statement-breakpoint
 CREATE INDEX `archives_by_cover` ON `archives` (`cover_photo_id`);--> statement-breakpoint
-CREATE TABLE `interactions` (
-	`sequence` integer PRIMARY KEY NOT NULL,
-	`id` text NOT NULL,
-	`person_id` text NOT NULL,
-	`at` integer NOT NULL,
-	`kind` text NOT NULL,
-	`warmth` integer NOT NULL,
-	`note` text NOT NULL,
-	FOREIGN KEY (`person_id`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE cascade,
-	CONSTRAINT "interactions_kind" CHECK("interactions"."kind" in ('call', 'message', 'visit', 'letter', 'other')),
-	CONSTRAINT "interactions_warmth" CHECK("interactions"."warmth" between 1 and 5),
-	CONSTRAINT "interactions_note" CHECK(length("interactions"."note") between 0 and 2000)
-);
---> statement-breakpoint
-CREATE UNIQUE INDEX `interactions_id_unique` ON `interactions` (`id`);--> statement-breakpoint
-CREATE INDEX `interactions_by_person` ON `interactions` (`person_id`,`at`,`sequence`,`warmth`,`kind`);--> statement-breakpoint
-CREATE TABLE `hidden_notes` (
-	`person_id` text NOT NULL,
-	`kind` text NOT NULL,
-	`hidden_at` integer NOT NULL,
-	PRIMARY KEY(`person_id`, `kind`),
-	FOREIGN KEY (`person_id`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE cascade
-);
---> statement-breakpoint
 CREATE TABLE `people` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -67,29 +59,6 @@ CREATE TABLE `people` (
 );
 --> statement-breakpoint
 CREATE INDEX `people_by_cover` ON `people` (`cover_photo_id`);--> statement-breakpoint
-CREATE TABLE `score_history` (
-	`person_id` text NOT NULL,
-	`week_start` text NOT NULL,
-	`score` integer NOT NULL,
-	PRIMARY KEY(`person_id`, `week_start`),
-	FOREIGN KEY (`person_id`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE cascade,
-	CONSTRAINT "score_history_score" CHECK("score_history"."score" between 0 and 100)
-);
---> statement-breakpoint
-CREATE TABLE `stage_changes` (
-	`sequence` integer PRIMARY KEY NOT NULL,
-	`id` text NOT NULL,
-	`person_id` text NOT NULL,
-	`from_stage` text NOT NULL,
-	`to_stage` text NOT NULL,
-	`at` integer NOT NULL,
-	FOREIGN KEY (`person_id`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE cascade,
-	CONSTRAINT "stage_changes_from" CHECK("stage_changes"."from_stage" in ('active', 'steady', 'drifting', 'distant', 'farewell')),
-	CONSTRAINT "stage_changes_to" CHECK("stage_changes"."to_stage" in ('active', 'steady', 'drifting', 'distant', 'farewell'))
-);
---> statement-breakpoint
-CREATE UNIQUE INDEX `stage_changes_id_unique` ON `stage_changes` (`id`);--> statement-breakpoint
-CREATE INDEX `stage_changes_by_person` ON `stage_changes` (`person_id`);--> statement-breakpoint
 CREATE TABLE `photos` (
 	`sequence` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
@@ -131,11 +100,43 @@ CREATE UNIQUE INDEX `reminders_by_person` ON `reminders` (`person_id`);--> state
 CREATE INDEX `reminders_by_due_time` ON `reminders` (`due_at`);--> statement-breakpoint
 CREATE INDEX `reminders_by_notify_time` ON `reminders` (`notify_at`,`due_at`);--> statement-breakpoint
 CREATE INDEX `reminders_by_notification` ON `reminders` (`notification_id`);--> statement-breakpoint
+CREATE TABLE `hidden_notes` (
+	`person_id` text NOT NULL,
+	`kind` text NOT NULL,
+	`hidden_at` integer NOT NULL,
+	PRIMARY KEY(`person_id`, `kind`),
+	FOREIGN KEY (`person_id`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `score_history` (
+	`person_id` text NOT NULL,
+	`week_start` text NOT NULL,
+	`score` integer NOT NULL,
+	PRIMARY KEY(`person_id`, `week_start`),
+	FOREIGN KEY (`person_id`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "score_history_score" CHECK("score_history"."score" between 0 and 100)
+);
+--> statement-breakpoint
+CREATE TABLE `stage_changes` (
+	`sequence` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`person_id` text NOT NULL,
+	`from_stage` text NOT NULL,
+	`to_stage` text NOT NULL,
+	`at` integer NOT NULL,
+	FOREIGN KEY (`person_id`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "stage_changes_from" CHECK("stage_changes"."from_stage" in ('active', 'steady', 'drifting', 'distant', 'farewell')),
+	CONSTRAINT "stage_changes_to" CHECK("stage_changes"."to_stage" in ('active', 'steady', 'drifting', 'distant', 'farewell'))
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `stage_changes_id_unique` ON `stage_changes` (`id`);--> statement-breakpoint
+CREATE INDEX `stage_changes_by_person` ON `stage_changes` (`person_id`);--> statement-breakpoint
 CREATE TABLE `device_state` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`welcomed` integer DEFAULT false NOT NULL,
 	`scored_on` text,
 	`notifications_allowed` integer DEFAULT false NOT NULL,
+	`picking_for` text,
 	`last_backup_at` integer,
 	CONSTRAINT "device_state_single_row" CHECK("device_state"."id" = 1)
 );

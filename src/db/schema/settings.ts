@@ -1,6 +1,7 @@
 import { sql } from "drizzle-orm";
 import { check, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import { REMINDER_DAYS } from "@/domain/people";
+import type { PhotoOwner } from "@/domain/photos";
 import { SLIDE_SECONDS } from "@/domain/settings";
 import { isBetween } from "./checks";
 
@@ -35,6 +36,8 @@ export const deviceState = sqliteTable(
     scoredOn: text(),
     /** The permission as last seen, which tells whether a reminder fell due while it was denied. */
     notificationsAllowed: integer({ mode: "boolean" }).notNull().default(false),
+    /** Whose photos the library was last opened for, in case Android kills the app meanwhile. */
+    pickingFor: text({ mode: "json" }).$type<PhotoOwner>(),
     lastBackupAt: integer({ mode: "timestamp_ms" }),
   },
   (table) => [check("device_state_single_row", sql`${table.id} = 1`)],

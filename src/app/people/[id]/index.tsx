@@ -5,6 +5,7 @@ import { Page } from "@/components/common/Page";
 import { PersonFacts } from "@/components/people/PersonFacts";
 import { PersonSummary } from "@/components/people/PersonSummary";
 import { Timeline } from "@/components/people/Timeline";
+import { PersonPhotos } from "@/components/photos/PersonPhotos";
 import { PersonSuggestion } from "@/components/reports/SuggestionCard";
 import { PersonTrackers } from "@/components/trackers/PersonTrackers";
 import { type Person, relationshipLabels } from "@/domain/people";
@@ -32,6 +33,7 @@ export default function PersonPage(): ReactNode {
             <PersonSummary person={person} />
             <PersonSuggestion personId={id} />
             <PersonFacts person={person} />
+            <PersonPhotos personId={id} />
             <PersonTrackers personId={id} />
           </Timeline>
         </Page>

@@ -1,19 +1,21 @@
-import { Image } from "expo-image";
+import { Image, type ImageContentFit } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { useServices } from "@/state/ServicesProvider";
 
 interface Props {
-  path: string;
+  uri: string;
+  fit?: ImageContentFit | undefined;
 }
 
 /** Fills its parent. It is cached in memory only, so that no copy outlives the photo. */
-export function PhotoImage({ path }: Props): ReactNode {
-  const { photos } = useServices();
+export function Picture({ uri, fit = "cover" }: Props): ReactNode {
   return (
     <Image
-      source={photos.uriOf(path)}
-      recyclingKey={path}
+      testID="picture"
+      alt=""
+      source={uri}
+      recyclingKey={uri}
+      contentFit={fit}
       cachePolicy="memory"
       style={StyleSheet.absoluteFill}
     />

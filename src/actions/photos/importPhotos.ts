@@ -1,0 +1,59 @@
+import { insertPhotos, updateCover } from "@/db/photos";
+import { isStorageFull, Refusal } from "@/domain/failures";
+import { PHOTO_FOLDER, type PhotoOwner, type PickedPhoto } from "@/domain/photos";
+import type { OnProgress } from "@/domain/progress";
+import { counted } from "@/domain/wording";
+import type { Services } from "@/services/services";
+import { retriedLater } from "../retriedLater";
+import { withPhotoFiles } from "./photoFiles";
+
+export interface ImportOptions {
+  onProgress?: OnProgress;
+  asCover?: boolean;
+}
+
+/** Saves photos one at a time and returns their ids. If any fail, it says how many were saved. */
+export async function importPhotos(
+  services: Services,
+  owner: PhotoOwner,
+  picked: PickedPhoto[],
+  { onProgress, asCover = false }: ImportOptions = {},
+): Promise<string[]> {
+  const savedIds: string[] = [];
+  const shortfall = (cause: string): Refusal =>
+    new Refusal(`Saved ${savedIds.length} of ${counted(picked.length, "photo")}. ${cause}`);
+
+  for (const [index, photo] of picked.entries()) {
+    onProgress?.({ current: index + 1, total: picked.length });
+    try {
+      savedIds.push(await withPhotoFiles(() => importPhoto(services, owner, photo, asCover)));
+    } catch (error) {
+      if (isStorageFull(error)) throw shortfall("Your phone’s storage is full.");
+    }
+  }
+  if (savedIds.length < picked.length)
+    throw shortfall(`${picked.length - savedIds.length} could not be read or stored.`);
+  return savedIds;
+}
+
+async function importPhoto(
+  services: Services,
+  owner: PhotoOwner,
+  { uri, takenAt }: PickedPhoto,
+  asCover: boolean,
+): Promise<string> {
+  const id = services.newId();
+  const fileUri = `${PHOTO_FOLDER}/${id}.jpg`;
+  try {
+    const size = await services.photos.importImage(uri, fileUri);
+    const row = { ...owner, ...size, id, fileUri, takenAt, createdAt: services.clock.now() };
+    await services.db.write(async (tx) => {
+      await insertPhotos(tx, [row]);
+      if (asCover) await updateCover(tx, owner, id);
+    });
+    return id;
+  } catch (error) {
+    await retriedLater(services.photos.remove(fileUri));
+    throw error;
+  }
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from "react";
+import { Controller } from "react-hook-form";
+import { DateTextField } from "@/components/common/DateTextField";
+import { DeleteButton } from "@/components/common/DeleteButton";
+import { LoadedPage } from "@/components/common/Loaded";
+import { Page } from "@/components/common/Page";
+import { PhotoFrame } from "@/components/photos/PhotoFrame";
+import { type Photo, photoSchema } from "@/domain/photos";
+import { goBack, useRouteId } from "@/hooks/navigation";
+import { useChooseCover, useEditPhoto, usePhoto, useRemovePhoto } from "@/hooks/photos";
+import { useEditorForm } from "@/hooks/useEditorForm";
+import { showToast } from "@/state/toast";
+import { radius } from "@/theme/metrics";
+import { Button, TextButton } from "@/ui/Button";
+import { FormText } from "@/ui/FormText";
+import { ScrollBody } from "@/ui/ScrollBody";
+
+export default function PhotoPage(): ReactNode {
+  return (
+    <LoadedPage query={usePhoto(useRouteId())} noun="photo">
+      {(photo) => <PhotoForm photo={photo} />}
+    </LoadedPage>
+  );
+}
+
+function PhotoForm({ photo }: { photo: Photo }): ReactNode {
+  const editPhoto = useEditPhoto();
+  const chooseCover = useChooseCover();
+  const removePhoto = useRemovePhoto();
+  const form = useEditorForm({
+    schema: photoSchema,
+    initial: photo,
+    save: (details) => editPhoto(photo.id, details),
+  });
+
+  async function makeCover(): Promise<void> {
+    if ((await chooseCover(photo.id)).ok) showToast("This is now the cover");
+  }
+
+  return (
+    <Page title="Photo">
+      <ScrollBody footer={<Button label="Save" onPress={form.submit} />}>
+        <PhotoFrame
+          photo={photo}
+          fit="contain"
+          style={{
+            aspectRatio: Math.max(0.75, Math.min(photo.width / photo.height, 3)),
+            borderRadius: radius.card,
+          }}
+        />
+        <FormText control={form.control} name="caption" label="Caption" placeholder="Optional" />
+        <Controller
+          control={form.control}
+          name="takenAt"
+          render={({ field }) => (
+            <>
+              <DateTextField label="Date taken" value={field.value} onChange={field.onChange} />
+              {field.value !== null && (
+                <TextButton label="Clear the date" onPress={() => field.onChange(null)} />
+              )}
+            </>
+          )}
+        />
+        <Button label="Use as cover" icon="image-outline" emphasis="quiet" onPress={makeCover} />
+        <DeleteButton
+          verb="Remove"
+          noun="photo"
+          consequence={`It is removed from this ${photo.ownerType} only. Your phone’s library is not changed.`}
+          action={() => removePhoto(photo.id)}
+          onDone={() => form.leave(goBack)}
+        />
+      </ScrollBody>
+    </Page>
+  );
+}

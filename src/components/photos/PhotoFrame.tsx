@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import type { PhotoFile } from "@/domain/photos";
+import { useRemovePhoto } from "@/hooks/photos";
+import { useServices } from "@/state/ServicesProvider";
+import { space } from "@/theme/metrics";
+import { themedStyles } from "@/theme/themed";
+import { Icon } from "@/ui/Icon";
+import { Picture } from "@/ui/Picture";
+import { Text } from "@/ui/Text";
+import { Touchable } from "@/ui/Touchable";
+
+interface Props {
+  photo: PhotoFile;
+  fit?: "contain";
+  style: StyleProp<ViewStyle>;
+  /** Lies over the picture. */
+  children?: ReactNode;
+}
+
+/** A photo, or the placeholder if its file is gone. */
+export function PhotoFrame({ photo, fit, style, children }: Props): ReactNode {
+  const { photos } = useServices();
+  return (
+    <View style={[useStyles().frame, style]}>
+      {photos.exists(photo.fileUri) ? (
+        <>
+          <Picture uri={photos.uriOf(photo.fileUri)} fit={fit} />
+          {children}
+        </>
+      ) : (
+        <MissingPhoto id={photo.id} />
+      )}
+    </View>
+  );
+}
+
+function MissingPhoto({ id }: { id: string }): ReactNode {
+  const { device } = useServices();
+  const removePhoto = useRemovePhoto();
+
+  async function askAndRemove(): Promise<void> {
+    const message = "Its file is no longer on this phone. Its caption and date will go too.";
+    if (await device.confirm({ title: "Remove this photo?", message, confirmLabel: "Remove" }))
+      await removePhoto(id);
+  }
+
+  return (
+    <Touchable aria-label="Remove missing photo" onPress={askAndRemove} style={useStyles().missing}>
+      <Icon name="image-outline" size={18} color="secondary" />
+      <Text variant="tab" color="secondary" maxFontSizeMultiplier={1.2}>
+        Missing
+      </Text>
+      <Text variant="chip" maxFontSizeMultiplier={1.2}>
+        Remove
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: { overflow: "hidden", backgroundColor: colors.well },
+  missing: { ...StyleSheet.absoluteFill, alignItems: "center", padding: space.tiny },
+}));

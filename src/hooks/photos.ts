@@ -1,0 +1,67 @@
+import { router } from "expo-router";
+import { useState } from "react";
+import { addPhotos } from "@/actions/photos/addPhotos";
+import { chooseCover } from "@/actions/photos/chooseCover";
+import { editPhoto } from "@/actions/photos/editPhoto";
+import { pickPhotos } from "@/actions/photos/pickPhotos";
+import { removePhoto } from "@/actions/photos/removePhoto";
+import { findPhoto, listPhotos } from "@/db/photos";
+import { readSettings } from "@/db/settings";
+import type { Photo, PhotoOwner, PickedPhoto } from "@/domain/photos";
+import type { Progress } from "@/domain/progress";
+import { useServices } from "@/state/ServicesProvider";
+import { type Bound, useAction } from "./useAction";
+import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
+
+export function usePhotos(ownerId: string): JournalQuery<Photo[]> {
+  return useJournalQuery(["photos", ownerId], (tx) => listPhotos(tx, ownerId));
+}
+
+export function usePhoto(id: string): JournalQuery<Photo> {
+  return useJournalQuery(["photo", id], (tx) => findPhoto(tx, id));
+}
+
+export function useCanPlay(ownerId: string): boolean {
+  const store = useServices().photos;
+  return usePhotos(ownerId).data?.some(({ fileUri }) => store.exists(fileUri)) ?? false;
+}
+
+export function useSlides(ownerId: string): JournalQuery<{ photos: Photo[]; seconds: number }> {
+  const store = useServices().photos;
+  return useJournalQuery(["slides", ownerId], async (tx) => ({
+    photos: (await listPhotos(tx, ownerId)).filter(({ fileUri }) => store.exists(fileUri)),
+    seconds: (await readSettings(tx)).slideSeconds,
+  }));
+}
+
+export const useEditPhoto = (): Bound<typeof editPhoto> => useAction(editPhoto);
+export const useRemovePhoto = (): Bound<typeof removePhoto> => useAction(removePhoto);
+export const useChooseCover = (): Bound<typeof chooseCover> => useAction(chooseCover);
+
+/** Opens the phone's library, or the page that explains why it cannot be opened. */
+export function usePickPhotos(): (owner: PhotoOwner | null) => Promise<PickedPhoto[]> {
+  const pick = useAction(pickPhotos);
+  return async (owner) => {
+    const outcome = await pick(owner);
+    if (!outcome.ok) return [];
+    if (outcome.value !== "denied") return outcome.value;
+    router.navigate("/photo-access");
+    return [];
+  };
+}
+
+export function useAddPhotos(owner: PhotoOwner): {
+  add: () => Promise<void>;
+  progress: Progress | null;
+} {
+  const pick = usePickPhotos();
+  const save = useAction(addPhotos);
+  const [progress, setProgress] = useState<Progress | null>(null);
+
+  async function add(): Promise<void> {
+    await save(owner, await pick(owner), { onProgress: setProgress });
+    setProgress(null);
+  }
+
+  return { add, progress };
+}
