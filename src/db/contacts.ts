@@ -1,5 +1,5 @@
-import { and, desc, eq, sql } from "drizzle-orm";
-import type { Contact, ContactDetails } from "@/domain/contacts";
+import { and, count, desc, eq, sql } from "drizzle-orm";
+import type { Contact, ContactDetails, KindCount } from "@/domain/contacts";
 import type { Tx } from "./database";
 import { interactions, people } from "./schema";
 
@@ -24,6 +24,16 @@ export function listContactPage(
 
 export function findContact(tx: Tx, id: string): Promise<Contact | undefined> {
   return tx.select().from(interactions).where(eq(interactions.id, id)).get();
+}
+
+/** The commonest first. */
+export function countContactKinds(tx: Tx, personId: string): Promise<KindCount[]> {
+  return tx
+    .select({ kind: interactions.kind, count: count() })
+    .from(interactions)
+    .where(eq(interactions.personId, personId))
+    .groupBy(interactions.kind)
+    .orderBy(desc(count()), interactions.kind);
 }
 
 export async function insertContact(tx: Tx, contact: Omit<Contact, "sequence">): Promise<void> {

@@ -1,5 +1,5 @@
 import { and, desc, eq, getTableColumns, gte, sql } from "drizzle-orm";
-import type { TrackerItem } from "@/domain/trackers";
+import type { TrackerItem, TrackerKind } from "@/domain/trackers";
 import type { Tx } from "./database";
 import { insertRows } from "./insertRows";
 import { isAmong } from "./isAmong";
@@ -13,17 +13,19 @@ export function listItems(tx: Tx, trackerId: string): Promise<TrackerItem[]> {
     .orderBy(trackerItems.position);
 }
 
+type ItemOfKind = TrackerItem & { kind: TrackerKind };
+
 /** The items in all of a person's trackers. */
-export function listItemsFor(tx: Tx, personId: string): Promise<TrackerItem[]> {
+export function listItemsFor(tx: Tx, personId: string): Promise<ItemOfKind[]> {
   return tx
-    .select(getTableColumns(trackerItems))
+    .select({ ...getTableColumns(trackerItems), kind: trackers.kind })
     .from(trackers)
     .innerJoin(trackerItems, eq(trackerItems.trackerId, trackers.id))
     .where(eq(trackers.personId, personId))
     .orderBy(desc(trackers.createdAt), trackers.id, trackerItems.position);
 }
 
-export async function listOpenItemsFor(tx: Tx, personId: string): Promise<TrackerItem[]> {
+export async function listOpenItemsFor(tx: Tx, personId: string): Promise<ItemOfKind[]> {
   return (await listItemsFor(tx, personId)).filter((item) => item.doneAt === null);
 }
 

@@ -66,8 +66,10 @@ export function planReminder(
   if (facts.stage === "farewell" || facts.hasFarewellDraft) {
     return { ...planned, state: "cancelled", notifyAt: null };
   }
-  if (!current || isPaused(current) || !isEqual(targetOf(current), targetOf(timing))) {
-    return planned;
+  if (!current || !isEqual(targetOf(current), targetOf(timing))) return planned;
+  if (isPaused(current)) {
+    // Someone who has just put a farewell aside should not be told to call a minute later.
+    return isDue(planned, now) ? { ...planned, state: "fired", notifyAt: null } : planned;
   }
 
   // It is the same reminder as before. It never repeats, and only new quiet hours can move it.

@@ -6,9 +6,13 @@ const LINE_ENDS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const CONTROL_CHARACTERS = /[\u0000-\u0008\u000E-\u001F\uFEFF]/g;
 const ONLY_INVISIBLE = /^[\s\u200B-\u200F\u2060]*$/;
 
+export function withoutControls(typed: string): string {
+  return typed.replace(CONTROL_CHARACTERS, "");
+}
+
 /** Text as it is stored: one kind of line end, accents composed, nothing blank at either end. */
 export function tidyText(typed: string): string {
-  const text = typed.replace(LINE_ENDS, "\n").replace(CONTROL_CHARACTERS, "").normalize().trim();
+  const text = withoutControls(typed).replace(LINE_ENDS, "\n").normalize().trim();
   return ONLY_INVISIBLE.test(text) ? "" : text;
 }
 

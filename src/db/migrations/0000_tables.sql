@@ -1,3 +1,14 @@
+CREATE TABLE `archive_notes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`archive_id` text NOT NULL,
+	`date` text NOT NULL,
+	`text` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`archive_id`) REFERENCES `archives`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "archive_notes_text" CHECK(length("archive_notes"."text") between 1 and 2000)
+);
+--> statement-breakpoint
+CREATE INDEX `archive_notes_by_archive` ON `archive_notes` (`archive_id`);--> statement-breakpoint
 CREATE TABLE `interactions` (
 	`sequence` integer PRIMARY KEY NOT NULL,
 	`id` text NOT NULL,
@@ -24,11 +35,15 @@ CREATE TABLE `archives` (
 	`key_dates` text DEFAULT '[]' NOT NULL,
 	`cover_photo_id` text,
 	`tracker_snapshot` text DEFAULT '[]' NOT NULL,
+	`time_together` text,
+	`draft_step` text DEFAULT 'title' NOT NULL,
+	`pending_words` text,
 	`created_at` integer NOT NULL,
 	`finished_at` integer,
 	FOREIGN KEY (`person_id`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE set null,
 	FOREIGN KEY (`cover_photo_id`) REFERENCES `photos`(`id`) ON UPDATE no action ON DELETE set null,
 	CONSTRAINT "archives_reason" CHECK("archives"."reason" in ('died', 'grew-apart', 'moved', 'other')),
+	CONSTRAINT "archives_letter" CHECK("archives"."finished_at" is null or length("archives"."letter") between 0 and 10000),
 	CONSTRAINT "archives_title" CHECK("archives"."finished_at" is null or length("archives"."title") between 1 and 80)
 );
 --> statement-breakpoint

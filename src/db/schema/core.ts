@@ -7,7 +7,15 @@ import {
   sqliteTable,
   text,
 } from "drizzle-orm/sqlite-core";
-import { ARCHIVE_TITLE_LIMIT, FAREWELL_REASONS } from "@/domain/archives";
+import {
+  ARCHIVE_TITLE_LIMIT,
+  type ArchiveWords,
+  DRAFT_STEPS,
+  FAREWELL_REASONS,
+  LETTER_LIMIT,
+} from "@/domain/archives";
+import type { TimeTogether, TrackerSnapshot } from "@/domain/archiveSnapshots";
+import type { KeyDate } from "@/domain/keyDates";
 import {
   NAME_LIMIT,
   PERSON_NOTES_LIMIT,
@@ -59,9 +67,12 @@ export const archives = sqliteTable(
     reason: text({ enum: FAREWELL_REASONS }).notNull().default("other"),
     title: text().notNull().default(""),
     letter: text().notNull().default(""),
-    keyDates: text({ mode: "json" }).notNull().default([]),
+    keyDates: text({ mode: "json" }).$type<KeyDate[]>().notNull().default([]),
     coverPhotoId: text().references((): AnySQLiteColumn => photos.id, { onDelete: "set null" }),
-    trackerSnapshot: text({ mode: "json" }).notNull().default([]),
+    trackerSnapshot: text({ mode: "json" }).$type<TrackerSnapshot>().notNull().default([]),
+    timeTogether: text({ mode: "json" }).$type<TimeTogether>(),
+    draftStep: text({ enum: DRAFT_STEPS }).notNull().default("title"),
+    pendingWords: text({ mode: "json" }).$type<ArchiveWords>(),
     createdAt: integer({ mode: "timestamp_ms" }).notNull(),
     /** Null while the archive is a draft. */
     finishedAt: integer({ mode: "timestamp_ms" }),
@@ -70,6 +81,11 @@ export const archives = sqliteTable(
     index("archives_by_person").on(table.personId, table.finishedAt),
     index("archives_by_cover").on(table.coverPhotoId),
     check("archives_reason", isOneOf(table.reason, FAREWELL_REASONS)),
+    // A draft holds whatever was typed.
+    check(
+      "archives_letter",
+      sql`${table.finishedAt} is null or ${hasLength(table.letter, 0, LETTER_LIMIT)}`,
+    ),
     check(
       "archives_title",
       sql`${table.finishedAt} is null or ${hasLength(table.title, 1, ARCHIVE_TITLE_LIMIT)}`,

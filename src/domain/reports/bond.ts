@@ -2,6 +2,7 @@ import type { ContactLog, DatedContact } from "../contacts";
 import type { Day } from "../days";
 import type { Stage } from "../people";
 import type { PersonProfile } from "../peopleList";
+import { isPaused } from "../reminders";
 
 /** The most gaps that any rule looks at. */
 export const GAPS_CONSIDERED = 10;
@@ -21,6 +22,11 @@ export interface Bond extends Pick<
   hiddenNotes: Partial<Record<string, number>>;
   /** The oldest open item in their Words trackers. */
   oldestUnsaid: { trackerId: string; writtenAt: number } | null;
+}
+
+/** True in farewell, and while a farewell is being written. The app then offers no advice. */
+export function isAtRest({ stage, reminder }: Bond): boolean {
+  return stage === "farewell" || isPaused(reminder);
 }
 
 export interface StageChange {

@@ -1,5 +1,5 @@
 import { type Day, dayOf } from "../days";
-import type { Bond } from "./bond";
+import { type Bond, isAtRest } from "./bond";
 import { backInTouch } from "./notes/backInTouch";
 import { birthdaySoon, missedBirthday } from "./notes/birthdayNotes";
 import { drifting } from "./notes/drifting";
@@ -56,7 +56,7 @@ export function summaryNoteFor(bond: Bond, now: Date): PatternNote | null {
 function noteOfKind(kind: NoteKind, bond: Bond, today: Day, now: Date): PatternNote | null {
   const hiddenAt = bond.hiddenNotes[kind];
   const isHidden = hiddenAt !== undefined && today - dayOf(new Date(hiddenAt)) < HIDDEN_FOR_DAYS;
-  if (isHidden || bond.stage === "farewell") return null;
+  if (isHidden || isAtRest(bond)) return null;
   const finding = RULES[kind](bond, today, now);
   return finding && { ...finding, kind, personId: bond.id };
 }

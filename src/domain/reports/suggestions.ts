@@ -2,7 +2,7 @@ import { type Day, dayOf } from "../days";
 import type { Stage } from "../people";
 import { exactScoreOn, scoreOn } from "../score";
 import { formatSpan } from "../wording";
-import type { Bond } from "./bond";
+import { type Bond, isAtRest } from "./bond";
 
 export const DRIFTING_BELOW = 40;
 const DRIFTING_FOR_DAYS = 14;
@@ -20,7 +20,7 @@ export interface Suggestion {
 export function suggestionFor(bond: Bond, today: Day): Suggestion | null {
   const { stage, log, reminderDays } = bond;
   const latest = log.contacts[0];
-  if (!latest || stage === "farewell" || wasSettledLately(bond, today)) return null;
+  if (!latest || isAtRest(bond) || wasSettledLately(bond, today)) return null;
   const score = scoreOn(today, log, reminderDays);
 
   if (stage !== "distant" && (score < DISTANT_BELOW || restsOnWarmthAlone(bond, today))) {

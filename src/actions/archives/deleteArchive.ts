@@ -1,0 +1,21 @@
+import { deleteArchiveRow, findArchive } from "@/db/archives";
+import { listPhotos } from "@/db/photos";
+import { existing } from "@/domain/failures";
+import type { Services } from "@/services/services";
+import { deleteWithFiles } from "../photos/photoFiles";
+import { replanReminders } from "../reminders/replanReminders";
+import { syncNotifications } from "../reminders/syncNotifications";
+import { retriedLater } from "../retriedLater";
+
+/** Deletes an archive or discards a draft. The person and their stage are left alone. */
+export async function deleteArchive(services: Services, archiveId: string): Promise<void> {
+  await deleteWithFiles(services, async (tx) => {
+    const { personId } = existing(await findArchive(tx, archiveId), "archive");
+    const photos = await listPhotos(tx, archiveId);
+    await deleteArchiveRow(tx, archiveId);
+    if (personId !== null) await replanReminders(services, tx, personId);
+    return photos;
+  });
+  await syncNotifications(services);
+  await retriedLater(services.db.purgeLog());
+}
