@@ -2,6 +2,7 @@ import { finishWelcome } from "@/actions/settings/finishWelcome";
 import { updateDeviceState } from "@/db/deviceState";
 import type { Services } from "@/services/services";
 import { createMemoryScheduler } from "../standIns/memoryScheduler";
+import { addSampleArchives } from "./addSampleArchives";
 import { addSamplePeople } from "./addSamplePeople";
 import { addSamplePhotos } from "./addSamplePhotos";
 import { addSampleTrackers } from "./addSampleTrackers";
@@ -22,6 +23,7 @@ export function loadSample(services: Services, findPicture: FindPicture): Promis
     await addSamplePeople(story);
     await addSampleTrackers(story);
     await addSamplePhotos(story, findPicture);
+    await addSampleArchives(story);
     await finishWelcome(story.back(0));
     await updateDeviceState(tx, { scoredOn: null });
   });

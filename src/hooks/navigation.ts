@@ -1,4 +1,6 @@
-import { router, useLocalSearchParams, useNavigation } from "expo-router";
+import { router, useFocusEffect, useLocalSearchParams, useNavigation } from "expo-router";
+import { useCallback } from "react";
+import { BackHandler, Platform } from "react-native";
 
 /** A screen opened by a link may have nothing behind it. */
 export function goBack(): void {
@@ -12,6 +14,20 @@ export function useCloseScreen(): () => void {
   return () => {
     if (navigation.isFocused()) goBack();
   };
+}
+
+/** Has Android's Back do this in place of leaving the screen. */
+export function useAndroidBack(onBack: () => void): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== "android") return;
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        onBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onBack]),
+  );
 }
 
 /** The `[id]` in the screen's address. */

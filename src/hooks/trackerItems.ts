@@ -31,6 +31,13 @@ export function useOpenItems(personId: string): JournalQuery<TrackerItem[]> {
   return useJournalQuery(["open-items", personId], (tx) => listOpenItemsFor(tx, personId));
 }
 
+export function useUnsaidWords(personId: string): JournalQuery<string[]> {
+  return useJournalQuery(["unsaid-words", personId], async (tx) => {
+    const items = await listOpenItemsFor(tx, personId);
+    return items.filter(({ kind }) => kind === "words").map(({ text }) => text);
+  });
+}
+
 export const useAddItems = (): Bound<typeof addItems> => useAction(addItems);
 export const useEditItem = (): Bound<typeof editItem> => useAction(editItem);
 export const useMoveItem = (): Bound<typeof moveItem> => useAction(moveItem);

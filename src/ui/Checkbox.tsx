@@ -50,6 +50,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.round,
     borderWidth: 1.5,
     borderColor: colors.caption,
+    backgroundColor: colors.card,
   },
   filled: { backgroundColor: colors.active, borderColor: colors.active },
 }));

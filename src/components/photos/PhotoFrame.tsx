@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import type { PhotoFile } from "@/domain/photos";
 import { useRemovePhoto } from "@/hooks/photos";
+import { useConfirmedDelete } from "@/hooks/useConfirmedDelete";
 import { useServices } from "@/state/ServicesProvider";
 import { space } from "@/theme/metrics";
 import { themedStyles } from "@/theme/themed";
@@ -36,14 +37,13 @@ export function PhotoFrame({ photo, fit, style, children }: Props): ReactNode {
 }
 
 function MissingPhoto({ id }: { id: string }): ReactNode {
-  const { device } = useServices();
   const removePhoto = useRemovePhoto();
-
-  async function askAndRemove(): Promise<void> {
-    const message = "Its file is no longer on this phone. Its caption and date will go too.";
-    if (await device.confirm({ title: "Remove this photo?", message, confirmLabel: "Remove" }))
-      await removePhoto(id);
-  }
+  const askAndRemove = useConfirmedDelete({
+    verb: "Remove",
+    noun: "photo",
+    consequence: "Its file is no longer on this phone. Its caption and date will go too.",
+    action: () => removePhoto(id),
+  });
 
   return (
     <Touchable aria-label="Remove missing photo" onPress={askAndRemove} style={useStyles().missing}>

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { CreateArchiveRow, PersonArchives } from "@/components/archives/PersonArchives";
 import { LoadedPage } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
 import { PersonFacts } from "@/components/people/PersonFacts";
@@ -31,10 +32,12 @@ export default function PersonPage(): ReactNode {
         >
           <Timeline personId={id}>
             <PersonSummary person={person} />
+            <PersonArchives personId={id} />
             <PersonSuggestion personId={id} />
             <PersonFacts person={person} />
             <PersonPhotos personId={id} />
             <PersonTrackers personId={id} />
+            <CreateArchiveRow personId={id} />
           </Timeline>
         </Page>
       )}

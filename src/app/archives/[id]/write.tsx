@@ -1,0 +1,16 @@
+import type { ReactNode } from "react";
+import { ArchiveEditor } from "@/components/archives/ArchiveEditor";
+import { DraftWriter } from "@/components/archives/DraftWriter";
+import { LoadedPage } from "@/components/common/Loaded";
+import { useArchiveToWrite } from "@/hooks/archives";
+import { useRouteId } from "@/hooks/navigation";
+
+export default function WriteArchive(): ReactNode {
+  return (
+    <LoadedPage query={useArchiveToWrite(useRouteId())} noun="archive">
+      {(archive) =>
+        archive.finishedAt ? <ArchiveEditor archive={archive} /> : <DraftWriter archive={archive} />
+      }
+    </LoadedPage>
+  );
+}

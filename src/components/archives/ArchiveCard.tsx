@@ -1,0 +1,79 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import type { ListedArchive } from "@/domain/archives";
+import { dayOf } from "@/domain/days";
+import { formatFullDate } from "@/domain/wording";
+import { useDeleteArchive } from "@/hooks/archives";
+import { useConfirmedDelete } from "@/hooks/useConfirmedDelete";
+import { radius, space } from "@/theme/metrics";
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { Column, Row } from "@/ui/Layout";
+import { Text } from "@/ui/Text";
+import { Touchable } from "@/ui/Touchable";
+import { ArchiveCover } from "./ArchiveCover";
+
+export function ArchiveCard({ archive }: { archive: ListedArchive }): ReactNode {
+  const { id, title, personName, cover, finishedAt } = archive;
+  if (!finishedAt) return <DraftCard archive={archive} />;
+
+  const open = (): void => router.navigate(`/archives/${id}`);
+  return (
+    <Card style={styles.card}>
+      <ArchiveCover cover={cover} style={styles.cover}>
+        <Touchable aria-hidden tabIndex={-1} onPress={open} style={StyleSheet.absoluteFill} />
+      </ArchiveCover>
+      <Touchable onPress={open} style={styles.words}>
+        <Text variant="heading" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption">
+          {[personName, formatFullDate(dayOf(finishedAt))].filter(Boolean).join(" · ")}
+        </Text>
+      </Touchable>
+    </Card>
+  );
+}
+
+function DraftCard({ archive: { id, title, personName } }: { archive: ListedArchive }): ReactNode {
+  const deleteArchive = useDeleteArchive();
+  const discard = useConfirmedDelete({
+    verb: "Discard",
+    noun: "draft",
+    consequence: "Its letter and key dates go for good, with any photo that only it shows.",
+    action: () => deleteArchive(id),
+  });
+  return (
+    <Card>
+      <Column gap="none">
+        <Text variant="overline" numberOfLines={1}>
+          {["Farewell draft", personName].filter(Boolean).join(" · ")}
+        </Text>
+        <Text variant="heading" numberOfLines={2}>
+          {title.trim() || "Untitled"}
+        </Text>
+      </Column>
+      <Row gap="small" wrap>
+        <Button
+          label="Continue writing"
+          emphasis="quiet"
+          grow
+          onPress={() => router.navigate(`/archives/${id}/write`)}
+        />
+        <Button label="Discard" emphasis="danger" onPress={discard} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    paddingTop: space.small,
+    paddingBottom: space.tiny,
+    paddingHorizontal: space.small,
+    gap: 0,
+  },
+  cover: { aspectRatio: 1.9, borderRadius: radius.field },
+  words: { padding: space.gap },
+});

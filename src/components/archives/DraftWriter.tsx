@@ -1,0 +1,106 @@
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import {
+  type Archive,
+  DRAFT_STEPS,
+  type DraftStep,
+  faultsIn,
+  stepWithFault,
+} from "@/domain/archives";
+import { useFinishArchive } from "@/hooks/archives";
+import { useAndroidBack, useCloseScreen } from "@/hooks/navigation";
+import { useArchiveWriter } from "@/hooks/useArchiveWriter";
+import { Button } from "@/ui/Button";
+import { IconButton } from "@/ui/IconButton";
+import { Row } from "@/ui/Layout";
+import { StepMarks } from "@/ui/StepMarks";
+import { Text } from "@/ui/Text";
+import { useSinglePress } from "@/ui/useSinglePress";
+import { Page } from "../common/Page";
+import { WriterBody } from "./WriterBody";
+
+const WORDING: Record<DraftStep, { title: string; guidance: string }> = {
+  title: {
+    title: "A farewell",
+    guidance: "Take your time. Only the title is needed, and everything is saved as you go.",
+  },
+  letter: {
+    title: "Your letter",
+    guidance:
+      "Write as much or as little as you like. You can leave and come back whenever you are ready.",
+  },
+  dates: {
+    title: "Key dates",
+    guidance: "The days that you want to remember. A year alone is enough.",
+  },
+  photos: {
+    title: "Photos",
+    guidance: "Choose the pictures that belong here. They stay on this phone.",
+  },
+  review: {
+    title: "Before you save",
+    guidance: "There is no hurry. The draft will wait if you are not ready.",
+  },
+};
+
+export function DraftWriter({ archive }: { archive: Archive }): ReactNode {
+  const writer = useArchiveWriter(archive, archive.draftStep);
+  const finishArchive = useFinishArchive();
+  const close = useCloseScreen();
+  const singlePress = useSinglePress();
+  const [hasTriedToFinish, setHasTriedToFinish] = useState(false);
+
+  const index = DRAFT_STEPS.indexOf(writer.step);
+  const [previous, next] = [DRAFT_STEPS[index - 1], DRAFT_STEPS[index + 1]];
+  const faults = faultsIn(writer.words);
+  const titleCanWait = !hasTriedToFinish && writer.words.title.trim() === "";
+
+  const stepBack = (): void => (previous ? writer.goTo(previous) : close());
+  useAndroidBack(stepBack);
+
+  function goTo(step: DraftStep): void {
+    if (step !== "review") return writer.goTo(step);
+    setHasTriedToFinish(true);
+    writer.goTo(stepWithFault(faults) ?? step);
+  }
+
+  async function finish(): Promise<void> {
+    if ((await finishArchive(archive.id, writer.words)).ok)
+      writer.leave(() => router.replace(`/archives/${archive.id}`));
+  }
+
+  return (
+    <Page
+      overline={`Step ${index + 1} of ${DRAFT_STEPS.length}`}
+      title={WORDING[writer.step].title}
+      onBack={stepBack}
+      trailing={<IconButton icon="close" label="Leave for now" onPress={close} />}
+    >
+      <WriterBody
+        archive={archive}
+        writer={writer}
+        faults={titleCanWait ? { ...faults, title: undefined } : faults}
+        header={
+          <>
+            <StepMarks reached={index + 1} total={DRAFT_STEPS.length} />
+            <Text color="secondary">{WORDING[writer.step].guidance}</Text>
+          </>
+        }
+        footer={
+          next ? (
+            <Row gap="small" wrap>
+              <Button
+                label="Finish now"
+                emphasis="quiet"
+                onPress={() => singlePress(() => goTo("review"))}
+              />
+              <Button label="Continue" grow onPress={() => singlePress(() => goTo(next))} />
+            </Row>
+          ) : (
+            <Button label="Save archive" onPress={() => singlePress(finish)} />
+          )
+        }
+      />
+    </Page>
+  );
+}

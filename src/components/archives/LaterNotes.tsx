@@ -1,0 +1,42 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { dayFromText } from "@/domain/days";
+import { formatFullDate } from "@/domain/wording";
+import { useArchiveNotes } from "@/hooks/archives";
+import { Button } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { Column } from "@/ui/Layout";
+import { Text } from "@/ui/Text";
+import { Touchable } from "@/ui/Touchable";
+import { Loaded } from "../common/Loaded";
+
+export function LaterNotes({ archiveId }: { archiveId: string }): ReactNode {
+  return (
+    <>
+      <Loaded query={useArchiveNotes(archiveId)}>
+        {(notes) =>
+          notes.map(({ id, date, text }) => (
+            <Touchable
+              key={id}
+              accessibilityHint="Edits the note"
+              onPress={() => router.navigate(`/notes/${id}`)}
+            >
+              <Card>
+                <Column gap="tiny">
+                  <Text variant="overline">{formatFullDate(dayFromText(date))}</Text>
+                  <Text variant="letter">{text}</Text>
+                </Column>
+              </Card>
+            </Touchable>
+          ))
+        }
+      </Loaded>
+      <Button
+        label="Add a note"
+        icon="add"
+        emphasis="quiet"
+        onPress={() => router.navigate(`/archives/${archiveId}/new-note`)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import type { Archive } from "@/domain/archives";
+import type { Photo } from "@/domain/photos";
+import { useIncludePhotos } from "@/hooks/archives";
+import { usePhotos, useRemovePhoto } from "@/hooks/photos";
+import { TextButton } from "@/ui/Button";
+import { CheckMark } from "@/ui/Checkbox";
+import { Section } from "@/ui/Section";
+import { Text } from "@/ui/Text";
+import type { TouchableProps } from "@/ui/Touchable";
+import { OwnedPhotos } from "../photos/OwnedPhotos";
+import { PhotoGrid } from "../photos/PhotoGrid";
+
+export function PhotosStep({ archive: { id, personId, cover } }: { archive: Archive }): ReactNode {
+  return (
+    <>
+      {personId !== null && <TheirPhotos archiveId={id} personId={personId} />}
+      <Section title="In this archive">
+        <OwnedPhotos ownerType="archive" ownerId={id} coverId={cover?.id} />
+        {cover && <Text variant="caption">Tap a photo to caption it or make it the cover.</Text>}
+      </Section>
+    </>
+  );
+}
+
+function TheirPhotos({ archiveId, personId }: { archiveId: string; personId: string }): ReactNode {
+  const theirs = usePhotos(personId).data ?? [];
+  const included = usePhotos(archiveId).data ?? [];
+  const includePhotos = useIncludePhotos();
+  const removePhoto = useRemovePhoto();
+  const include = (photos: Photo[]): unknown =>
+    includePhotos(
+      archiveId,
+      personId,
+      photos.map(({ id }) => id),
+    );
+
+  function asCheckbox(photo: Photo): Partial<TouchableProps> {
+    const copy = included.find(({ fileUri }) => fileUri === photo.fileUri);
+    return {
+      role: "checkbox",
+      "aria-checked": copy !== undefined,
+      onPress: () => (copy ? removePhoto(copy.id) : include([photo])),
+      children: <CheckMark checked={copy !== undefined} />,
+    };
+  }
+
+  if (theirs.length === 0) return null;
+  return (
+    <Section
+      title="Their photos"
+      action={<TextButton label="Choose all" onPress={() => include(theirs)} />}
+    >
+      <PhotoGrid photos={theirs} tileProps={asCheckbox} />
+    </Section>
+  );
+}

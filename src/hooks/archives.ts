@@ -1,0 +1,55 @@
+import { router } from "expo-router";
+import { useId } from "react";
+import {
+  addArchiveNote,
+  deleteArchiveNote,
+  editArchiveNote,
+} from "@/actions/archives/archiveNotes";
+import { changeKeyDates } from "@/actions/archives/changeKeyDates";
+import { deleteArchive } from "@/actions/archives/deleteArchive";
+import { finishArchive } from "@/actions/archives/finishArchive";
+import { includePhotos } from "@/actions/archives/includePhotos";
+import { startArchive } from "@/actions/archives/startArchive";
+import { findArchiveNote, listArchiveNotes } from "@/db/archiveNotes";
+import { findArchive, listArchives } from "@/db/archives";
+import type { Archive, ArchiveNote, ListedArchive } from "@/domain/archives";
+import { type Bound, useAction } from "./useAction";
+import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
+
+export function useArchives(personId?: string): JournalQuery<ListedArchive[]> {
+  return useJournalQuery(["archives", personId], (tx) => listArchives(tx, personId));
+}
+
+export function useArchive(id: string): JournalQuery<Archive> {
+  return useJournalQuery(["archive", id], (tx) => findArchive(tx, id));
+}
+
+/** Has a key of its own, so that the writer never starts from another screen's older copy. */
+export function useArchiveToWrite(id: string): JournalQuery<Archive> {
+  return useJournalQuery(["archive-to-write", id, useId()], (tx) => findArchive(tx, id));
+}
+
+export function useArchiveNotes(archiveId: string): JournalQuery<ArchiveNote[]> {
+  return useJournalQuery(["archive-notes", archiveId], (tx) => listArchiveNotes(tx, archiveId));
+}
+
+export function useArchiveNote(id: string): JournalQuery<ArchiveNote> {
+  return useJournalQuery(["archive-note", id], (tx) => findArchiveNote(tx, id));
+}
+
+export function useStartArchive(personId: string | null): () => Promise<void> {
+  const start = useAction(startArchive);
+  return async () => {
+    const outcome = await start(personId);
+    if (outcome.ok) router.navigate(`/archives/${outcome.value.id}/write`);
+  };
+}
+
+export const useFinishArchive = (): Bound<typeof finishArchive> => useAction(finishArchive);
+export const useDeleteArchive = (): Bound<typeof deleteArchive> => useAction(deleteArchive);
+export const useChangeKeyDates = (): Bound<typeof changeKeyDates> => useAction(changeKeyDates);
+export const useIncludePhotos = (): Bound<typeof includePhotos> => useAction(includePhotos);
+export const useAddArchiveNote = (): Bound<typeof addArchiveNote> => useAction(addArchiveNote);
+export const useEditArchiveNote = (): Bound<typeof editArchiveNote> => useAction(editArchiveNote);
+export const useDeleteArchiveNote = (): Bound<typeof deleteArchiveNote> =>
+  useAction(deleteArchiveNote);

@@ -1,0 +1,46 @@
+import { expect } from "@playwright/test";
+import { button, field, openTab, test } from "./preview";
+
+/** A 4032 × 3024 JPEG whose EXIF says to turn it a quarter, as a phone held upright writes. */
+async function sidewaysJpeg(page) {
+  const dataUrl = await page.evaluate(() =>
+    Object.assign(document.createElement("canvas"), { width: 4032, height: 3024 }).toDataURL(
+      "image/jpeg",
+    ),
+  );
+  const jpeg = Buffer.from(dataUrl.split(",")[1], "base64");
+  const orientationSix = "ffe100224578696600004d4d002a00000008000101120003000000010006000000000000";
+  return Buffer.concat([jpeg.subarray(0, 2), Buffer.from(orientationSix, "hex"), jpeg.subarray(2)]);
+}
+
+test("a large sideways photo is stored upright at 1536 × 2048, and outlives a reload", async ({
+  page,
+}) => {
+  await button(page, /^Amara Okafor,/).click();
+  const chooser = page.waitForEvent("filechooser");
+  await button(page, "Add photos").click();
+  await (
+    await chooser
+  ).setFiles({ name: "tall.jpg", mimeType: "image/jpeg", buffer: await sidewaysJpeg(page) });
+  await button(page, "Photo 1").click();
+  await expect(field(page, "Caption")).toBeVisible();
+
+  await page.reload();
+
+  const image = page.locator("img").filter({ visible: true });
+  await expect(image).toHaveJSProperty("naturalWidth", 1536);
+  await expect(image).toHaveJSProperty("naturalHeight", 2048);
+});
+
+test("a letter typed key by key is whole after a reload", async ({ page }) => {
+  const letter = "Dear Dad, the shed door sticks again.";
+  await openTab(page, "Archives");
+  await button(page, "New archive").click();
+  await button(page, "Continue").click();
+
+  await field(page, "Letter").pressSequentially(letter, { delay: 80 });
+  await page.waitForTimeout(1000);
+  await page.reload();
+
+  await expect(field(page, "Letter")).toHaveValue(letter);
+});
