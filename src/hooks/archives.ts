@@ -1,5 +1,4 @@
 import { router } from "expo-router";
-import { useId } from "react";
 import {
   addArchiveNote,
   deleteArchiveNote,
@@ -22,11 +21,6 @@ export function useArchives(personId?: string): JournalQuery<ListedArchive[]> {
 
 export function useArchive(id: string): JournalQuery<Archive> {
   return useJournalQuery(["archive", id], (tx) => findArchive(tx, id));
-}
-
-/** Has a key of its own, so that the writer never starts from another screen's older copy. */
-export function useArchiveToWrite(id: string): JournalQuery<Archive> {
-  return useJournalQuery(["archive-to-write", id, useId()], (tx) => findArchive(tx, id));
 }
 
 export function useArchiveNotes(archiveId: string): JournalQuery<ArchiveNote[]> {

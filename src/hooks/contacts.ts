@@ -1,5 +1,4 @@
 import { useInfiniteQuery, type UseInfiniteQueryResult } from "@tanstack/react-query";
-import { useIsFocused } from "expo-router";
 import { deleteContact } from "@/actions/contacts/deleteContact";
 import { editContact } from "@/actions/contacts/editContact";
 import { logContact } from "@/actions/contacts/logContact";
@@ -7,17 +6,16 @@ import { findContact, listContactPage, TIMELINE_PAGE_SIZE } from "@/db/contacts"
 import type { Contact } from "@/domain/contacts";
 import { useServices } from "@/state/ServicesProvider";
 import { type Bound, useAction } from "./useAction";
-import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
+import { type JournalQuery, useJournalQuery, useScreenScope } from "./useJournalQuery";
 
 export function useTimeline(personId: string): UseInfiniteQueryResult<Contact[]> {
   const { db } = useServices();
   return useInfiniteQuery({
-    queryKey: ["timeline", personId],
+    ...useScreenScope(["timeline", personId]),
     queryFn: ({ pageParam }) => db.read((tx) => listContactPage(tx, personId, pageParam)),
     initialPageParam: null as Contact | null,
     getNextPageParam: (page) => page[TIMELINE_PAGE_SIZE - 1],
     select: ({ pages }) => pages.flat(),
-    subscribed: useIsFocused(),
   });
 }
 

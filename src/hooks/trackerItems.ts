@@ -61,7 +61,7 @@ export function useDropItem(tracker: TrackerWithItems): (from: number, to: numbe
     const [dropped] = items.splice(from, 1);
     if (!dropped) return;
     items.splice(to, 0, dropped);
-    queryClient.setQueryData(trackerKey(tracker.id), { ...tracker, items });
+    queryClient.setQueriesData({ queryKey: trackerKey(tracker.id) }, { ...tracker, items });
     void move(dropped.id, to);
   };
 }

@@ -25,7 +25,6 @@ export function useServices(): Services {
 }
 
 // Only this app writes to the journal, so a result stays fresh until an action invalidates it.
-// None is kept once its screen has gone, so a form never opens on an outdated record.
 function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {

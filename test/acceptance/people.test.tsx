@@ -106,6 +106,15 @@ describe("adding a person", () => {
     expect(await countRows(services, "people")).toBe(0);
   });
 
+  test("the form is as it was after a visit to another screen", async () => {
+    jest.spyOn(services.photoLibrary, "requestAccess").mockResolvedValue(false);
+    await tap("Choose a cover photo");
+
+    await tap("Back");
+
+    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Maya");
+  });
+
   test("going back asks first, and Keep editing stays", async () => {
     services.device.confirm.mockResolvedValue(false);
 
