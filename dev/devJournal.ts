@@ -1,10 +1,14 @@
-import { clearRecords } from "@/db/clearRecords";
+import { replaceJournal } from "@/actions/backup/replaceJournal";
+import { deleteAllData } from "@/actions/settings/deleteAllData";
+import { finishWelcome } from "@/actions/settings/finishWelcome";
 import { updateDeviceState } from "@/db/deviceState";
+import { updateSettings } from "@/db/settings";
 import type { PermissionState } from "@/services/reminderScheduler";
 import type { Services } from "@/services/services";
 import { addDays } from "date-fns/addDays";
 import Storage from "expo-sqlite/kv-store";
 import { Platform } from "react-native";
+import { type JournalSize, seededJournal } from "./bench/seededJournal";
 import { loadSample } from "./sample/loadSample";
 import { findPicture } from "./sample/pictures";
 import { createBrowserServices } from "./standIns/browserServices";
@@ -27,6 +31,7 @@ export interface DevJournal {
   turn: (changes: Partial<Knobs>) => Promise<void>;
   resetToFirstRun: () => Promise<void>;
   resetToSample: () => Promise<void>;
+  resetToSeeded: (size: JournalSize) => Promise<void>;
 }
 
 export async function openDevJournal(): Promise<DevJournal> {
@@ -53,8 +58,9 @@ export async function openDevJournal(): Promise<DevJournal> {
 
   async function resetToFirstRun(): Promise<void> {
     await turn(DEFAULT_KNOBS);
+    await deleteAllData(services);
     await services.db.write(async (tx) => {
-      await clearRecords(tx);
+      await updateSettings(tx, { lockEnabled: false });
       await updateDeviceState(tx, { welcomed: false });
     });
   }
@@ -64,8 +70,14 @@ export async function openDevJournal(): Promise<DevJournal> {
     await loadSample(services, findPicture);
   }
 
+  async function resetToSeeded(size: JournalSize): Promise<void> {
+    await resetToFirstRun();
+    await replaceJournal(services, seededJournal(size, clock.now()));
+    await finishWelcome(services);
+  }
+
   if (saved === null) await resetToSample();
-  return { services, knobs, turn, resetToFirstRun, resetToSample };
+  return { services, knobs, turn, resetToFirstRun, resetToSample, resetToSeeded };
 }
 
 async function openHostServices(): Promise<Omit<Services, "clock" | "reminders">> {

@@ -1,15 +1,13 @@
+import { existing } from "@/domain/failures";
 import { encodeJpeg } from "@/platform/encodeJpeg";
 import type { PhotoLibrary } from "@/services/photoLibrary";
 import type { PhotoStore } from "@/services/photoStore";
 import { launchImageLibraryAsync } from "expo-image-picker";
+import type { PhotoBytes } from "./memoryBackups";
 import { createEmptyLibrary } from "./memoryPhotos";
 
-export interface BrowserPhotoStore extends PhotoStore {
-  write: (path: string, image: Blob) => Promise<void>;
-}
-
 /** Keeps real images in the browser's Cache Storage, where they outlive a reload. */
-export async function openBrowserPhotoStore(): Promise<BrowserPhotoStore> {
+export async function openBrowserPhotoStore(): Promise<PhotoStore & PhotoBytes> {
   const cache = await caches.open("dev-journal");
   const uris = new Map<string, string>();
   for (const request of await cache.keys()) {
@@ -18,13 +16,16 @@ export async function openBrowserPhotoStore(): Promise<BrowserPhotoStore> {
       uris.set(new URL(request.url).pathname.slice(1), URL.createObjectURL(await response.blob()));
   }
 
-  async function write(path: string, image: Blob): Promise<void> {
+  async function write(path: string, bytes: BlobPart): Promise<void> {
+    const image = new Blob([bytes], { type: "image/jpeg" });
     await cache.put(`/${path}`, new Response(image));
     uris.set(path, URL.createObjectURL(image));
   }
 
   return {
     write,
+    read: async (path) =>
+      new Uint8Array(await existing(await cache.match(`/${path}`), "photo").arrayBuffer()),
     uriOf: (path) => uris.get(path) ?? "",
     exists: (path) => uris.has(path),
     list: async () => [...uris.keys()],

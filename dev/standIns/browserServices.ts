@@ -5,17 +5,27 @@ import type { Services } from "@/services/services";
 import { randomUUID } from "expo-crypto";
 import { browserPhotoLibrary, openBrowserPhotoStore } from "./browserPhotos";
 import { InputDatePicker } from "./InputDatePicker";
+import { createMemoryBackups } from "./memoryBackups";
+import { createMemoryCrashQueue } from "./memoryCrashQueue";
+import { createQuietDevice } from "./quietDevice";
 
 export async function createBrowserServices(): Promise<Omit<Services, "clock" | "reminders">> {
+  const photos = await openBrowserPhotoStore();
   return {
     db: await openDatabase(await openSqliteDriver("."), migrations),
     newId: randomUUID,
-    photos: await openBrowserPhotoStore(),
+    photos,
     photoLibrary: browserPhotoLibrary,
+    backupFolders: createMemoryBackups(photos),
+    crashQueue: createMemoryCrashQueue(),
+    authenticator: {
+      isAvailable: async () => true,
+      authenticate: async (reason) => window.confirm(reason),
+    },
     device: {
+      ...createQuietDevice(),
       confirm: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
       openSettings: async () => window.alert("On a phone, this opens the system’s settings."),
-      lightHaptic: () => {},
     },
     DatePicker: InputDatePicker,
   };

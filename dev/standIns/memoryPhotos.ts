@@ -1,16 +1,20 @@
+import { existing } from "@/domain/failures";
 import type { PickedPhoto } from "@/domain/photos";
 import type { PhotoLibrary } from "@/services/photoLibrary";
 import type { PhotoStore } from "@/services/photoStore";
+import type { PhotoBytes } from "./memoryBackups";
 
-export interface MemoryPhotoStore extends PhotoStore {
-  files: Map<string, Uint8Array>;
+export interface MemoryPhotoStore extends PhotoStore, PhotoBytes {
+  files: Map<string, Uint8Array<ArrayBuffer>>;
 }
 
 /** Decodes nothing: a photo's bytes are the address that it came from. */
 export function createMemoryPhotoStore(): MemoryPhotoStore {
-  const files = new Map<string, Uint8Array>();
+  const files: MemoryPhotoStore["files"] = new Map();
   return {
     files,
+    read: async (path) => existing(files.get(path), "photo"),
+    write: async (path, bytes) => void files.set(path, bytes),
     uriOf: (path) => `file:///journal/${path}`,
     exists: (path) => files.has(path),
     list: async () => [...files.keys()],

@@ -2,8 +2,11 @@ import { randomUUID } from "node:crypto";
 import { openDatabase } from "@/db/database";
 import type { Services } from "@/services/services";
 import { InputDatePicker } from "./InputDatePicker";
+import { createMemoryBackups, type MemoryBackups } from "./memoryBackups";
+import { createMemoryCrashQueue } from "./memoryCrashQueue";
 import { createEmptyLibrary, createMemoryPhotoStore, type MemoryPhotoStore } from "./memoryPhotos";
 import { createMemoryScheduler, type MemoryScheduler } from "./memoryScheduler";
+import { createQuietDevice } from "./quietDevice";
 import { readMigrations } from "./readMigrations";
 import { type MemoryDriver, openMemoryDriver } from "./sqlJsDriver";
 import { createStoppedClock, type StoppedClock } from "./stoppedClock";
@@ -13,21 +16,29 @@ export interface NodeServices extends Services {
   clock: StoppedClock;
   reminders: MemoryScheduler;
   photos: MemoryPhotoStore;
+  backupFolders: MemoryBackups;
 }
 
-/** An empty journal on real SQLite, with a stand-in for everything else. */
-export async function createNodeServices(now: Date | string): Promise<NodeServices> {
-  const driver = await openMemoryDriver();
+/** A journal on real SQLite, empty or opened from its bytes, with a stand-in for everything else. */
+export async function createNodeServices(
+  now: Date | string,
+  bytes?: Uint8Array,
+): Promise<NodeServices> {
+  const driver = await openMemoryDriver(bytes);
   const clock = createStoppedClock(now);
+  const photos = createMemoryPhotoStore();
   return {
     driver,
     db: await openDatabase(driver, readMigrations()),
     clock,
     newId: randomUUID,
     reminders: createMemoryScheduler(clock),
-    photos: createMemoryPhotoStore(),
+    photos,
     photoLibrary: createEmptyLibrary(),
-    device: { confirm: async () => true, openSettings: async () => {}, lightHaptic: () => {} },
+    backupFolders: createMemoryBackups(photos),
+    authenticator: { isAvailable: async () => true, authenticate: async () => true },
+    crashQueue: createMemoryCrashQueue(),
+    device: createQuietDevice(),
     DatePicker: InputDatePicker,
   };
 }

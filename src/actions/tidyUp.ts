@@ -1,5 +1,5 @@
 import type { Services } from "@/services/services";
-import { sweepPhotoFiles } from "./photos/photoFiles";
+import { clearLeftovers } from "./clearLeftovers";
 import { recoverPickedPhotos } from "./photos/recoverPickedPhotos";
 import { syncNotifications } from "./reminders/syncNotifications";
 import { retriedLater } from "./retriedLater";
@@ -9,14 +9,13 @@ export type Occasion = "launch" | "return";
 /** Finishes whatever an interrupted action left undone outside the database. */
 export async function tidyUp(services: Services, occasion: Occasion): Promise<void> {
   await syncNotifications(services, { renewAll: occasion === "launch" });
-  await retriedLater(services.db.purgeLog());
   // On a return, the caches may hold what the user has just picked.
   if (occasion === "return") return;
 
-  await retriedLater(sweepPhotoFiles(services));
   try {
     await recoverPickedPhotos(services);
   } finally {
-    await retriedLater(services.photos.clearCaches());
+    await clearLeftovers(services);
+    await retriedLater(services.crashQueue.flush());
   }
 }

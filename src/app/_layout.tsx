@@ -5,8 +5,12 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { OpeningFailed } from "@/components/common/OpeningFailed";
 import { ToastHost } from "@/components/common/ToastHost";
+import { LockCover } from "@/components/settings/LockCover";
+import type { Settings } from "@/domain/settings";
+import { useRenderErrorReport, useUncaughtErrorReports } from "@/hooks/crashReports";
 import { useReminderResponses } from "@/hooks/reminders";
-import { useDeviceState } from "@/hooks/settings";
+import { useDeviceState, useSettings } from "@/hooks/settings";
+import { useLockGate } from "@/hooks/useLockGate";
 import { useUpkeep } from "@/hooks/useUpkeep";
 import { ClockChanges } from "@/state/now";
 import { useColors } from "@/theme/themed";
@@ -19,44 +23,53 @@ export const unstable_settings = { anchor: "(tabs)" };
 
 export default function RootLayout(): ReactNode {
   const upkeepRounds = useUpkeep();
-  const { data: deviceState, error } = useDeviceState();
+  const settings = useSettings();
+  const deviceState = useDeviceState();
 
-  if (!deviceState) return error ? <OpeningFailed error={error} /> : <Backdrop />;
-  if (upkeepRounds === 0) return <Backdrop />;
+  // Nothing shows until the settings have said whether it should be locked.
+  if (!settings.data || !deviceState.data || upkeepRounds === 0) {
+    const error = settings.error ?? deviceState.error;
+    return error ? <OpeningFailed error={error} /> : <Backdrop />;
+  }
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ClockChanges value={upkeepRounds}>
           <StatusBar style="auto" />
-          <Routes welcomed={deviceState.welcomed} />
-          <ToastHost />
+          <Routes settings={settings.data} welcomed={deviceState.data.welcomed} />
         </ClockChanges>
       </KeyboardProvider>
     </GestureHandlerRootView>
   );
 }
 
-function Routes({ welcomed }: { welcomed: boolean }): ReactNode {
+function Routes({ settings, welcomed }: { settings: Settings; welcomed: boolean }): ReactNode {
   const colors = useColors();
-  useReminderResponses(welcomed);
+  const lock = useLockGate(settings.lockEnabled);
+  useReminderResponses(welcomed && !lock.isCovered);
+  useUncaughtErrorReports(settings.crashReports);
   return (
-    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.base } }}>
-      <Stack.Protected guard={welcomed}>
-        <Stack.Screen name="(tabs)" />
-        {/* A swipe in the slideshow skips a photo, so it must not also go back. */}
-        <Stack.Screen
-          name="slideshow/[id]"
-          options={{ animation: "fade", gestureEnabled: false }}
-        />
-      </Stack.Protected>
-      <Stack.Protected guard={!welcomed}>
-        <Stack.Screen name="welcome" />
-      </Stack.Protected>
-    </Stack>
+    <LockCover {...lock}>
+      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.base } }}>
+        <Stack.Protected guard={welcomed}>
+          <Stack.Screen name="(tabs)" />
+          {/* A swipe in the slideshow skips a photo, so it must not also go back. */}
+          <Stack.Screen
+            name="slideshow/[id]"
+            options={{ animation: "fade", gestureEnabled: false }}
+          />
+        </Stack.Protected>
+        <Stack.Protected guard={!welcomed}>
+          <Stack.Screen name="welcome" />
+        </Stack.Protected>
+      </Stack>
+      <ToastHost />
+    </LockCover>
   );
 }
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
+  useRenderErrorReport(error);
   return (
     <CenteredScreen>
       <Notice

@@ -48,13 +48,13 @@ export async function deleteContactRow(tx: Tx, id: string): Promise<void> {
   await tx.delete(interactions).where(eq(interactions.id, id));
 }
 
-/** Sets a person's first and last contact from the contacts that they have now. */
-export async function updateContactSpan(tx: Tx, personId: string): Promise<void> {
+/** Sets the first and last contact of one person, or of everyone, from the contacts they have. */
+export async function updateContactSpan(tx: Tx, personId?: string): Promise<void> {
   await tx
     .update(people)
     .set({
-      firstContactAt: sql`(select min(at) from interactions where person_id = ${personId})`,
-      lastContactAt: sql`(select max(at) from interactions where person_id = ${personId})`,
+      firstContactAt: sql`(select min(at) from interactions where person_id = people.id)`,
+      lastContactAt: sql`(select max(at) from interactions where person_id = people.id)`,
     })
-    .where(eq(people.id, personId));
+    .where(personId === undefined ? undefined : eq(people.id, personId));
 }

@@ -6,3 +6,14 @@ import { settings } from "./schema";
 export async function readSettings(tx: Tx): Promise<Settings> {
   return existing(await tx.select().from(settings).get(), "setting");
 }
+
+export async function updateSettings(tx: Tx, changes: Partial<Settings>): Promise<void> {
+  await tx.update(settings).set(changes);
+}
+
+/** Restores the defaults. The lock stays as it is, since turning it off needs authentication. */
+export async function resetSettings(tx: Tx): Promise<void> {
+  const { lockEnabled } = await readSettings(tx);
+  await tx.delete(settings);
+  await tx.insert(settings).values({ id: 1, lockEnabled });
+}

@@ -59,7 +59,7 @@ export const archiveWordsSchema = z.object({
   letter: longText(LETTER_LIMIT),
 });
 
-export const archiveNoteSchema: z.ZodType<ArchiveNoteDetails, ArchiveNoteDetails> = z.object({
+export const archiveNoteSchema = z.object({
   date: z.string().refine(isDateText, "Choose a real date."),
   text: longText(ARCHIVE_NOTE_LIMIT).refine((text) => text !== "", "Write a few words first."),
 });

@@ -69,14 +69,15 @@ export interface ContactLog {
   contacts: readonly DatedContact[];
 }
 
+export const contactFields = z.object({
+  kind: z.enum(CONTACT_KINDS, "Choose a kind of contact."),
+  warmth: z.literal(WARMTHS, "Choose a warmth from 1 to 5."),
+  note: longText(CONTACT_NOTE_LIMIT),
+});
+
 export function contactSchema(
   today: Day,
   savedAt: Date | null = null,
 ): z.ZodType<ContactDetails, ContactDetails> {
-  return z.object({
-    at: pastInstant(today, savedAt),
-    kind: z.enum(CONTACT_KINDS, "Choose a kind of contact."),
-    warmth: z.literal(WARMTHS, "Choose a warmth from 1 to 5."),
-    note: longText(CONTACT_NOTE_LIMIT),
-  });
+  return contactFields.extend({ at: pastInstant(today, savedAt) });
 }

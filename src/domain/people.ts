@@ -75,18 +75,21 @@ export const reminderDaysSchema = z
     `Enter a whole number of days from ${REMINDER_DAYS.min} to ${REMINDER_DAYS.max}.`,
   );
 
+export const personFields = z.object({
+  name: requiredLine(NAME_LIMIT, "Enter a name."),
+  type: z.enum(RELATIONSHIPS),
+  stage: z.enum(STAGES),
+  reminderDays: reminderDaysSchema,
+  birthday: z.string().refine(isBirthday, "Choose a real date for the birthday.").nullable(),
+  notes: longText(PERSON_NOTES_LIMIT),
+});
+
 export function personSchema(today: Day): z.ZodType<PersonDetails, PersonInput> {
-  return z.object({
-    name: requiredLine(NAME_LIMIT, "Enter a name."),
-    type: z.enum(RELATIONSHIPS),
-    stage: z.enum(STAGES),
-    reminderDays: reminderDaysSchema,
-    birthday: z
-      .string()
-      .refine(isBirthday, "Choose a real date for the birthday.")
-      .refine((birthday) => birthdayToDay(birthday) <= today, "A birthday can’t be in the future.")
-      .nullable(),
-    notes: longText(PERSON_NOTES_LIMIT),
+  return personFields.extend({
+    birthday: personFields.shape.birthday.refine(
+      (birthday) => birthday === null || birthdayToDay(birthday) <= today,
+      "A birthday can’t be in the future.",
+    ),
   });
 }
 

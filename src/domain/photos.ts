@@ -36,7 +36,7 @@ export interface PickedPhoto {
   takenAt: DateText | null;
 }
 
-export const photoSchema: z.ZodType<PhotoDetails, PhotoDetails> = z.object({
+export const photoSchema = z.object({
   caption: optionalLine(CAPTION_LIMIT),
   takenAt: z.string().refine(isDateText, "Choose a real date.").nullable(),
 });

@@ -1,4 +1,5 @@
 import { addMinutes } from "date-fns/addMinutes";
+import { lightFormat } from "date-fns/lightFormat";
 import { dayOf, instantOn } from "./days";
 
 /** A time on the phone's clock: `21:00`. */
@@ -12,6 +13,26 @@ export interface QuietHours {
 
 export function minutesIntoDay(time: TimeOfDay): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+}
+
+export function timeOfDayAt(instant: Date): TimeOfDay {
+  return lightFormat(instant, "HH:mm");
+}
+
+const timeFormat = new Intl.DateTimeFormat(undefined, {
+  hour: "numeric",
+  minute: "2-digit",
+  timeZone: "UTC",
+});
+
+export function formatTimeOfDay(time: TimeOfDay): string {
+  return timeFormat.format(Date.UTC(2000, 0, 1, 0, minutesIntoDay(time)));
+}
+
+export function describeQuietHours({ quietStart, quietEnd }: QuietHours): string {
+  return quietStart === quietEnd
+    ? "None"
+    : `${formatTimeOfDay(quietStart)} to ${formatTimeOfDay(quietEnd)}`;
 }
 
 /** Moves an instant inside quiet hours forward to their end. */

@@ -101,7 +101,7 @@ function targetOf(timing: Timing): Date {
   return timing.snoozedUntil ?? addDays(timing.countedFrom, timing.intervalDays);
 }
 
-function reminderFor(timing: Timing, quiet: QuietHours, now: Date): Reminder {
+export function reminderFor(timing: Timing, quiet: QuietHours, now: Date): Reminder {
   const dueAt = outsideQuietHours(targetOf(timing), quiet);
   return {
     ...timing,

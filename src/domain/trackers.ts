@@ -69,21 +69,22 @@ export interface Completion {
   inFarewell: boolean;
 }
 
-export const trackerSchema: z.ZodType<TrackerDetails, TrackerDetails> = z.object({
+export const trackerSchema = z.object({
   title: requiredLine(TRACKER_TITLE_LIMIT, "Enter a title."),
   kind: z.enum(TRACKER_KINDS),
   personId: z.string().nullable(),
+});
+
+export const itemFields = z.object({
+  text: requiredLine(ITEM_TEXT_LIMIT, "Write something, or delete the item."),
+  outcome: optionalLine(ITEM_OUTCOME_LIMIT),
 });
 
 export function itemSchema(
   today: Day,
   savedDoneAt: Date | null,
 ): z.ZodType<ItemDetails, ItemDetails> {
-  return z.object({
-    text: requiredLine(ITEM_TEXT_LIMIT, "Write something, or delete the item."),
-    doneAt: pastInstant(today, savedDoneAt).nullable(),
-    outcome: optionalLine(ITEM_OUTCOME_LIMIT),
-  });
+  return itemFields.extend({ doneAt: pastInstant(today, savedDoneAt).nullable() });
 }
 
 export function isComplete({ done, total }: Pick<Tracker, "done" | "total">): boolean {

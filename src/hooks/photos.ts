@@ -9,6 +9,7 @@ import { findPhoto, listPhotos } from "@/db/photos";
 import { readSettings } from "@/db/settings";
 import type { Photo, PhotoOwner, PickedPhoto } from "@/domain/photos";
 import type { Progress } from "@/domain/progress";
+import { onSystemScreen } from "@/state/lock";
 import { useServices } from "@/state/ServicesProvider";
 import { type Bound, useAction } from "./useAction";
 import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
@@ -42,7 +43,7 @@ export const useChooseCover = (): Bound<typeof chooseCover> => useAction(chooseC
 export function usePickPhotos(): (owner: PhotoOwner | null) => Promise<PickedPhoto[]> {
   const pick = useAction(pickPhotos);
   return async (owner) => {
-    const outcome = await pick(owner);
+    const outcome = await onSystemScreen(() => pick(owner));
     if (!outcome.ok) return [];
     if (outcome.value !== "denied") return outcome.value;
     router.navigate("/photo-access");

@@ -1,14 +1,25 @@
+import { useQuery } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { useCallback, useEffect } from "react";
 import { allowNotifications } from "@/actions/reminders/allowNotifications";
 import { snoozeReminder } from "@/actions/reminders/snoozeReminder";
 import { SNOOZE_DAYS } from "@/domain/reminders";
+import type { PermissionState } from "@/services/reminderScheduler";
+import { onSystemScreen } from "@/state/lock";
 import { useServices } from "@/state/ServicesProvider";
 import { showToast } from "@/state/toast";
 import { type Bound, useAction } from "./useAction";
 
-export const useAllowNotifications = (): Bound<typeof allowNotifications> =>
-  useAction(allowNotifications);
+export function useNotificationPermission(): PermissionState | undefined {
+  const { reminders } = useServices();
+  return useQuery({ queryKey: ["notification-permission"], queryFn: reminders.permissionState })
+    .data;
+}
+
+export function useAllowNotifications(): Bound<typeof allowNotifications> {
+  const allow = useAction(allowNotifications);
+  return () => onSystemScreen(allow);
+}
 
 export function useSnooze(): (personId: string) => Promise<void> {
   const snooze = useAction(snoozeReminder);

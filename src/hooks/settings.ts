@@ -1,7 +1,12 @@
+import { deleteAllData } from "@/actions/settings/deleteAllData";
 import { finishWelcome } from "@/actions/settings/finishWelcome";
+import { savePreferences } from "@/actions/settings/savePreferences";
+import { setCrashReports } from "@/actions/settings/setCrashReports";
+import { setLock } from "@/actions/settings/setLock";
 import { type DeviceState, readDeviceState } from "@/db/deviceState";
 import { readSettings } from "@/db/settings";
 import type { Settings } from "@/domain/settings";
+import { onSystemScreen, setLocked } from "@/state/lock";
 import { type Bound, useAction } from "./useAction";
 import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
 
@@ -14,3 +19,15 @@ export function useDeviceState(): JournalQuery<DeviceState> {
 }
 
 export const useFinishWelcome = (): Bound<typeof finishWelcome> => useAction(finishWelcome);
+export const useSavePreferences = (): Bound<typeof savePreferences> => useAction(savePreferences);
+export const useSetCrashReports = (): Bound<typeof setCrashReports> => useAction(setCrashReports);
+export const useDeleteAllData = (): Bound<typeof deleteAllData> => useAction(deleteAllData);
+
+export function useSetLock(): Bound<typeof setLock> {
+  const save = useAction(setLock);
+  return (isEnabled) => {
+    // Whoever turns the lock on is already in, and need not be asked a second time.
+    setLocked(false);
+    return onSystemScreen(() => save(isEnabled));
+  };
+}

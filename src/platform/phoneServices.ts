@@ -1,8 +1,11 @@
 import { randomUUID } from "expo-crypto";
-import { Directory, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { openDatabase } from "@/db/database";
 import { migrations } from "@/db/migrations";
 import type { Services } from "@/services/services";
+import { phoneAuthenticator } from "./authenticator";
+import { createBackupFolders } from "./backupFolders";
+import { createCrashQueue } from "./crashQueue";
 import { phoneDevice } from "./device";
 import { createReminderScheduler } from "./notifications";
 import { PhoneDatePicker } from "./PhoneDatePicker";
@@ -10,7 +13,7 @@ import { phonePhotoLibrary } from "./photoLibrary";
 import { createPhotoStore } from "./photoStore";
 import { openSqliteDriver } from "./sqliteDriver";
 
-/** The real services, over a journal that lives in one folder of the app's documents. */
+/** The real services. plugins/withPrivateData.js keeps the default folder out of cloud backups. */
 export async function createPhoneServices(folderName = "journal"): Promise<Services> {
   const folder = new Directory(Paths.document, folderName);
   return {
@@ -21,6 +24,9 @@ export async function createPhoneServices(folderName = "journal"): Promise<Servi
     reminders: await createReminderScheduler(),
     photos: createPhotoStore(folder),
     photoLibrary: phonePhotoLibrary,
+    backupFolders: createBackupFolders(folder),
+    authenticator: phoneAuthenticator,
+    crashQueue: createCrashQueue(new File(folder, "crash-reports.jsonl")),
     device: phoneDevice,
     DatePicker: PhoneDatePicker,
   };

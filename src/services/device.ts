@@ -12,4 +12,7 @@ export interface Device {
   confirm: (question: Question) => Promise<boolean>;
   openSettings: () => Promise<void>;
   lightHaptic: () => void;
+  hideInSwitcher: (isHidden: boolean) => Promise<void>;
+  /** Reports errors and rejections that nothing caught. Returns how to stop. */
+  onUncaughtError: (listener: (error: unknown) => void) => () => void;
 }

@@ -1,5 +1,8 @@
 import type { Database } from "@/db/database";
+import type { Authenticator } from "./authenticator";
+import type { BackupFolders } from "./backupFolders";
 import type { Clock } from "./clock";
+import type { CrashQueue } from "./crashQueue";
 import type { DatePicker } from "./datePicker";
 import type { Device } from "./device";
 import type { PhotoLibrary } from "./photoLibrary";
@@ -14,6 +17,9 @@ export interface Services {
   reminders: ReminderScheduler;
   photos: PhotoStore;
   photoLibrary: PhotoLibrary;
+  backupFolders: BackupFolders;
+  authenticator: Authenticator;
+  crashQueue: CrashQueue;
   device: Device;
   DatePicker: DatePicker;
 }

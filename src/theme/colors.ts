@@ -16,6 +16,7 @@ export const lightColors = {
   raised: "#FDFCFB",
   bar: "rgba(253, 252, 251, 0.94)",
   selected: "#FFFFFF",
+  knob: "#FFFFFF",
   well: "rgba(36, 31, 43, 0.06)",
   line: "rgba(36, 31, 43, 0.12)",
   shadow: "rgba(60, 45, 85, 0.14)",

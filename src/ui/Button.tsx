@@ -40,7 +40,7 @@ export function Button({
     <Touchable
       {...props}
       aria-label={spokenLabel ?? label}
-      style={[styles.button, emphasis === "primary" && styles.primary, grow && styles.grow]}
+      style={[styles.button, styles[emphasis], grow && styles.grow]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
       <Text variant="button" color={color} centered>
@@ -73,7 +73,7 @@ export function TextButton({
 export function PillButton({ label, onPress }: Pick<Props, "label" | "onPress">): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable onPress={onPress} style={[styles.button, styles.pill]}>
+    <Touchable onPress={onPress} style={[styles.button, styles.quiet, styles.pill]}>
       <Text variant="label" color="secondary">
         {label}
       </Text>
@@ -91,8 +91,9 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.card,
     paddingVertical: space.small,
     borderRadius: radius.card,
-    backgroundColor: colors.well,
   },
+  quiet: { backgroundColor: colors.well },
+  danger: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.line },
   primary: { backgroundColor: colors.action },
   grow: { flexGrow: 1 },
   pill: { minHeight: touchSize },

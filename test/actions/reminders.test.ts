@@ -42,6 +42,15 @@ describe("the due time", () => {
     expect(pendingTimes()).toEqual([new Date("2027-03-18T09:00")]);
   });
 
+  test("stays out of quiet hours after a move to another time zone", async () => {
+    await givenPerson(services, { reminderDays: 7 });
+    setTimeZone("America/Los_Angeles");
+
+    await launch(services);
+
+    expect(pendingTimes()).toEqual([new Date("2027-03-17T09:00")]);
+  });
+
   test("counts from a return from farewell", async () => {
     const maya = await givenPerson(services, {
       stage: "farewell",

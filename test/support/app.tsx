@@ -2,11 +2,12 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { AppState } from "react-native";
 import { finishWelcome } from "@/actions/settings/finishWelcome";
+import { useLockState } from "@/state/lock";
 import { usePeopleView } from "@/state/peopleView";
 import { ServicesProvider } from "@/state/ServicesProvider";
 import { useToast } from "@/state/toast";
 
-const STORES = [usePeopleView, useToast];
+const STORES = [useLockState, usePeopleView, useToast];
 const appStateListeners = new Set();
 
 /** Starts the app on its real routes, as a new process would. */

@@ -15,6 +15,7 @@ import { readSettings } from "@/db/settings";
 import { lateNotificationTime, notificationText } from "@/domain/reminders";
 import type { Services } from "@/services/services";
 import { retriedLater } from "../retriedLater";
+import { replanReminders } from "./replanReminders";
 
 // Of two runs that overlapped, one could cancel what the other had just scheduled.
 const inTurn = createQueue();
@@ -31,7 +32,7 @@ export function syncNotifications(services: Services, { renewAll = false } = {})
 async function sync(services: Services, renewAll: boolean): Promise<void> {
   const isAllowed = (await services.reminders.permissionState()) === "granted";
   const wanted = await services.db.write(async (tx) => {
-    await settleOverdue(tx, isAllowed, services.clock.now());
+    await catchUpWithPhone(services, tx, isAllowed);
     return isAllowed ? listSoonestNotifications(tx) : [];
   });
 
@@ -49,9 +50,15 @@ async function sync(services: Services, renewAll: boolean): Promise<void> {
   await dismissUnowned(services);
 }
 
-async function settleOverdue(tx: Tx, isAllowed: boolean, now: Date): Promise<void> {
-  const { notificationsAllowed: wasAllowed } = await readDeviceState(tx);
+/** Takes in what happened while the app was not looking: time, travel and a change of permission. */
+async function catchUpWithPhone(services: Services, tx: Tx, isAllowed: boolean): Promise<void> {
+  const now = services.clock.now();
+  const { notificationsAllowed: wasAllowed, utcOffset } = await readDeviceState(tx);
   await markDelivered(tx, now);
+  if (utcOffset !== now.getTimezoneOffset()) {
+    await replanReminders(services, tx);
+    await updateDeviceState(tx, { utcOffset: now.getTimezoneOffset() });
+  }
   if (isAllowed && wasAllowed) {
     await postponeMissed(tx, now, lateNotificationTime(now, await readSettings(tx)));
   } else {

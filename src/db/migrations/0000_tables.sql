@@ -151,6 +151,7 @@ CREATE TABLE `device_state` (
 	`welcomed` integer DEFAULT false NOT NULL,
 	`scored_on` text,
 	`notifications_allowed` integer DEFAULT false NOT NULL,
+	`utc_offset` integer,
 	`picking_for` text,
 	`last_backup_at` integer,
 	CONSTRAINT "device_state_single_row" CHECK("device_state"."id" = 1)

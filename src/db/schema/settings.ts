@@ -36,6 +36,8 @@ export const deviceState = sqliteTable(
     scoredOn: text(),
     /** The permission as last seen, which tells whether a reminder fell due while it was denied. */
     notificationsAllowed: integer({ mode: "boolean" }).notNull().default(false),
+    /** The clock's offset as last seen, in minutes. In a new time zone, quiet hours fall elsewhere. */
+    utcOffset: integer(),
     /** Whose photos the library was last opened for, in case Android kills the app meanwhile. */
     pickingFor: text({ mode: "json" }).$type<PhotoOwner>(),
     lastBackupAt: integer({ mode: "timestamp_ms" }),

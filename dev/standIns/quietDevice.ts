@@ -1,0 +1,12 @@
+import type { Device } from "@/services/device";
+
+/** Agrees to every question, and does nothing else. */
+export function createQuietDevice(): Device {
+  return {
+    confirm: async () => true,
+    openSettings: async () => {},
+    lightHaptic: () => {},
+    hideInSwitcher: async () => {},
+    onUncaughtError: () => () => {},
+  };
+}

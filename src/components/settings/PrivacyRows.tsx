@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import type { Settings } from "@/domain/settings";
+import { useSetCrashReports, useSetLock } from "@/hooks/settings";
+import { RowCard } from "@/ui/Card";
+import { SwitchRow } from "@/ui/SwitchRow";
+
+export function PrivacyRows({ settings }: { settings: Settings }): ReactNode {
+  return (
+    <RowCard>
+      <SwitchRow
+        icon="lock-closed-outline"
+        title="App lock"
+        detail="Ask for your face, fingerprint or passcode"
+        value={settings.lockEnabled}
+        onChange={useSetLock()}
+      />
+      <SwitchRow
+        icon="bug-outline"
+        title="Crash reports"
+        detail="They hold none of your words. This version keeps them on your phone and sends them nowhere."
+        value={settings.crashReports}
+        onChange={useSetCrashReports()}
+      />
+    </RowCard>
+  );
+}

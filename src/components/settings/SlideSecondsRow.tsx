@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { SLIDE_SECONDS } from "@/domain/settings";
+import { useSavePreferences } from "@/hooks/settings";
+import { IconTile } from "@/ui/Icon";
+import { IconButton } from "@/ui/IconButton";
+import { Row } from "@/ui/Layout";
+import { ListRow } from "@/ui/ListRow";
+
+export function SlideSecondsRow({ seconds }: { seconds: number }): ReactNode {
+  const save = useSavePreferences();
+  return (
+    <ListRow
+      leading={<IconTile name="images-outline" />}
+      title="Each photo"
+      detail={`${seconds} seconds`}
+      trailing={
+        <Row gap="tiny">
+          <IconButton
+            icon="remove"
+            label="One second less"
+            disabled={seconds <= SLIDE_SECONDS.min}
+            onPress={() => save({ slideSeconds: seconds - 1 })}
+          />
+          <IconButton
+            icon="add"
+            label="One second more"
+            disabled={seconds >= SLIDE_SECONDS.max}
+            onPress={() => save({ slideSeconds: seconds + 1 })}
+          />
+        </Row>
+      }
+    />
+  );
+}

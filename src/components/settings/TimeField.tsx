@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+import { instantOn } from "@/domain/days";
+import { formatTimeOfDay, minutesIntoDay, type TimeOfDay, timeOfDayAt } from "@/domain/quietHours";
+import { useToday } from "@/state/now";
+import { PickerField } from "../common/PickerField";
+
+interface Props {
+  label: string;
+  value: TimeOfDay;
+  onChange: (time: TimeOfDay) => void;
+}
+
+export function TimeField({ label, value, onChange }: Props): ReactNode {
+  return (
+    <PickerField
+      label={label}
+      mode="time"
+      text={formatTimeOfDay(value)}
+      value={instantOn(useToday(), 0, minutesIntoDay(value))}
+      onChange={(picked) => onChange(timeOfDayAt(picked))}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { Directory, File, Paths } from "expo-file-system";
+import { JOURNAL_FILE } from "@/domain/backup/format";
+import { Refusal } from "@/domain/failures";
+import { PHOTO_FOLDER } from "@/domain/photos";
+import type { BackupFolders, BackupWriter, StagedBackup } from "@/services/backupFolders";
+import { deleteIfPresent } from "./deleteIfPresent";
+
+// Android's code, and iOS's.
+const CANCELLED = ["ERR_PICKER_CANCELLED", "ERR_FILE_PICKING_CANCELLED"];
+
+export function createBackupFolders(journalFolder: Directory): BackupFolders {
+  // Beside the journal and not in the cache, which the system may empty in the middle of a restore.
+  const staging = new Directory(journalFolder, "staging");
+  return {
+    async pick() {
+      try {
+        const picked = await Directory.pickDirectoryAsync();
+        return {
+          createBackup: async (name) => writerFor(picked.createDirectory(name), journalFolder),
+          stage: () => stage(picked, staging, journalFolder),
+        };
+      } catch (error) {
+        if (CANCELLED.includes((error as { code: string }).code)) return null;
+        throw error;
+      }
+    },
+    clearStaging: async () => deleteIfPresent(staging),
+  };
+}
+
+// In a folder picked on Android, only `createDirectory`, `createFile` and `write` work.
+function writerFor(backup: Directory, journalFolder: Directory): BackupWriter {
+  const photos = backup.createDirectory(PHOTO_FOLDER);
+  return {
+    async addPhoto(path) {
+      const photo = new File(journalFolder, path);
+      const bytes = await photo.bytes();
+      photos.createFile(photo.name, "image/jpeg").write(bytes);
+    },
+    async writeJournal(text) {
+      const file = backup.createFile(JOURNAL_FILE, "application/json");
+      file.write(text);
+      return file.size;
+    },
+    abandon: async () => backup.delete(),
+  };
+}
+
+async function stage(
+  picked: Directory,
+  staging: Directory,
+  journalFolder: Directory,
+): Promise<StagedBackup | null> {
+  // Unlike `list`, this gives real names on Android. A wrong folder could be a whole photo library.
+  const { files = [], size = 0 } = picked.info();
+  if (!files.includes(JOURNAL_FILE)) return null;
+  deleteIfPresent(staging);
+  if (size > Paths.availableDiskSpace)
+    throw new Refusal("This phone does not have enough free storage for that backup.");
+  await picked.copy(staging);
+
+  const journal = new File(staging, JOURNAL_FILE);
+  return {
+    journalBytes: journal.size,
+    readJournal: () => journal.text(),
+    hasPhoto: (path) => new File(staging, path).exists,
+    takePhoto: (path) => new File(staging, path).move(new File(journalFolder, path)),
+  };
+}
