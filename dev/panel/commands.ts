@@ -11,6 +11,8 @@ export function commandsFor({ knobs, turn, ...journal }: DevJournal): Command[] 
   return [
     { label: "Reset to first run", change: journal.resetToFirstRun },
     { label: "Load the sample", change: journal.resetToSample },
+    { label: "Load 150 people", change: () => journal.resetToSeeded("usual") },
+    { label: "Load 1,500 people", change: () => journal.resetToSeeded("large") },
     ...[1, 7, 30].map((days) => ({
       label: `Clock +${counted(days, "day")}`,
       change: () => turn({ daysAhead: knobs.daysAhead + days }),
