@@ -1,4 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useRef } from "react";
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
@@ -34,7 +34,7 @@ export function useEditorForm<Input extends FieldValues, Output, Saved>({
   onSaved = goBack,
 }: Options<Input, Output, Saved>): EditorForm<Input, Output> {
   const form = useForm<Input, unknown, Output>({
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: initial,
     mode: "onChange",
   });

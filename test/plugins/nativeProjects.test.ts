@@ -48,6 +48,10 @@ describe("on iOS", () => {
     );
   });
 
+  test("the release writes its source map apart from the bytecode", () => {
+    expect(generated("ios/Stillnear.xcodeproj/project.pbxproj")).toMatch("SOURCEMAP_FILE = ");
+  });
+
   test("there is no push entitlement", () => {
     expect(generated("ios/Stillnear/Stillnear.entitlements")).not.toMatch("aps-environment");
   });
