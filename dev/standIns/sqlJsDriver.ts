@@ -16,7 +16,7 @@ export async function openMemoryDriver(bytes?: Uint8Array): Promise<MemoryDriver
       try {
         statement.bind(values);
         const rows: SqlValue[][] = [];
-        while (statement.step()) rows.push(statement.get() as SqlValue[]);
+        while (statement.step()) rows.push(statement.get());
         return rows;
       } finally {
         statement.free();

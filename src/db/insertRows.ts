@@ -1,17 +1,36 @@
-import { getTableColumns } from "drizzle-orm";
-import type { SQLiteInsertValue, SQLiteTable } from "drizzle-orm/sqlite-core";
+import { getTableColumns, sql } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
+import type { SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { Tx } from "./database";
 
-const MAX_BOUND_VALUES = 32_766;
+// Small enough that the screen can be drawn between two batches.
+const BATCH_ROWS = 5000;
 
-/** Inserts any number of rows, in as few statements as SQLite allows. */
+/**
+ * Inserts any number of rows that all have the same fields. A batch is bound as one JSON value:
+ * SQLite takes only 32,766 separate ones, and Drizzle is slow to build a statement with that many.
+ */
 export async function insertRows<Table extends SQLiteTable>(
   tx: Tx,
   table: Table,
-  rows: SQLiteInsertValue<Table>[],
+  rows: Table["$inferInsert"][],
+  onConflict: "abort" | "ignore" | "replace" = "abort",
 ): Promise<void> {
-  const batchSize = Math.floor(MAX_BOUND_VALUES / Object.keys(getTableColumns(table)).length);
-  for (let start = 0; start < rows.length; start += batchSize) {
-    await tx.insert(table).values(rows.slice(start, start + batchSize));
+  const columns = Object.entries(getTableColumns(table)).filter(
+    ([field]) => field in (rows[0] ?? {}),
+  );
+  const names = sql.raw(columns.map(([, column]) => toSnakeCase(column.name)).join(", "));
+  const cells = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(", "));
+  const cellsOf = (row: Record<string, unknown>): unknown[] =>
+    columns.map(([field, column]) =>
+      row[field] === null ? null : column.mapToDriverValue(row[field]),
+    );
+
+  for (let start = 0; start < rows.length; start += BATCH_ROWS) {
+    const batch = JSON.stringify(rows.slice(start, start + BATCH_ROWS).map(cellsOf));
+    await tx.run(sql`
+      insert or ${sql.raw(onConflict)} into ${table} (${names})
+      select ${cells} from json_each(${batch})
+    `);
   }
 }

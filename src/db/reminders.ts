@@ -2,7 +2,6 @@ import { eq, gt, min, sql } from "drizzle-orm";
 import type { Reminder, ReminderFacts } from "@/domain/reminders";
 import type { Tx } from "./database";
 import { insertRows } from "./insertRows";
-import { isAmong } from "./isAmong";
 import { people, reminders, stageChanges } from "./schema";
 
 export type ReminderRow = Reminder & { id: string; personId: string };
@@ -38,10 +37,8 @@ export function findReminder(tx: Tx, personId: string): Promise<ReminderRow | un
   return tx.select().from(reminders).where(eq(reminders.personId, personId)).get();
 }
 
-export async function replaceReminders(tx: Tx, rows: ReminderRow[]): Promise<void> {
-  const ids = rows.map((row) => row.id);
-  await tx.delete(reminders).where(isAmong(reminders.id, ids));
-  await insertRows(tx, reminders, rows);
+export function replaceReminders(tx: Tx, rows: ReminderRow[]): Promise<void> {
+  return insertRows(tx, reminders, rows, "replace");
 }
 
 export async function findNextDueTime(tx: Tx, now: Date): Promise<Date | null> {

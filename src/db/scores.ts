@@ -4,6 +4,7 @@ import { type Day, dayToText, mondayOf } from "@/domain/days";
 import { historyStart, type WeekScore } from "@/domain/history";
 import { packedContacts, scoringReach, unpackContactLog } from "./contactLogs";
 import type { Tx } from "./database";
+import { insertRows } from "./insertRows";
 import { people, scoreHistory } from "./schema";
 
 export interface ScoreInput {
@@ -38,8 +39,7 @@ export async function listScoreInputs(
   }));
 }
 
-// The two writes below pass their rows as one JSON value: one statement, however many people.
-
+/** One statement, however many people. */
 export async function updateScores(tx: Tx, scoreByPerson: Record<string, number>): Promise<void> {
   if (Object.keys(scoreByPerson).length === 0) return;
   await tx.run(sql`
@@ -53,12 +53,12 @@ export async function insertMissingWeeks(
   tx: Tx,
   weeks: (WeekScore & { personId: string })[],
 ): Promise<void> {
-  if (weeks.length === 0) return;
-  const rows = weeks.map((week) => [week.personId, dayToText(week.monday), week.score]);
-  await tx.run(sql`
-    insert or ignore into score_history (person_id, week_start, score)
-    select value ->> 0, value ->> 1, value ->> 2 from json_each(${JSON.stringify(rows)})
-  `);
+  const rows = weeks.map(({ personId, monday, score }) => ({
+    personId,
+    weekStart: dayToText(monday),
+    score,
+  }));
+  await insertRows(tx, scoreHistory, rows, "ignore");
 }
 
 export async function deleteWeeksFrom(tx: Tx, personId: string, day: Day): Promise<void> {

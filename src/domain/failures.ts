@@ -7,7 +7,8 @@ export class Refusal extends Error {
 
 /** Returns the input as the schema cleans it, or refuses with its first fault. */
 export function checked<Output>(schema: z.ZodType<Output>, input: unknown): Output {
-  const result = schema.safeParse(input);
+  // Compiling a schema would take longer than checking one input with it.
+  const result = schema.safeParse(input, { jitless: true });
   if (!result.success) throw new Refusal(result.error.issues[0]?.message);
   return result.data;
 }

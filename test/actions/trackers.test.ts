@@ -22,10 +22,10 @@ test.each([1, 30])("listing %i trackers takes one statement", async (count) => {
   expect(await countStatements(services, () => services.db.read(listTrackers))).toBe(1);
 });
 
-test("a paste with more values than one statement can bind is saved whole", async () => {
-  await givenTracker(services, { items: Array(5000).fill("Thanks") });
+test("a paste of more lines than one statement inserts is saved whole", async () => {
+  await givenTracker(services, { items: Array(5001).fill("Thanks") });
 
-  expect(await countRows(services, "tracker_items")).toBe(5000);
+  expect(await countRows(services, "tracker_items")).toBe(5001);
 });
 
 test("unticking and ticking again keeps the line about how it went", async () => {

@@ -1,7 +1,7 @@
 import { updateContactSpan } from "@/db/contacts";
 import type { Tx } from "@/db/database";
 import { deleteWeeksFrom } from "@/db/scores";
-import { dayOf } from "@/domain/days";
+import { dayOf, mondayOf } from "@/domain/days";
 import type { Services } from "@/services/services";
 import { replanReminders } from "../reminders/replanReminders";
 import { rescore } from "../scores/rescore";
@@ -14,8 +14,9 @@ export async function followContactChange(
   earliestTouched: Date,
 ): Promise<void> {
   const since = dayOf(earliestTouched);
+  const today = dayOf(services.clock.now());
   await updateContactSpan(tx, personId);
-  await deleteWeeksFrom(tx, personId, since);
-  await rescore(tx, since, dayOf(services.clock.now()), personId);
+  if (since < mondayOf(today)) await deleteWeeksFrom(tx, personId, since);
+  await rescore(tx, since, today, personId);
   await replanReminders(services, tx, personId);
 }

@@ -1,8 +1,7 @@
 import { insertContact } from "@/db/contacts";
-import { findPerson } from "@/db/people";
 import { type ContactDetails, contactSchema } from "@/domain/contacts";
 import { dayOf } from "@/domain/days";
-import { checked, existing } from "@/domain/failures";
+import { checked } from "@/domain/failures";
 import type { Completion } from "@/domain/trackers";
 import type { Services } from "@/services/services";
 import { syncNotifications } from "../reminders/syncNotifications";
@@ -19,7 +18,6 @@ export async function logContact(
   const details = checked(contactSchema(dayOf(services.clock.now())), input);
   const id = services.newId();
   const completions = await services.db.write(async (tx) => {
-    existing(await findPerson(tx, personId), "person");
     await insertContact(tx, { ...details, id, personId });
     await followContactChange(services, tx, personId, details.at);
     return tickAtContact(tx, personId, doneItemIds, details.at);

@@ -1,21 +1,14 @@
-import type { Tx } from "@/db/database";
-import { readDeviceState, updateDeviceState } from "@/db/deviceState";
 import {
   forgetNotifications,
   listOwnedNotifications,
-  listSoonestNotifications,
-  markDelivered,
-  postponeMissed,
   recordNotifications,
-  silenceOverdue,
   type WantedNotification,
 } from "@/db/notifications";
 import { createQueue } from "@/db/queue";
-import { readSettings } from "@/db/settings";
-import { lateNotificationTime, notificationText } from "@/domain/reminders";
+import { notificationText } from "@/domain/reminders";
 import type { Services } from "@/services/services";
 import { retriedLater } from "../retriedLater";
-import { replanReminders } from "./replanReminders";
+import { listWantedNotifications } from "./listWantedNotifications";
 
 // Of two runs that overlapped, one could cancel what the other had just scheduled.
 const inTurn = createQueue();
@@ -31,10 +24,7 @@ export function syncNotifications(services: Services, { renewAll = false } = {})
 
 async function sync(services: Services, renewAll: boolean): Promise<void> {
   const isAllowed = (await services.reminders.permissionState()) === "granted";
-  const wanted = await services.db.write(async (tx) => {
-    await catchUpWithPhone(services, tx, isAllowed);
-    return isAllowed ? listSoonestNotifications(tx) : [];
-  });
+  const wanted = await services.db.write((tx) => listWantedNotifications(services, tx, isAllowed));
 
   const pending = await services.reminders.listPending();
   const wantedIds = new Set(wanted.map((one) => one.notificationId));
@@ -48,23 +38,6 @@ async function sync(services: Services, renewAll: boolean): Promise<void> {
   await scheduleEach(services, renewAll ? wanted : outdated);
 
   await dismissUnowned(services);
-}
-
-/** Takes in what happened while the app was not looking: time, travel and a change of permission. */
-async function catchUpWithPhone(services: Services, tx: Tx, isAllowed: boolean): Promise<void> {
-  const now = services.clock.now();
-  const { notificationsAllowed: wasAllowed, utcOffset } = await readDeviceState(tx);
-  await markDelivered(tx, now);
-  if (utcOffset !== now.getTimezoneOffset()) {
-    await replanReminders(services, tx);
-    await updateDeviceState(tx, { utcOffset: now.getTimezoneOffset() });
-  }
-  if (isAllowed && wasAllowed) {
-    await postponeMissed(tx, now, lateNotificationTime(now, await readSettings(tx)));
-  } else {
-    await silenceOverdue(tx, now);
-    await updateDeviceState(tx, { notificationsAllowed: isAllowed });
-  }
 }
 
 async function cancelEach({ db, reminders }: Services, ids: string[]): Promise<void> {
