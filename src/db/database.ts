@@ -18,14 +18,20 @@ export interface Database {
   purgeLog: () => Promise<void>;
 }
 
+// With SQLite's default of 2 MB, restoring a large journal rewrites its index pages over and over.
+const MAX_CACHE_KIB = 32_000;
+
 export async function openDatabase(
   driver: SqlDriver,
   migrations: readonly string[],
 ): Promise<Database> {
   await migrate(driver, migrations);
-  await driver.runScript(
-    "pragma foreign_keys = on; pragma journal_mode = wal; pragma secure_delete = on",
-  );
+  await driver.runScript(`
+    pragma foreign_keys = on;
+    pragma journal_mode = wal;
+    pragma secure_delete = on;
+    pragma cache_size = -${MAX_CACHE_KIB};
+  `);
 
   const tx = drizzle(
     async (statement, values, method) => {
