@@ -17,7 +17,7 @@ export function InputDatePicker({ label, mode, value, onChange }: DatePickerProp
         const picked = parse(target.value, PATTERNS[mode], value);
         if (isValid(picked) && picked.getFullYear() >= 1900) onChange(picked);
       }}
-      style={{ padding: 12, fontSize: 16 }}
+      style={{ padding: 12, fontSize: 16, border: 0, borderRadius: 18, colorScheme: "light dark" }}
     />
   );
 }

@@ -25,7 +25,7 @@ export function Checkbox({ label, hideLabel, checked, onChange }: Props): ReactN
     >
       <Row style={useStyles().row}>
         <CheckMark checked={checked} />
-        {!hideLabel && <Text>{label}</Text>}
+        {!hideLabel && <Text numberOfLines={3}>{label}</Text>}
       </Row>
     </Touchable>
   );

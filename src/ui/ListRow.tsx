@@ -10,7 +10,7 @@ interface Props {
   title: string;
   titleColor?: ColorName | undefined;
   detail?: string | undefined;
-  detailLines?: number;
+  detailLines?: number | undefined;
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: (() => unknown) | undefined;

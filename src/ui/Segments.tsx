@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useRef } from "react";
 import { ScrollView, View } from "react-native";
 import { radius, space } from "@/theme/metrics";
 import { themedStyles } from "@/theme/themed";
@@ -14,6 +14,13 @@ export function Segments<Value extends string | number>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const isNearEnd = options.slice(-2).some((option) => option.value === value);
+
+  // The choice can be made from another screen, and must not stay out of sight.
+  useEffect(() => {
+    if (isNearEnd) scroller.current?.scrollToEnd();
+  }, [isNearEnd]);
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       <ScrollView

@@ -61,7 +61,7 @@ function DraftCard({ archive: { id, title, personName } }: { archive: ListedArch
           grow
           onPress={() => router.navigate(`/archives/${id}/write`)}
         />
-        <Button label="Discard" emphasis="danger" onPress={discard} />
+        <Button label="Discard" emphasis="danger" grow onPress={discard} />
       </Row>
     </Card>
   );

@@ -34,7 +34,7 @@ export function AverageCard({ summary }: { summary: Summary }): ReactNode {
         </Column>
       )}
       <ShareBar shares={stageCounts.map(({ stage, count }) => ({ color: stage, count }))} />
-      <Row gap="tiny" wrap style={styles.counts}>
+      <Row gap="none" wrap style={styles.counts}>
         {stageCounts.map(({ stage, count }) => (
           <Touchable
             key={stage}

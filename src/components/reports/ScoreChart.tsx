@@ -6,11 +6,13 @@ import { describeTrend } from "@/domain/reports/trend";
 import { formatShortMonthDay } from "@/domain/wording";
 import { Column, Row } from "@/ui/Layout";
 import { Text } from "@/ui/Text";
-import { weekAtX, yOfScore } from "./plot";
+import { weekAtX, xOfWeek, yOfScore } from "./plot";
 import { BARS_HEIGHT, ScorePlot } from "./ScorePlot";
 
 const LINE_HEIGHT = 140;
 const AXIS_WIDTH = 32;
+// Larger labels would collide. The readout beneath the chart grows in full.
+const LABEL_GROWTH = 1.1;
 
 interface Props {
   weeks: ChartWeek[];
@@ -22,7 +24,10 @@ interface Props {
 export function ScoreChart({ weeks, selected, onSelect }: Props): ReactNode {
   const [width, setWidth] = useState(0);
   const box = { width, height: LINE_HEIGHT, inset: 7 };
-  const labelledWeeks = weeks.filter((_, week) => week % (weeks.length / 2) === 0);
+  const middle = weeks.length / 2 - 1;
+  const [firstDate, middleDate] = [weeks[0], weeks[middle]].map(
+    (week) => week && formatShortMonthDay(week.monday),
+  );
   const select = ({ nativeEvent }: GestureResponderEvent): void =>
     onSelect(weekAtX(nativeEvent.locationX, weeks.length, box));
 
@@ -33,7 +38,7 @@ export function ScoreChart({ weeks, selected, onSelect }: Props): ReactNode {
           key={score}
           aria-hidden
           variant="caption"
-          maxFontSizeMultiplier={1.1}
+          maxFontSizeMultiplier={LABEL_GROWTH}
           style={[styles.scoreLabel, { top: yOfScore(score, box) - 9 }]}
         >
           {score}
@@ -52,12 +57,22 @@ export function ScoreChart({ weeks, selected, onSelect }: Props): ReactNode {
         {width > 0 && <ScorePlot weeks={weeks} selected={selected} box={box} />}
       </View>
       <Row aria-hidden style={styles.dates}>
-        {labelledWeeks.map(({ monday }) => (
-          <Text key={monday} variant="caption">
-            {formatShortMonthDay(monday)}
-          </Text>
-        ))}
-        <Text variant="caption">This week</Text>
+        <Text variant="caption" maxFontSizeMultiplier={LABEL_GROWTH}>
+          {firstDate}
+        </Text>
+        {/* Twice as wide as its week is far from the edge, so that it is centred on that week. */}
+        <Text
+          variant="caption"
+          centered
+          maxFontSizeMultiplier={LABEL_GROWTH}
+          numberOfLines={1}
+          style={[styles.middleDate, { width: 2 * xOfWeek(middle, weeks.length, box) }]}
+        >
+          {middleDate}
+        </Text>
+        <Text variant="caption" maxFontSizeMultiplier={LABEL_GROWTH}>
+          This week
+        </Text>
       </Row>
     </Column>
   );
@@ -68,5 +83,6 @@ const styles = StyleSheet.create({
   scoreLabel: { position: "absolute", left: 0, width: AXIS_WIDTH - 5, textAlign: "right" },
   // A touch must land on this view itself, for its position to be measured from this view's edge.
   plot: { height: LINE_HEIGHT + BARS_HEIGHT, pointerEvents: "box-only" },
+  middleDate: { position: "absolute", left: 0 },
   dates: { justifyContent: "space-between" },
 });
