@@ -1,25 +1,18 @@
-import { and, count, desc, eq, sql } from "drizzle-orm";
+import { count, desc, eq, sql } from "drizzle-orm";
 import type { Contact, ContactDetails, KindCount } from "@/domain/contacts";
 import type { Tx } from "./database";
+import type { Page } from "./page";
 import { interactions, people } from "./schema";
 
-export const TIMELINE_PAGE_SIZE = 30;
-
-/** A page of a person's contacts, newest first, starting after the last one of the page before. */
-export function listContactPage(
-  tx: Tx,
-  personId: string,
-  after: Contact | null,
-): Promise<Contact[]> {
-  const isOlder = after
-    ? sql`(at, sequence) < (${after.at.getTime()}, ${after.sequence})`
-    : undefined;
+/** A person's contacts, newest first. */
+export function listContactPage(tx: Tx, personId: string, page: Page): Promise<Contact[]> {
   return tx
     .select()
     .from(interactions)
-    .where(and(eq(interactions.personId, personId), isOlder))
+    .where(eq(interactions.personId, personId))
     .orderBy(desc(interactions.at), desc(interactions.sequence))
-    .limit(TIMELINE_PAGE_SIZE);
+    .limit(page.limit)
+    .offset(page.offset);
 }
 
 export function findContact(tx: Tx, id: string): Promise<Contact | undefined> {

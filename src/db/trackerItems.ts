@@ -1,4 +1,4 @@
-import { and, desc, eq, getTableColumns, gte, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, gte, isNull, sql } from "drizzle-orm";
 import type { TrackerItem, TrackerKind } from "@/domain/trackers";
 import type { Tx } from "./database";
 import { insertRows } from "./insertRows";
@@ -27,6 +27,10 @@ export function listItemsFor(tx: Tx, personId: string): Promise<ItemOfKind[]> {
 
 export async function listOpenItemsFor(tx: Tx, personId: string): Promise<ItemOfKind[]> {
   return (await listItemsFor(tx, personId)).filter((item) => item.doneAt === null);
+}
+
+export async function countOpenItems(tx: Tx): Promise<number> {
+  return await tx.$count(trackerItems, isNull(trackerItems.doneAt));
 }
 
 export function findItem(tx: Tx, id: string): Promise<TrackerItem | undefined> {

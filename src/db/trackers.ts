@@ -1,10 +1,18 @@
-import { desc, eq, type SQL, sql } from "drizzle-orm";
-import type { Tracker, TrackerWithItems } from "@/domain/trackers";
+import { count, desc, eq, inArray, type SQL, sql } from "drizzle-orm";
+import type { Tracker, TrackerCount, TrackerKind, TrackerWithItems } from "@/domain/trackers";
 import type { Tx } from "./database";
+import type { Page } from "./page";
 import { people, trackers } from "./schema";
 import { listItems } from "./trackerItems";
 
 type NewTracker = typeof trackers.$inferInsert;
+
+/** Those in progress first, and the newest first. */
+const ORDER = [
+  sql`${trackers.completedAt} desc nulls first`,
+  desc(trackers.createdAt),
+  trackers.id,
+];
 
 const progress = {
   total: sql<number>`(select count(*) from tracker_items where tracker_id = trackers.id)`,
@@ -22,12 +30,32 @@ function selectTrackers(tx: Tx, where: SQL | undefined): Promise<Tracker[]> {
     .from(trackers)
     .leftJoin(people, eq(people.id, personId))
     .where(where)
-    .orderBy(sql`${completedAt} desc nulls first`, desc(trackers.createdAt));
+    .orderBy(...ORDER);
 }
 
-/** One person's trackers, or all of them: those in progress first, and the newest first. */
-export function listTrackers(tx: Tx, personId?: string): Promise<Tracker[]> {
-  return selectTrackers(tx, personId === undefined ? undefined : eq(trackers.personId, personId));
+export function listTrackers(tx: Tx, personId: string): Promise<Tracker[]> {
+  return selectTrackers(tx, eq(trackers.personId, personId));
+}
+
+/** The page is chosen first, so that progress is counted only for the trackers on it. */
+export function listTrackerPage(tx: Tx, page: Page, kind?: TrackerKind): Promise<Tracker[]> {
+  const ids = tx
+    .select({ id: trackers.id })
+    .from(trackers)
+    .where(kind && eq(trackers.kind, kind))
+    .orderBy(...ORDER)
+    .limit(page.limit)
+    .offset(page.offset);
+  return selectTrackers(tx, inArray(trackers.id, ids));
+}
+
+/** A kind with no trackers is left out. */
+export function countTrackers(tx: Tx): Promise<TrackerCount[]> {
+  const complete = count(trackers.completedAt);
+  return tx
+    .select({ kind: trackers.kind, complete, inProgress: sql<number>`count(*) - ${complete}` })
+    .from(trackers)
+    .groupBy(trackers.kind);
 }
 
 export async function findTracker(tx: Tx, id: string): Promise<Tracker | undefined> {

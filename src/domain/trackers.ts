@@ -43,6 +43,12 @@ export interface Tracker extends TrackerDetails {
   nextItem: Pick<TrackerItem, "id" | "text"> | null;
 }
 
+export interface TrackerCount {
+  kind: TrackerKind;
+  inProgress: number;
+  complete: number;
+}
+
 export interface TrackerWithItems extends Tracker {
   items: TrackerItem[];
 }

@@ -1,22 +1,14 @@
-import { useInfiniteQuery, type UseInfiniteQueryResult } from "@tanstack/react-query";
 import { deleteContact } from "@/actions/contacts/deleteContact";
 import { editContact } from "@/actions/contacts/editContact";
 import { logContact } from "@/actions/contacts/logContact";
-import { findContact, listContactPage, TIMELINE_PAGE_SIZE } from "@/db/contacts";
+import { findContact, listContactPage } from "@/db/contacts";
 import type { Contact } from "@/domain/contacts";
-import { useServices } from "@/state/ServicesProvider";
 import { type Bound, useAction } from "./useAction";
-import { type JournalQuery, useJournalQuery, useScreenScope } from "./useJournalQuery";
+import { type JournalPages, useJournalPages } from "./useJournalPages";
+import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
 
-export function useTimeline(personId: string): UseInfiniteQueryResult<Contact[]> {
-  const { db } = useServices();
-  return useInfiniteQuery({
-    ...useScreenScope(["timeline", personId]),
-    queryFn: ({ pageParam }) => db.read((tx) => listContactPage(tx, personId, pageParam)),
-    initialPageParam: null as Contact | null,
-    getNextPageParam: (page) => page[TIMELINE_PAGE_SIZE - 1],
-    select: ({ pages }) => pages.flat(),
-  });
+export function useTimeline(personId: string): JournalPages<Contact> {
+  return useJournalPages(["timeline", personId], (tx, page) => listContactPage(tx, personId, page));
 }
 
 export function useContact(id: string): JournalQuery<Contact> {

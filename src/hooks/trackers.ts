@@ -1,14 +1,27 @@
 import { createTracker } from "@/actions/trackers/createTracker";
 import { deleteTracker } from "@/actions/trackers/deleteTracker";
 import { editTracker } from "@/actions/trackers/editTracker";
-import { findTrackerWithItems, listTrackers } from "@/db/trackers";
-import type { Tracker, TrackerWithItems } from "@/domain/trackers";
+import { countOpenItems } from "@/db/trackerItems";
+import { countTrackers, findTrackerWithItems, listTrackerPage, listTrackers } from "@/db/trackers";
+import type { Tracker, TrackerCount, TrackerKind, TrackerWithItems } from "@/domain/trackers";
 import { type Bound, useAction } from "./useAction";
+import { type JournalPages, useJournalPages } from "./useJournalPages";
 import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
 
 export const trackerKey = (id: string): string[] => ["tracker", id];
 
-export function useTrackers(personId?: string): JournalQuery<Tracker[]> {
+export function useTrackerCounts(): JournalQuery<{ byKind: TrackerCount[]; openItems: number }> {
+  return useJournalQuery(["tracker-counts"], async (tx) => ({
+    byKind: await countTrackers(tx),
+    openItems: await countOpenItems(tx),
+  }));
+}
+
+export function useTrackerPages(kind: TrackerKind | undefined): JournalPages<Tracker> {
+  return useJournalPages(["tracker-pages", kind], (tx, page) => listTrackerPage(tx, page, kind));
+}
+
+export function useTrackers(personId: string): JournalQuery<Tracker[]> {
   return useJournalQuery(["trackers", personId], (tx) => listTrackers(tx, personId));
 }
 

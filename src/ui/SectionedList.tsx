@@ -11,6 +11,8 @@ export interface ListSection {
   title: string;
   /** Elements with keys. Only those on screen are drawn. */
   rows: ReactElement[];
+  /** How many there are, where `rows` holds only those read so far. */
+  count?: number;
   /** Draws the rows as one card. Otherwise each is a card of its own. */
   joined?: boolean;
   /** Shows only this many until the user asks for the rest. */
@@ -26,13 +28,14 @@ interface Line {
 interface Props {
   sections: ListSection[];
   header?: ReactElement;
+  onEndReached?: () => void;
 }
 
 /** A tab's long list, in counted sections. An empty section is left out. */
-export function SectionedList({ sections, header }: Props): ReactNode {
+export function SectionedList({ sections, header, onEndReached }: Props): ReactNode {
   const [unfolded, setUnfolded] = useState<string[]>([]);
 
-  function linesOf({ title, rows, joined, foldAfter }: ListSection): Line[] {
+  function linesOf({ title, rows, count = rows.length, joined, foldAfter }: ListSection): Line[] {
     if (rows.length === 0) return [];
     const shown = rows.slice(0, unfolded.includes(title) ? undefined : foldAfter);
     if (shown.length < rows.length) {
@@ -59,7 +62,7 @@ export function SectionedList({ sections, header }: Props): ReactNode {
       {
         key: title,
         type: "heading",
-        element: <SectionHeading title={title} count={rows.length} />,
+        element: <SectionHeading title={title} count={count} />,
       },
       ...lines,
     ];
@@ -74,6 +77,7 @@ export function SectionedList({ sections, header }: Props): ReactNode {
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={useTabPadding()}
       ListHeaderComponent={header}
+      onEndReached={onEndReached}
     />
   );
 }

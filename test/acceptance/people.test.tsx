@@ -97,7 +97,7 @@ describe("adding a person", () => {
   });
 
   test("a failed save says why and keeps what was typed", async () => {
-    fillDisk(services, /insert into "reminders"/);
+    fillDisk(services, /into "reminders"/);
 
     await tap("Save");
 

@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { logContact } from "@/actions/contacts/logContact";
 import { choose, openApp, pick, settle, tap, type } from "../support/app";
 import { aContact, ago, givenPerson } from "../support/builders";
-import { createTestServices, fillDisk, NOW } from "../support/services";
+import { countStatements, createTestServices, fillDisk, NOW } from "../support/services";
 import { givenTracker, trackerOf } from "../support/trackers";
 
 let services, maya;
@@ -49,6 +49,16 @@ describe("the tab", () => {
 
     expect(screen.getByText(/you still want to say/)).toBeVisible();
     expect(screen.getByText(/you still hope to do together/)).toBeVisible();
+  });
+
+  test.each([1, 100])("counts %i trackers and draws them in three statements", async (count) => {
+    for (let made = 0; made < count; made += 1) await givenTracker(services, { items: ["Thanks"] });
+    await openApp(services);
+
+    const statements = await countStatements(services, () => tap("Trackers", "tab"));
+
+    expect(screen.getByRole("heading", { name: `In progress, ${count}` })).toBeVisible();
+    expect(statements).toBe(3);
   });
 
   describe("with one tracker of each kind", () => {

@@ -18,7 +18,9 @@ const logOn = (time, details = {}) =>
 async function wholeTimeline() {
   const contacts = [];
   for (;;) {
-    const page = await services.db.read((tx) => listContactPage(tx, maya, contacts.at(-1) ?? null));
+    const page = await services.db.read((tx) =>
+      listContactPage(tx, maya, { offset: contacts.length, limit: 30 }),
+    );
     if (page.length === 0) return contacts;
     contacts.push(...page);
   }

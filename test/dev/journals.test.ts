@@ -1,7 +1,7 @@
 import { listArchives } from "@/db/archives";
 import { listPeople } from "@/db/people";
 import { readPersonReport } from "@/db/reports";
-import { listTrackers } from "@/db/trackers";
+import { countTrackers } from "@/db/trackers";
 import { prepareContenders } from "../../dev/bench/contenders";
 import { loadSample } from "../../dev/sample/loadSample";
 import { launch } from "../support/builders";
@@ -32,9 +32,10 @@ describe("the sample journal", () => {
   });
 
   test("has trackers of both kinds", async () => {
-    const trackers = await services.db.read(listTrackers);
-
-    expect(new Set(trackers.map(({ kind }) => kind))).toEqual(new Set(["words", "experiences"]));
+    expect(await services.db.read(countTrackers)).toMatchObject([
+      { kind: "experiences" },
+      { kind: "words" },
+    ]);
   });
 
   test("has two archives with covers", async () => {

@@ -4,7 +4,7 @@ import { Loaded } from "@/components/common/Loaded";
 import { TrackerList } from "@/components/trackers/TrackerList";
 import { trackerKindLabels, trackerKindMeanings } from "@/domain/trackers";
 import { counted } from "@/domain/wording";
-import { useTrackers } from "@/hooks/trackers";
+import { useTrackerCounts } from "@/hooks/trackers";
 import { Button } from "@/ui/Button";
 import { FloatingAdd } from "@/ui/FloatingAdd";
 import { IconTile } from "@/ui/Icon";
@@ -17,16 +17,16 @@ import { TabBody } from "@/ui/TabBody";
 const create = (): void => router.navigate("/trackers/new");
 
 export default function TrackersTab(): ReactNode {
-  const query = useTrackers();
-  const hasTrackers = Boolean(query.data?.length);
-  const open = query.data?.reduce((sum, { done, total }) => sum + total - done, 0);
+  const query = useTrackerCounts();
+  const hasTrackers = Boolean(query.data?.byKind.length);
+  const open = query.data?.openItems;
   return (
     <Screen
       overline={open ? `${counted(open, "thing")} still ahead` : "To say and to share"}
       title="Trackers"
     >
       <Loaded query={query}>
-        {(trackers) => (hasTrackers ? <TrackerList trackers={trackers} /> : <NoTrackers />)}
+        {({ byKind }) => (hasTrackers ? <TrackerList counts={byKind} /> : <NoTrackers />)}
       </Loaded>
       {hasTrackers && <FloatingAdd label="New tracker" onPress={create} />}
     </Screen>

@@ -44,9 +44,7 @@ export function Timeline({ personId, children }: Props): ReactNode {
           <ContactRow contact={item} />
         </CardSlice>
       )}
-      onEndReached={() =>
-        timeline.hasNextPage && void timeline.fetchNextPage({ cancelRefetch: false })
-      }
+      onEndReached={timeline.loadMore}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         paddingHorizontal: space.screen,
