@@ -8,8 +8,12 @@ const SYMBOL_BULLET = /^[•‣◦⁃∙·▪●○■□☐☑☒✓✔\uF0B7]\
 const TYPED_BULLET = /^(?:[-*+–—]|\(?\d{1,3}[.)])(?:\s+|$)/;
 const TICK_BOX = /^\[[ xX]?\](?:\s+|$)/;
 
+// Chat apps pad their bullets with word joiners and direction marks.
+const PADDING = /\u2060|^[\s\u200B-\u200F]+/g;
+
 function withoutBullet(line: string): string {
-  return tidyLine(line).replace(SYMBOL_BULLET, "").replace(TYPED_BULLET, "").replace(TICK_BOX, "");
+  const text = tidyLine(line.replace(PADDING, ""));
+  return tidyLine(text.replace(SYMBOL_BULLET, "").replace(TYPED_BULLET, "").replace(TICK_BOX, ""));
 }
 
 /** Turns typed or pasted text into one item for each line. */

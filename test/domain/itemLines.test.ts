@@ -1,5 +1,7 @@
+import { array, assert, constantFrom, property } from "fast-check";
 import { checked } from "@/domain/failures";
 import { itemLinesSchema } from "@/domain/itemLines";
+import { itemFields } from "@/domain/trackers";
 
 const itemsIn = (typed) => checked(itemLinesSchema, typed);
 
@@ -12,6 +14,8 @@ test.each([
   "- Thanks\n* Sorry\n-",
   "•Thanks\n\t◦\tSorry",
   "1. Thanks\n12) Sorry",
+  "•\u2060  \u2060Thanks\n2.\u2060 Sorry\n•\u2060  \u2060",
+  "\u200F- Thanks\n- Sorry\n- \u200F",
   "- [ ] Thanks\n- [x] Sorry",
   "\uF0B7\tThanks\n☐ Sorry",
 ])("%j gives the same two items", (typed) => {
@@ -34,5 +38,16 @@ test("280 emoji after a bullet fit", () => {
 test("a line over the limit is pointed out by its start", () => {
   expect(() => itemsIn(`Fine\nI never told you about ${"x".repeat(258)}`)).toThrow(
     "“I never told you about x…” is 1 character over the limit of 280.",
+  );
+});
+
+test("whatever is pasted, each item is one that the editor and a restore accept unchanged", () => {
+  const pieces = constantFrom("-", "•", "1.", "[x]", " ", "\n", "\u2060", "\u200F", "\u0301", "a");
+  assert(
+    property(array(pieces), (typed) => {
+      const items = itemLinesSchema.safeParse(typed.join("")).data ?? [];
+      expect(items.map((text) => itemFields.shape.text.parse(text))).toEqual(items);
+    }),
+    { numRuns: 1000 },
   );
 });
