@@ -1,6 +1,5 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File } from "expo-file-system";
 import { JOURNAL_FILE } from "@/domain/backup/format";
-import { Refusal } from "@/domain/failures";
 import { PHOTO_FOLDER } from "@/domain/photos";
 import type { BackupFolders, BackupWriter, StagedBackup } from "@/services/backupFolders";
 import { deleteIfPresent } from "./deleteIfPresent";
@@ -51,19 +50,24 @@ async function stage(
   staging: Directory,
   journalFolder: Directory,
 ): Promise<StagedBackup | null> {
-  // Unlike `list`, this gives real names on Android. A wrong folder could be a whole photo library.
-  const { files = [], size = 0 } = picked.info();
-  if (!files.includes(JOURNAL_FILE)) return null;
+  // Looked for before copying, because a wrong folder could be a whole photo library.
+  if (!picked.list().some(mayBeJournal)) return null;
   deleteIfPresent(staging);
-  if (size > Paths.availableDiskSpace)
-    throw new Refusal("This phone does not have enough free storage for that backup.");
   await picked.copy(staging);
 
   const journal = new File(staging, JOURNAL_FILE);
+  if (!journal.exists) return null;
   return {
     journalBytes: journal.size,
     readJournal: () => journal.text(),
     hasPhoto: (path) => new File(staging, path).exists,
     takePhoto: (path) => new File(staging, path).move(new File(journalFolder, path)),
   };
+}
+
+// On Android a listed file's address can be an opaque id, which leaves only its type to go by.
+function mayBeJournal(entry: File | Directory): boolean {
+  return (
+    entry.uri.endsWith(JOURNAL_FILE) || (entry instanceof File && entry.type === "application/json")
+  );
 }

@@ -8,7 +8,7 @@ export interface BackupFolders {
 export interface PickedFolder {
   /** Makes a new folder inside this one. */
   createBackup: (name: string) => Promise<BackupWriter>;
-  /** Copies the folder to private staging. Null, with nothing copied, if it holds no journal. */
+  /** Copies the folder to private staging. Null if it holds no journal. */
   stage: () => Promise<StagedBackup | null>;
 }
 

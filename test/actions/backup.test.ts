@@ -7,7 +7,7 @@ import { readSettings } from "@/db/settings";
 import { givenPerson, profileOf } from "../support/builders";
 import { backUp, dumpJournal, givenFullJournal, restore, rewriteBackup } from "../support/journal";
 import { givenPhotos } from "../support/photos";
-import { createTestServices } from "../support/services";
+import { createTestServices, fillDisk } from "../support/services";
 
 let services, ids;
 beforeEach(async () => {
@@ -49,6 +49,12 @@ test("backup, delete all and restore give back every record and every photo's by
     }),
     { numRuns: 20 },
   );
+});
+
+test("a phone that is full can still save a backup elsewhere", async () => {
+  fillDisk(services);
+
+  await expect(backUp(services)).resolves.toMatchObject({ people: 3, photos: 4 });
 });
 
 test("journal.json is written after every photo", () => {

@@ -76,16 +76,10 @@ export class Directory extends Entry {
     // Without its type, Android takes a file for text and names it so.
     return new File(`${this.uri}/${mimeType ? name : `${name}.txt`}`);
   }
-  info() {
-    const files = this.addresses
+  list() {
+    const names = this.addresses
       .map((uri) => uri.slice(this.uri.length + 1))
       .filter((name) => /^[^/]+$/.test(name));
-    return {
-      files,
-      size: this.addresses.reduce((sum, uri) => sum + (disk.get(uri)?.length ?? 0), 0),
-    };
-  }
-  list() {
-    return this.info().files.map((name) => new File(`${this.uri}/${name}`));
+    return names.map((name) => new File(`${this.uri}/${name}`));
   }
 }

@@ -1,7 +1,7 @@
 import { type BackupContents, contentsOf } from "@/domain/backup/contents";
 import { type Backup, JOURNAL_FILE } from "@/domain/backup/format";
 import { readJournalFile, refuseIfTooLarge } from "@/domain/backup/journalFile";
-import { Refusal } from "@/domain/failures";
+import { isStorageFull, Refusal } from "@/domain/failures";
 import type { PickedFolder, StagedBackup } from "@/services/backupFolders";
 import type { Services } from "@/services/services";
 import { withPhotoFiles } from "../photos/photoFiles";
@@ -23,6 +23,7 @@ export async function checkBackup(
   } catch (cause) {
     await discardStagedBackup(services);
     if (cause instanceof Refusal) throw cause;
+    if (isStorageFull(cause)) throw new Refusal("This phone has no room for that backup.");
     throw new Refusal("That folder could not be read. If it is in the cloud, download it first.", {
       cause,
     });

@@ -20,14 +20,19 @@ export async function saveBackup(
   try {
     writer = await place.createBackup(backupFolderName(savedAt));
     const contents = await writeBackup(services, writer, savedAt, onProgress);
-    await services.db.write((tx) => updateDeviceState(tx, { lastBackupAt: savedAt }));
+    // The backup is whole and stays, even on a phone too full to note its date.
+    await Promise.allSettled([
+      services.db.write((tx) => updateDeviceState(tx, { lastBackupAt: savedAt })),
+    ]);
     return contents;
   } catch (cause) {
     // If the folder cannot be removed either, the first failure is the one to report.
     await Promise.allSettled([writer?.abandon()]);
     if (cause instanceof Refusal) throw cause;
-    const problem = isStorageFull(cause) ? "has no room for it" : "could not be written to";
-    throw new Refusal(`No backup was saved: that folder ${problem}. Try another place.`, { cause });
+    const problem = isStorageFull(cause)
+      ? "that folder has no room for it"
+      : "a file could not be copied to that folder";
+    throw new Refusal(`No backup was saved: ${problem}. Try another place.`, { cause });
   }
 }
 
