@@ -1,7 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { openSettings } from "expo-linking";
 import { allowScreenCaptureAsync, preventScreenCaptureAsync } from "expo-screen-capture";
-import { Alert, Platform } from "react-native";
+import { Alert, AppState, Platform } from "react-native";
 import type { Device, Question } from "@/services/device";
 import { onUncaughtError } from "./uncaughtErrors";
 
@@ -26,14 +26,24 @@ function confirm({
   cancelLabel = "Cancel",
 }: Question): Promise<boolean> {
   return new Promise((resolve) => {
+    // An alert stays above the app lock, so once the app has been left its answer must not count.
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state === "background") answer(false);
+    });
+
+    function answer(agreed: boolean): void {
+      subscription.remove();
+      resolve(agreed);
+    }
+
     Alert.alert(
       title,
       message,
       [
-        { text: cancelLabel, style: "cancel", onPress: () => resolve(false) },
-        { text: confirmLabel, style: "destructive", onPress: () => resolve(true) },
+        { text: cancelLabel, style: "cancel", onPress: () => answer(false) },
+        { text: confirmLabel, style: "destructive", onPress: () => answer(true) },
       ],
-      { cancelable: true, onDismiss: () => resolve(false) },
+      { cancelable: true, onDismiss: () => answer(false) },
     );
   });
 }

@@ -1,6 +1,6 @@
 import { Picker } from "@react-native-picker/picker";
-import { type ReactNode, useState } from "react";
-import { Keyboard, Platform, View } from "react-native";
+import { type ReactNode, useEffect, useRef, useState } from "react";
+import { AppState, Keyboard, Platform, View } from "react-native";
 import { space } from "@/theme/metrics";
 import { themedStyles } from "@/theme/themed";
 import { typography } from "@/theme/typography";
@@ -17,6 +17,15 @@ export function SelectField<Value extends string>({
   const styles = useStyles();
   const field = useFieldStyles();
   const [isOpen, setIsOpen] = useState(false);
+
+  const dropdown = useRef<Picker<Value>>(null);
+
+  // An open drop-down is drawn above the app lock, and its options may be people's names.
+  useEffect(() => {
+    if (Platform.OS !== "android") return;
+    const subscription = AppState.addEventListener("change", () => dropdown.current?.blur());
+    return () => subscription.remove();
+  }, []);
 
   const pickerProps = {
     accessibilityLabel: label,
@@ -50,7 +59,7 @@ export function SelectField<Value extends string>({
   return (
     <Field label={label}>
       <View style={[field.box, styles.frame]}>
-        <Picker {...pickerProps} mode="dropdown" style={styles.dropdown} />
+        <Picker {...pickerProps} ref={dropdown} mode="dropdown" style={styles.dropdown} />
       </View>
     </Field>
   );

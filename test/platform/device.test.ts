@@ -1,6 +1,6 @@
 import { authenticateAsync, getEnrolledLevelAsync } from "expo-local-authentication";
 import { allowScreenCaptureAsync, preventScreenCaptureAsync } from "expo-screen-capture";
-import { Alert, Platform } from "react-native";
+import { Alert, AppState, Platform } from "react-native";
 import { phoneAuthenticator } from "@/platform/authenticator";
 import { phoneDevice } from "@/platform/device";
 
@@ -42,6 +42,16 @@ test.each([
   getEnrolledLevelAsync.mockResolvedValue(level);
 
   expect(await phoneAuthenticator.isAvailable()).toBe(isAvailable);
+});
+
+test("agreeing to a question does not count after the app has been left", async () => {
+  const alert = jest.spyOn(Alert, "alert").mockImplementation(() => {});
+  const answer = phoneDevice.confirm({ title: "Delete?", confirmLabel: "Delete" });
+
+  AppState.addEventListener.mock.lastCall[1]("background");
+  alert.mock.lastCall[2][1].onPress();
+
+  expect(await answer).toBe(false);
 });
 
 test("a lockout is not a success", async () => {
