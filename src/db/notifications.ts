@@ -1,5 +1,5 @@
 import { and, eq, isNotNull, isNull, lte, sql } from "drizzle-orm";
-import { MAX_PENDING_NOTIFICATIONS } from "@/domain/reminders";
+import { MAX_PENDING_NOTIFICATIONS, type ReminderState } from "@/domain/reminders";
 import type { Tx } from "./database";
 import { isAmong } from "./isAmong";
 import { people, reminders } from "./schema";
@@ -53,13 +53,16 @@ export function listSoonestNotifications(tx: Tx): Promise<WantedNotification[]> 
     .limit(MAX_PENDING_NOTIFICATIONS);
 }
 
-/** Which of these notifications still belong to a reminder. */
-export async function listOwnedNotifications(tx: Tx, ids: string[]): Promise<(string | null)[]> {
+/** Those of these notifications that belong to a reminder, each with that reminder's state. */
+export async function findOwners(
+  tx: Tx,
+  ids: string[],
+): Promise<Map<string | null, ReminderState>> {
   const rows = await tx
-    .select({ id: reminders.notificationId })
+    .select({ id: reminders.notificationId, state: reminders.state })
     .from(reminders)
     .where(isAmong(reminders.notificationId, ids));
-  return rows.map((row) => row.id);
+  return new Map(rows.map(({ id, state }) => [id, state]));
 }
 
 export async function forgetNotifications(tx: Tx, ids: string[]): Promise<void> {

@@ -73,7 +73,7 @@ export function planReminder(
   }
 
   // It is the same reminder as before. It never repeats, and only new quiet hours can move it.
-  const hasHadItsTurn = current.notifyAt === null || current.notifyAt <= now;
+  const hasHadItsTurn = (current.notifyAt ?? current.dueAt) <= now;
   const hasMoved = current.notifyAt?.getTime() !== planned.notifyAt?.getTime();
   return hasMoved && !hasHadItsTurn ? planned : { ...current, ...timing };
 }

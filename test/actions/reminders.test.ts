@@ -181,6 +181,29 @@ describe("the system's notifications", () => {
     expect(pendingTimes()).toEqual([]);
   });
 
+  test("keep one that Android has not delivered on time", async () => {
+    await givenPerson(services, { reminderDays: 7 });
+    jest.spyOn(services.reminders, "listPending").mockResolvedValue(services.reminders.pending());
+    const cancel = jest.spyOn(services.reminders, "cancel");
+    services.clock.set("2027-03-17T12:05");
+
+    await launch(services);
+
+    expect(cancel).not.toHaveBeenCalled();
+  });
+
+  test("come back after a clock that was ahead is put right", async () => {
+    await givenPerson(services, { reminderDays: 7 });
+    services.clock.advanceDays(30);
+    await launch(services);
+    await services.reminders.cancel(services.reminders.fired()[0].id);
+
+    services.clock.advanceDays(-30);
+    await launch(services);
+
+    expect(pendingTimes()).toEqual([new Date("2027-03-17T12:00")]);
+  });
+
   test("are all scheduled again at launch", async () => {
     await givenPerson(services);
     const schedule = jest.spyOn(services.reminders, "schedule");

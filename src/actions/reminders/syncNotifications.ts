@@ -1,6 +1,6 @@
 import {
+  findOwners,
   forgetNotifications,
-  listOwnedNotifications,
   recordNotifications,
   type WantedNotification,
 } from "@/db/notifications";
@@ -29,21 +29,30 @@ async function sync(services: Services, renewAll: boolean): Promise<void> {
   const pending = await services.reminders.listPending();
   const wantedIds = new Set(wanted.map((one) => one.notificationId));
   const unwantedIds = pending.map(({ id }) => id).filter((id) => !wantedIds.has(id));
-  await cancelEach(services, unwantedIds);
+  await withdraw(services, unwantedIds, await services.reminders.listDeliveredIds());
 
   const pendingText = new Map<string | null, string>(pending.map(({ id, text }) => [id, text]));
   const outdated = wanted.filter(
     (one) => pendingText.get(one.notificationId) !== notificationText(one.name),
   );
   await scheduleEach(services, renewAll ? wanted : outdated);
-
-  await dismissUnowned(services);
 }
 
-async function cancelEach({ db, reminders }: Services, ids: string[]): Promise<void> {
+/** Removes what no reminder owns, and what has lost its place among the soonest. */
+async function withdraw(
+  { db, reminders }: Services,
+  unwanted: string[],
+  delivered: string[],
+): Promise<void> {
+  const ids = [...unwanted, ...delivered];
   if (ids.length === 0) return;
-  await db.write((tx) => forgetNotifications(tx, ids));
-  await Promise.all(ids.map((id) => retriedLater(reminders.cancel(id))));
+  const owners = await db.read((tx) => findOwners(tx, ids));
+  const strays = ids.filter((id) => !owners.has(id));
+  // One that is still pending after its time is left alone: Android delivers late.
+  const displaced = unwanted.filter((id) => owners.has(id) && owners.get(id) !== "fired");
+
+  if (displaced.length > 0) await db.write((tx) => forgetNotifications(tx, displaced));
+  await Promise.all([...strays, ...displaced].map((id) => retriedLater(reminders.cancel(id))));
 }
 
 async function scheduleEach(
@@ -61,11 +70,4 @@ async function scheduleEach(
     })),
   );
   await db.write((tx) => recordNotifications(tx, scheduled));
-}
-
-async function dismissUnowned({ db, reminders }: Services): Promise<void> {
-  const delivered = await reminders.listDeliveredIds();
-  if (delivered.length === 0) return;
-  const owned = new Set(await db.read((tx) => listOwnedNotifications(tx, delivered)));
-  await Promise.all(delivered.filter((id) => !owned.has(id)).map((id) => reminders.cancel(id)));
 }
