@@ -17,6 +17,9 @@ const ORDER = [
 const progress = {
   total: sql<number>`(select count(*) from tracker_items where tracker_id = trackers.id)`,
   done: sql<number>`(select count(done_at) from tracker_items where tracker_id = trackers.id)`,
+  lastDoneAt: sql`(select max(done_at) from tracker_items where tracker_id = trackers.id)`.mapWith(
+    trackers.completedAt,
+  ),
   nextItem: sql`(
     select json_object('id', id, 'text', text) from tracker_items
     where tracker_id = trackers.id and done_at is null order by position limit 1

@@ -38,6 +38,7 @@ export interface Tracker extends TrackerDetails {
   id: string;
   personName: string | null;
   completedAt: Date | null;
+  lastDoneAt: Date | null;
   done: number;
   total: number;
   nextItem: Pick<TrackerItem, "id" | "text"> | null;

@@ -34,6 +34,16 @@ test("unticking and ticking again keeps the line about how it went", async () =>
   expect((await trackerOf(services, id)).items).toMatchObject([{ outcome: "She smiled" }]);
 });
 
+test("a tracker completed by a backdated contact is dated by its latest item", async () => {
+  const personId = await givenPerson(services);
+  const { id, itemIds } = await givenTracker(services, { personId, items: ["Thanks", "Sorry"] });
+  await tickItem(services, itemIds[0], true);
+
+  await logContact(services, personId, aContact({ at: ago(30) }), [itemIds[1]]);
+
+  expect((await trackerOf(services, id)).completedAt).toEqual(ago(0));
+});
+
 test("only the change to complete is reported", async () => {
   const {
     itemIds: [item],

@@ -24,7 +24,7 @@ export function addItems(
       createdAt,
     }));
     await appendItems(tx, items);
-    await settleCompletion(tx, trackerId, createdAt);
+    await settleCompletion(tx, trackerId);
     return items.map(({ id }) => id);
   });
 }

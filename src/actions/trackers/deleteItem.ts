@@ -10,10 +10,10 @@ interface Deletion {
   completion: Completion | null;
 }
 
-export function deleteItem({ db, clock }: Services, itemId: string): Promise<Deletion> {
+export function deleteItem({ db }: Services, itemId: string): Promise<Deletion> {
   return db.write(async (tx) => {
     const item = existing(await findItem(tx, itemId), "item");
     await takeItemOut(tx, item);
-    return { item, completion: await settleCompletion(tx, item.trackerId, clock.now()) };
+    return { item, completion: await settleCompletion(tx, item.trackerId) };
   });
 }

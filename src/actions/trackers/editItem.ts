@@ -14,6 +14,6 @@ export function editItem(
   return db.write(async (tx) => {
     const item = existing(await findItem(tx, itemId), "item");
     await updateItems(tx, [itemId], checked(itemSchema(dayOf(now), item.doneAt), input));
-    await settleCompletion(tx, item.trackerId, now);
+    await settleCompletion(tx, item.trackerId);
   });
 }

@@ -20,7 +20,7 @@ export async function tickAtContact(
 
   const completions = [];
   for (const trackerId of new Set(items.map((item) => item.trackerId))) {
-    completions.push(await settleCompletion(tx, trackerId, at));
+    completions.push(await settleCompletion(tx, trackerId));
   }
   return completions.filter((completion) => completion !== null);
 }

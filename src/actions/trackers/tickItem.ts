@@ -14,6 +14,6 @@ export function tickItem(
   return db.write(async (tx) => {
     const item = existing(await findItem(tx, itemId), "item");
     await updateItems(tx, [itemId], { doneAt: isDone ? (item.doneAt ?? now) : null });
-    return settleCompletion(tx, item.trackerId, now);
+    return settleCompletion(tx, item.trackerId);
   });
 }

@@ -3,9 +3,9 @@ import type { Services } from "@/services/services";
 import { placeItem } from "./placeItem";
 import { settleCompletion } from "./settleCompletion";
 
-export function undoDeleteItem({ db, clock }: Services, item: TrackerItem): Promise<void> {
+export function undoDeleteItem({ db }: Services, item: TrackerItem): Promise<void> {
   return db.write(async (tx) => {
     await placeItem(tx, item, item.position);
-    await settleCompletion(tx, item.trackerId, clock.now());
+    await settleCompletion(tx, item.trackerId);
   });
 }

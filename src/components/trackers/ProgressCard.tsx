@@ -1,7 +1,6 @@
-import { max } from "date-fns/max";
 import type { ReactNode } from "react";
 import { dayOf } from "@/domain/days";
-import { doneLabels, type TrackerWithItems } from "@/domain/trackers";
+import { doneLabels, type Tracker } from "@/domain/trackers";
 import { formatShortDate } from "@/domain/wording";
 import { useToday } from "@/state/now";
 import { Card } from "@/ui/Card";
@@ -9,10 +8,9 @@ import { Column, Row } from "@/ui/Layout";
 import { ProgressBar } from "@/ui/ProgressBar";
 import { Text } from "@/ui/Text";
 
-export function ProgressCard({ tracker }: { tracker: TrackerWithItems }): ReactNode {
+export function ProgressCard({ tracker }: { tracker: Tracker }): ReactNode {
   const today = useToday();
-  const { done, total, kind, items, completedAt } = tracker;
-  const doneTimes = items.flatMap(({ doneAt }) => doneAt ?? []);
+  const { done, total, kind, lastDoneAt, completedAt } = tracker;
   if (total === 0) {
     return (
       <Card>
@@ -33,10 +31,8 @@ export function ProgressCard({ tracker }: { tracker: TrackerWithItems }): ReactN
           <Text variant="link" color="secondary">
             {completedAt ? "Complete" : `${doneLabels[kind]} so far`}
           </Text>
-          {doneTimes.length > 0 && (
-            <Text variant="caption">
-              Last one on {formatShortDate(dayOf(max(doneTimes)), today)}
-            </Text>
+          {lastDoneAt && (
+            <Text variant="caption">Last one on {formatShortDate(dayOf(lastDoneAt), today)}</Text>
           )}
         </Column>
       </Row>
