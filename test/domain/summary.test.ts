@@ -30,6 +30,12 @@ test("the change compares today with four weeks ago", () => {
   ).toBe(7);
 });
 
+test("someone new does not turn a fall into a rise", () => {
+  const fading = { contacts: [70], finishedWeeks: [50, 40, 30, 25] };
+
+  expect(summaryOf(fading, { name: "New", contacts: closeToday }).averageChange).toBe(-28);
+});
+
 test("everyone drifting or due needs attention, lowest score first", () => {
   const { needAttention } = summaryOf(
     { name: "Ana", stage: "drifting", contacts: [1] },

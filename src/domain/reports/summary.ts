@@ -29,6 +29,7 @@ export interface Summary {
   stageCounts: { stage: Stage; count: number }[];
   averageTrend: Trend;
   average: number | null;
+  /** Among those who had a score four weeks ago, so that adding someone changes nothing. */
   averageChange: number | null;
   needAttention: Standing[];
   suggestions: (Suggestion & Pick<Standing, "person">)[];
@@ -46,8 +47,6 @@ export function summarize(bonds: readonly Bond[], now: Date): Summary {
   const averageTrend = Array.from({ length: TREND_WEEKS }, (_, week) =>
     mean(standings.map(({ trend }) => trend[week] ?? null).filter((score) => score !== null)),
   );
-  const average = averageTrend.at(-1) ?? null;
-  const earlierAverage = averageTrend.at(-1 - CHANGE_OVER_WEEKS) ?? null;
 
   return {
     hasEnoughContacts:
@@ -57,8 +56,8 @@ export function summarize(bonds: readonly Bond[], now: Date): Summary {
       count: bonds.filter((bond) => bond.stage === stage).length,
     })),
     averageTrend,
-    average,
-    averageChange: average === null || earlierAverage === null ? null : average - earlierAverage,
+    average: averageTrend.at(-1) ?? null,
+    averageChange: mean(standings.flatMap(({ trend }) => changeIn(trend) ?? [])),
     needAttention: lowestFirst.filter(({ concern }) => concern !== null),
     suggestions: lowestFirst.flatMap(({ person, suggestion }) =>
       suggestion ? { ...suggestion, person } : [],
@@ -68,6 +67,11 @@ export function summarize(bonds: readonly Bond[], now: Date): Summary {
       .sort((a, b) => NOTE_KINDS.indexOf(a.kind) - NOTE_KINDS.indexOf(b.kind)),
     everyoneElse: standings.filter(({ concern }) => concern === null),
   };
+}
+
+function changeIn(trend: Trend): number | null {
+  const [latest, earlier] = [trend.at(-1) ?? null, trend.at(-1 - CHANGE_OVER_WEEKS) ?? null];
+  return latest === null || earlier === null ? null : latest - earlier;
 }
 
 function standingOf(bond: Bond, now: Date): Standing {
