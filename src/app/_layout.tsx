@@ -53,7 +53,8 @@ function Routes({ settings, welcomed }: { settings: Settings; welcomed: boolean 
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.base } }}>
         <Stack.Protected guard={welcomed}>
           <Stack.Screen name="(tabs)" />
-          {/* A swipe in the slideshow skips a photo, so it must not also go back. */}
+          {/* A swipe reads the chart or skips a photo, so it must not also go back. */}
+          <Stack.Screen name="people/[id]/report" options={{ fullScreenGestureEnabled: false }} />
           <Stack.Screen
             name="slideshow/[id]"
             options={{ animation: "fade", gestureEnabled: false }}

@@ -24,6 +24,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): (navigate: () => vo
 
   return (navigate) => {
     mayLeave.current = true;
-    navigate();
+    // The user may have gone back already, while the save was running.
+    if (navigation.isFocused()) navigate();
   };
 }

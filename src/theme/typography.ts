@@ -1,3 +1,4 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
 import { GolosText_400Regular } from "@expo-google-fonts/golos-text/400Regular";
 import { GolosText_500Medium } from "@expo-google-fonts/golos-text/500Medium";
 import { GolosText_600SemiBold } from "@expo-google-fonts/golos-text/600SemiBold";
@@ -9,6 +10,7 @@ const medium = "GolosMedium";
 const semibold = "GolosSemibold";
 
 export const fontFiles = {
+  ...Ionicons.font,
   [regular]: GolosText_400Regular,
   [medium]: GolosText_500Medium,
   [semibold]: GolosText_600SemiBold,

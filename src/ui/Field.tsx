@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
+import { AccessibilityInfo } from "react-native";
 import { radius, space } from "@/theme/metrics";
 import { themedStyles } from "@/theme/themed";
 import { Icon, type IconName } from "./Icon";
@@ -31,8 +32,11 @@ export function Field({
 }
 
 export function FieldError({ message }: { message: string }): ReactNode {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   return (
-    <Text variant="caption" color="danger" role="alert" aria-live="polite">
+    <Text variant="caption" color="danger" role="alert">
       {message}
     </Text>
   );

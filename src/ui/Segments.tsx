@@ -24,6 +24,7 @@ export function Segments<Value extends string | number>({
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       <ScrollView
+        ref={scroller}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

@@ -138,6 +138,17 @@ describe("making an archive for a person", () => {
     expect(covers).toEqual([[`photos/${photoIds[1]}.jpg`]]);
   });
 
+  test("asks before unticking a photo that has a caption of its own", async () => {
+    await proceed("Continue", "Continue", "Choose all", "Photo 1");
+    await type("Caption", "His garden");
+    await tap("Save");
+    services.device.confirm.mockResolvedValue(false);
+
+    await tap("Photo 1", "checkbox");
+
+    expect(screen.getByRole("button", { name: "His garden" })).toBeVisible();
+  });
+
   test("left for now, says that his reminders are paused", async () => {
     await proceed("Leave for now", "Back");
 

@@ -198,6 +198,16 @@ describe("a person's page", () => {
     ]);
   });
 
+  test("saving an edit returns to the list, which shows it", async () => {
+    await openMaya();
+    await tap("Edit person");
+
+    await type("Name", "Maja");
+    await tap("Save");
+
+    expect(listedNames()).toEqual(["Maja"]);
+  });
+
   test("deleting returns to the list without her", async () => {
     await openMaya();
     await tap("Edit person");

@@ -269,10 +269,10 @@ describe("the slideshow", () => {
     });
 
     test.each([
-      [-400, "2 of 3"],
-      [400, "3 of 3"],
-    ])("a swipe at %i points a second skips to %s", async (velocityX, place) => {
-      await gesture("slide-swipe", [{ velocityX }]);
+      [-120, "2 of 3"],
+      [120, "3 of 3"],
+    ])("a swipe of %i points skips to %s", async (translationX, place) => {
+      await gesture("slide-swipe", [{ translationX }]);
 
       expect(screen.getByText(place)).toBeVisible();
     });

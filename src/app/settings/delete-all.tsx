@@ -14,7 +14,7 @@ export default function DeleteAllData(): ReactNode {
   const [typed, setTyped] = useState("");
   const deleteAllData = useDeleteAllData();
   const close = useCloseScreen();
-  const isConfirmed = tidyLine(typed).toUpperCase() === "DELETE";
+  const isConfirmed = tidyLine(typed) === "DELETE";
 
   async function deleteAndLeave(): Promise<void> {
     if (!(await deleteAllData()).ok) return;

@@ -3,6 +3,7 @@ import type { Archive } from "@/domain/archives";
 import type { Photo } from "@/domain/photos";
 import { useIncludePhotos } from "@/hooks/archives";
 import { usePhotos, useRemovePhoto } from "@/hooks/photos";
+import { useServices } from "@/state/ServicesProvider";
 import { TextButton } from "@/ui/Button";
 import { CheckMark } from "@/ui/Checkbox";
 import { Section } from "@/ui/Section";
@@ -23,7 +24,14 @@ export function PhotosStep({ archive: { id, personId, cover } }: { archive: Arch
   );
 }
 
+const LOSE_CAPTION = {
+  title: "Remove this photo?",
+  message: "The caption and date that it has in this archive will go too.",
+  confirmLabel: "Remove",
+};
+
 function TheirPhotos({ archiveId, personId }: { archiveId: string; personId: string }): ReactNode {
+  const { device } = useServices();
   const theirs = usePhotos(personId).data ?? [];
   const included = usePhotos(archiveId).data ?? [];
   const includePhotos = useIncludePhotos();
@@ -35,12 +43,17 @@ function TheirPhotos({ archiveId, personId }: { archiveId: string; personId: str
       photos.map(({ id }) => id),
     );
 
+  async function leaveOut(copy: Photo, original: Photo): Promise<void> {
+    const isUnedited = copy.caption === original.caption && copy.takenAt === original.takenAt;
+    if (isUnedited || (await device.confirm(LOSE_CAPTION))) await removePhoto(copy.id);
+  }
+
   function asCheckbox(photo: Photo): Partial<TouchableProps> {
     const copy = included.find(({ fileUri }) => fileUri === photo.fileUri);
     return {
       role: "checkbox",
       "aria-checked": copy !== undefined,
-      onPress: () => (copy ? removePhoto(copy.id) : include([photo])),
+      onPress: () => (copy ? leaveOut(copy, photo) : include([photo])),
       children: <CheckMark checked={copy !== undefined} />,
     };
   }

@@ -32,14 +32,13 @@ export function PersonSummary({ person }: { person: PersonProfile }): ReactNode 
         )}
       </Row>
       <Row gap="small" wrap>
-        {!inFarewell && (
-          <Button
-            label="Log contact"
-            icon="add"
-            grow
-            onPress={() => router.navigate(`/people/${person.id}/log-contact`)}
-          />
-        )}
+        <Button
+          label="Log contact"
+          icon="add"
+          emphasis={inFarewell ? "quiet" : "primary"}
+          grow
+          onPress={() => router.navigate(`/people/${person.id}/log-contact`)}
+        />
         <Button
           label="Change stage"
           emphasis="quiet"

@@ -34,7 +34,9 @@ export function Slideshow({ photos, seconds }: { photos: Photo[]; seconds: numbe
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_POINTS, SWIPE_POINTS])
-    .onStart(({ velocityX }) => skip(velocityX < 0 ? 1 : -1))
+    .onEnd(({ translationX, velocityX }, isComplete) => {
+      if (isComplete) skip((translationX || velocityX) < 0 ? 1 : -1);
+    })
     .withTestId("slide-swipe");
   const tap = Gesture.Tap()
     .runOnJS(true)

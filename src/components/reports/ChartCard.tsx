@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { AccessibilityInfo } from "react-native";
 import { HISTORY_WEEKS } from "@/domain/history";
 import { stageLabels } from "@/domain/people";
 import type { ChartWeek } from "@/domain/reports/personReport";
@@ -24,6 +25,13 @@ export function ChartCard({ weeks }: { weeks: ChartWeek[] }): ReactNode {
   const week = shown[selected];
   const isThisWeek = selected === range - 1;
 
+  function stepTo(index: number): void {
+    const target = shown[index];
+    if (!target) return;
+    setSelected(index);
+    AccessibilityInfo.announceForAccessibility(`${nameOf(target)}. ${describeWeek(target)}`);
+  }
+
   function showRange(length: number): void {
     setRange(length);
     setSelected(length - 1);
@@ -39,12 +47,12 @@ export function ChartCard({ weeks }: { weeks: ChartWeek[] }): ReactNode {
           label="Earlier week"
           look="bare"
           disabled={selected === 0}
-          onPress={() => setSelected(selected - 1)}
+          onPress={() => stepTo(selected - 1)}
         />
         {week && (
-          <Column gap="none" grow accessible aria-live="polite">
+          <Column gap="none" grow accessible>
             <Text variant="link" centered>
-              {isThisWeek ? "This week" : `Week of ${formatShortMonthDay(week.monday)}`}
+              {isThisWeek ? "This week" : nameOf(week)}
             </Text>
             <Text variant="caption" centered>
               {describeWeek(week)}
@@ -56,11 +64,15 @@ export function ChartCard({ weeks }: { weeks: ChartWeek[] }): ReactNode {
           label="Later week"
           look="bare"
           disabled={isThisWeek}
-          onPress={() => setSelected(selected + 1)}
+          onPress={() => stepTo(selected + 1)}
         />
       </Row>
     </Card>
   );
+}
+
+function nameOf({ monday }: ChartWeek): string {
+  return `Week of ${formatShortMonthDay(monday)}`;
 }
 
 function describeWeek({ score, contacts, movedTo }: ChartWeek): string {

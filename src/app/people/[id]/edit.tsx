@@ -15,6 +15,8 @@ import { useToday } from "@/state/now";
 import { Button } from "@/ui/Button";
 import { ScrollBody } from "@/ui/ScrollBody";
 
+const backToList = (): void => router.dismissTo("/");
+
 export default function EditPerson(): ReactNode {
   return (
     <LoadedPage query={usePerson(useRouteId())} noun="person">
@@ -36,6 +38,7 @@ function EditPersonForm({ person }: { person: PersonProfile }): ReactNode {
       if (outcome.ok) await cover.saveFor(person.id);
       return outcome;
     },
+    onSaved: backToList,
   });
   return (
     <Page overline="Edit" title={person.name}>
@@ -46,7 +49,7 @@ function EditPersonForm({ person }: { person: PersonProfile }): ReactNode {
           noun="person"
           consequence="Their contacts, photos, trackers and reminder go with them. Any farewell archive stays, with its photos."
           action={() => deletePerson(person.id)}
-          onDone={() => form.leave(() => router.dismissTo("/"))}
+          onDone={() => form.leave(backToList)}
         />
       </ScrollBody>
     </Page>
