@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import { array, assert, asyncProperty, nat, record, string } from "fast-check";
 import { checkBackup } from "@/actions/backup/checkBackup";
 import { deleteAllData } from "@/actions/settings/deleteAllData";
@@ -48,6 +49,18 @@ test("backup, delete all and restore give back every record and every photo's by
       expect(await dump()).toEqual(before);
     }),
     { numRuns: 20 },
+  );
+});
+
+test("a file of version 1 restores whole", async () => {
+  const saved = readFileSync("test/fixtures/backup-version-1.json", "utf8");
+  rewriteBackup(services, () => saved);
+
+  await restore(services);
+
+  await backUp(services);
+  expect(JSON.parse(Buffer.from(services.backupFolders.files.get("journal.json")))).toEqual(
+    JSON.parse(saved),
   );
 });
 
