@@ -78,6 +78,7 @@ test.each([
   ["a byte-order mark", (text) => `\uFEFF${text}`],
   ["Windows line ends", (text) => text.replaceAll("\n", "\r\n")],
   ["old Mac line ends", (text) => text.replaceAll("\n", "\r")],
+  ["a space between date and time", (text) => text.replace(/(\d)T(\d)/g, "$1 $2")],
   ["other indentation", (text) => JSON.stringify(JSON.parse(text), null, "\t")],
 ])("a file saved again with %s restores the same", async (_variation, rewrite) => {
   const before = await dump();
@@ -92,6 +93,7 @@ test.each([
 test.each([
   ["cut short", (text) => text.slice(0, 900), "journal.json is cut short"],
   ["another app's", () => `{"entries": []}`, "not a Stillnear backup"],
+  ["dated in words", edited((journal) => (journal.savedAt = "yesterday")), "its “savedAt” entry"],
   ["newer", edited((journal) => (journal.version = 2)), "saved by a newer Stillnear"],
   [
     "without a list",

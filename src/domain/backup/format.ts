@@ -14,7 +14,11 @@ export const BACKUP_VERSION = 1;
 export const MAX_JOURNAL_MEGABYTES = 100;
 
 const id = z.string().regex(/^[\w-]{1,64}$/);
-const instant = z.iso.datetime({ offset: true }).transform((text) => new Date(text));
+const instant = z
+  .string()
+  .overwrite((text) => text.replace(" ", "T"))
+  .check(z.iso.datetime({ offset: true }))
+  .transform((text) => new Date(text));
 const date = z.string().refine(isDateText);
 const count = z.int().min(0);
 const score = count.max(100);
