@@ -61,7 +61,8 @@ export function DraftWriter({ archive }: { archive: Archive }): ReactNode {
   function goTo(step: DraftStep): void {
     if (step !== "review") return writer.goTo(step);
     setHasTriedToFinish(true);
-    writer.goTo(stepWithFault(faults) ?? step);
+    // "Save archive" appears where this was pressed, and a double tap must not skip the review.
+    singlePress(() => writer.goTo(stepWithFault(faults) ?? step));
   }
 
   async function finish(): Promise<void> {
@@ -89,12 +90,8 @@ export function DraftWriter({ archive }: { archive: Archive }): ReactNode {
         footer={
           next ? (
             <Row gap="small" wrap>
-              <Button
-                label="Finish now"
-                emphasis="quiet"
-                onPress={() => singlePress(() => goTo("review"))}
-              />
-              <Button label="Continue" grow onPress={() => singlePress(() => goTo(next))} />
+              <Button label="Finish now" emphasis="quiet" onPress={() => goTo("review")} />
+              <Button label="Continue" grow onPress={() => goTo(next)} />
             </Row>
           ) : (
             <Button label="Save archive" onPress={() => singlePress(finish)} />
