@@ -1,5 +1,5 @@
 import { Picker } from "@react-native-picker/picker";
-import { type ReactNode, useEffect, useRef, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { AppState, Keyboard, Platform, View } from "react-native";
 import { space } from "@/theme/metrics";
 import { themedStyles } from "@/theme/themed";
@@ -18,12 +18,10 @@ export function SelectField<Value extends string>({
   const field = useFieldStyles();
   const [isOpen, setIsOpen] = useState(false);
 
-  const dropdown = useRef<Picker<Value>>(null);
+  const [appState, setAppState] = useState(AppState.currentState);
 
-  // An open drop-down is drawn above the app lock, and its options may be people's names.
   useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = AppState.addEventListener("change", () => dropdown.current?.blur());
+    const subscription = AppState.addEventListener("change", setAppState);
     return () => subscription.remove();
   }, []);
 
@@ -59,7 +57,8 @@ export function SelectField<Value extends string>({
   return (
     <Field label={label}>
       <View style={[field.box, styles.frame]}>
-        <Picker {...pickerProps} ref={dropdown} mode="dropdown" style={styles.dropdown} />
+        {/* Remounting closes its list, which would show people's names above the app lock. */}
+        <Picker key={appState} {...pickerProps} mode="dropdown" style={styles.dropdown} />
       </View>
     </Field>
   );

@@ -1,5 +1,4 @@
-import { Picker } from "@react-native-picker/picker";
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { AppState, Platform } from "react-native";
 import { optionsOf } from "@/ui/options";
 import { SelectField } from "@/ui/SelectField";
@@ -26,16 +25,14 @@ test("the system's picker hands back the value that is chosen", async () => {
   expect(onChange).toHaveBeenCalledWith("visit");
 });
 
-test("Android's drop-down is closed when the app is left", async () => {
-  AppState.addEventListener.mockClear();
+test("no drop-down outlives leaving the app", () => {
   render(<SelectField label="Person" options={optionsOf({ maya: "Maya" })} value="maya" />);
-  const blurs = screen
-    .UNSAFE_queryAllByType(Picker)
-    .map(({ instance }) => jest.spyOn(instance, "blur").mockImplementation());
+  const before = screen.queryAllByLabelText("Person");
 
-  for (const [, listener] of AppState.addEventListener.mock.calls) listener("background");
+  act(() => AppState.addEventListener.mock.lastCall[1]("background"));
 
-  expect(blurs.flatMap((blur) => blur.mock.calls)).toHaveLength(
-    Platform.select({ android: 1, ios: 0 }),
+  expect(before).toHaveLength(Platform.select({ android: 1, ios: 0 }));
+  expect(screen.queryAllByLabelText("Person").some((picker) => before.includes(picker))).toBe(
+    false,
   );
 });
