@@ -4,19 +4,17 @@ const shared = {
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
 };
 
-function onPhone(platform, testMatch) {
+function onPhone(platform) {
   return {
     ...shared,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch,
+    testMatch: ["<rootDir>/test/{acceptance,platform,ui}/**/*.test.{ts,tsx}"],
     testEnvironmentOptions: { customExportConditions: ["require", "react-native"] },
     resolver: "react-native-worklets/jest/resolver",
     setupFilesAfterEnv: ["<rootDir>/test/support/phoneSetup.ts"],
   };
 }
-
-const platformTests = "<rootDir>/test/{platform,ui}/**/*.test.{ts,tsx}";
 
 module.exports = {
   // The first render of the routes compiles all of React Native.
@@ -28,7 +26,7 @@ module.exports = {
       testMatch: ["<rootDir>/test/{domain,db,actions,theme,plugins,dev}/**/*.test.ts"],
       setupFilesAfterEnv: ["<rootDir>/test/support/nodeSetup.ts"],
     },
-    onPhone("ios", [platformTests, "<rootDir>/test/acceptance/**/*.test.tsx"]),
-    onPhone("android", [platformTests]),
+    onPhone("ios"),
+    onPhone("android"),
   ],
 };

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 import { finishWelcome } from "@/actions/settings/finishWelcome";
 import { useLockState } from "@/state/lock";
 import { usePeopleView } from "@/state/peopleView";
@@ -62,7 +62,7 @@ export async function pick(label, value) {
 }
 
 export async function choose(label, value) {
-  await tap(new RegExp(`^${label}: `));
+  if (Platform.OS === "ios") await tap(new RegExp(`^${label}: `));
   fireEvent(screen.getByLabelText(label), "valueChange", value);
   await settle();
 }
