@@ -1,6 +1,7 @@
 import { desc, eq, sql } from "drizzle-orm";
 import type { Archive, ListedArchive } from "@/domain/archives";
 import type { Tx } from "./database";
+import { onePersonOrAll } from "./onePersonOrAll";
 import { archives } from "./schema";
 
 type NewArchive = typeof archives.$inferInsert;
@@ -19,7 +20,7 @@ export function listArchives(tx: Tx, ofPerson?: string): Promise<ListedArchive[]
   return tx
     .select(listed)
     .from(archives)
-    .where(ofPerson === undefined ? undefined : eq(personId, ofPerson))
+    .where(onePersonOrAll(personId, ofPerson))
     .orderBy(sql`${finishedAt} desc nulls first`, desc(archives.createdAt));
 }
 

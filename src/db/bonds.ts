@@ -1,8 +1,10 @@
 import { eq, sql } from "drizzle-orm";
-import { type Day, DAYS_IN_WEEK, dayToText, mondayOf } from "@/domain/days";
+import { type Day, dayToText } from "@/domain/days";
+import { latestWeeksStart } from "@/domain/history";
 import { type Bond, GAPS_CONSIDERED } from "@/domain/reports/bond";
 import { gapsReach, packedContacts, scoringReach, unpackContactLog } from "./contactLogs";
 import type { Tx } from "./database";
+import { onePersonOrAll } from "./onePersonOrAll";
 import { coverAndReminder } from "./people";
 import { people, photos, reminders, stageChanges } from "./schema";
 
@@ -37,7 +39,7 @@ export async function listBonds(
   personId?: string,
 ): Promise<Bond[]> {
   const { id, name, stage, reminderDays, birthday, createdAt, firstContactAt } = people;
-  const firstMonday = mondayOf(today) - (weeks - 1) * DAYS_IN_WEEK;
+  const firstMonday = latestWeeksStart(weeks, today);
   const finishedWeeks = sql`(
     select json_group_array(score) from (
       select score from score_history
@@ -67,7 +69,7 @@ export async function listBonds(
     .from(people)
     .innerJoin(reminders, eq(reminders.personId, people.id))
     .leftJoin(photos, eq(photos.id, people.coverPhotoId))
-    .where(personId === undefined ? undefined : eq(people.id, personId));
+    .where(onePersonOrAll(people.id, personId));
   return rows.map((row) => ({
     ...row,
     log: unpackContactLog(row.contacts, row.firstContactAt, today),

@@ -1,6 +1,7 @@
 import { count, desc, eq, sql } from "drizzle-orm";
 import type { Contact, ContactDetails, KindCount } from "@/domain/contacts";
 import type { Tx } from "./database";
+import { onePersonOrAll } from "./onePersonOrAll";
 import type { Page } from "./page";
 import { interactions, people } from "./schema";
 
@@ -29,7 +30,7 @@ export function countContactKinds(tx: Tx, personId: string): Promise<KindCount[]
     .orderBy(desc(count()), interactions.kind);
 }
 
-export async function insertContact(tx: Tx, contact: Omit<Contact, "sequence">): Promise<void> {
+export async function insertContact(tx: Tx, contact: Contact): Promise<void> {
   await tx.insert(interactions).values(contact);
 }
 
@@ -49,5 +50,5 @@ export async function updateContactSpan(tx: Tx, personId?: string): Promise<void
       firstContactAt: sql`(select min(at) from interactions where person_id = people.id)`,
       lastContactAt: sql`(select max(at) from interactions where person_id = people.id)`,
     })
-    .where(personId === undefined ? undefined : eq(people.id, personId));
+    .where(onePersonOrAll(people.id, personId));
 }

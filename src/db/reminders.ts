@@ -2,6 +2,7 @@ import { eq, gt, min, sql } from "drizzle-orm";
 import type { Reminder, ReminderFacts } from "@/domain/reminders";
 import type { Tx } from "./database";
 import { insertRows } from "./insertRows";
+import { onePersonOrAll } from "./onePersonOrAll";
 import { people, reminders, stageChanges } from "./schema";
 
 export type ReminderRow = Reminder & { id: string; personId: string };
@@ -30,7 +31,7 @@ export function listReminderInputs(tx: Tx, personId?: string): Promise<ReminderI
     })
     .from(people)
     .leftJoin(reminders, eq(reminders.personId, people.id))
-    .where(personId === undefined ? undefined : eq(people.id, personId));
+    .where(onePersonOrAll(people.id, personId));
 }
 
 export function findReminder(tx: Tx, personId: string): Promise<ReminderRow | undefined> {

@@ -5,6 +5,7 @@ import { historyStart, type WeekScore } from "@/domain/history";
 import { packedContacts, scoringReach, unpackContactLog } from "./contactLogs";
 import type { Tx } from "./database";
 import { insertRows } from "./insertRows";
+import { onePersonOrAll } from "./onePersonOrAll";
 import { people, scoreHistory } from "./schema";
 
 export interface ScoreInput {
@@ -30,7 +31,7 @@ export async function listScoreInputs(
       contacts: packedContacts(scoringReach(firstDay)),
     })
     .from(people)
-    .where(personId === undefined ? undefined : eq(people.id, personId));
+    .where(onePersonOrAll(people.id, personId));
   return rows.map((row) => ({
     personId: row.id,
     reminderDays: row.reminderDays,

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { TimeTogether, TrackerSnapshot } from "./archiveSnapshots";
-import { type DateText, isDateText } from "./days";
+import { type DateText, dateTextSchema } from "./days";
 import type { KeyDate } from "./keyDates";
 import { NAME_LIMIT } from "./people";
 import type { PhotoFile } from "./photos";
@@ -60,7 +60,7 @@ export const archiveWordsSchema = z.object({
 });
 
 export const archiveNoteSchema = z.object({
-  date: z.string().refine(isDateText, "Choose a real date."),
+  date: dateTextSchema,
   text: longText(ARCHIVE_NOTE_LIMIT).refine((text) => text !== "", "Write a few words first."),
 });
 

@@ -48,8 +48,6 @@ export interface ContactDetails {
 export interface Contact extends ContactDetails {
   id: string;
   personId: string;
-  /** The order of logging, which decides between contacts at the same instant. */
-  sequence: number;
 }
 
 /** A contact as the rules see it. */

@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 /**
  * A calendar day, numbered from 1 January 1970. It has no time and no zone, so the days between
  * two of them are a subtraction, whatever the clocks did in between.
@@ -68,3 +70,5 @@ export function isDateText(text: string): boolean {
   const day = dayFromText(text);
   return Number.isInteger(day) && dayToText(day) === text;
 }
+
+export const dateTextSchema = z.string().refine(isDateText, "Choose a real date.");

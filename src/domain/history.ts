@@ -35,9 +35,14 @@ export function finishedWeekScores(
   return weeks;
 }
 
+/** The Monday on which the latest weeks begin, this week being the last of them. */
+export function latestWeeksStart(weeks: number, today: Day): Day {
+  return mondayOf(today) - (weeks - 1) * DAYS_IN_WEEK;
+}
+
 /** The Mondays of the latest weeks, oldest first and ending with this week's. */
 export function latestMondays(weeks: number, today: Day): Day[] {
-  const oldest = mondayOf(today) - (weeks - 1) * DAYS_IN_WEEK;
+  const oldest = latestWeeksStart(weeks, today);
   return Array.from({ length: weeks }, (_, week) => oldest + week * DAYS_IN_WEEK);
 }
 

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { type DateText, isDateText } from "./days";
+import { type DateText, dateTextSchema, isDateText } from "./days";
 import { optionalLine } from "./text";
 
 export const PHOTO_OWNER_TYPES = ["person", "archive"] as const;
@@ -38,7 +38,7 @@ export interface PickedPhoto {
 
 export const photoSchema = z.object({
   caption: optionalLine(CAPTION_LIMIT),
-  takenAt: z.string().refine(isDateText, "Choose a real date.").nullable(),
+  takenAt: dateTextSchema.nullable(),
 });
 
 /** EXIF writes `2019:07:14 18:02:33`. It may be missing, or all zeros. */

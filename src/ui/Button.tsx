@@ -16,8 +16,6 @@ const labelColors: Record<Emphasis, ColorName> = {
 
 interface Props {
   label: string;
-  /** What a screen reader says, where the label alone would not tell two buttons apart. */
-  spokenLabel?: string;
   onPress: () => unknown;
   emphasis?: Emphasis;
   icon?: IconName;
@@ -26,20 +24,13 @@ interface Props {
   grow?: boolean;
 }
 
-export function Button({
-  label,
-  spokenLabel,
-  emphasis = "primary",
-  icon,
-  grow,
-  ...props
-}: Props): ReactNode {
+export function Button({ label, emphasis = "primary", icon, grow, ...props }: Props): ReactNode {
   const styles = useStyles();
   const color = labelColors[emphasis];
   return (
     <Touchable
       {...props}
-      aria-label={spokenLabel ?? label}
+      aria-label={label}
       style={[styles.button, styles[emphasis], grow && styles.grow]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
@@ -50,7 +41,9 @@ export function Button({
   );
 }
 
-type TextButtonProps = Pick<Props, "label" | "spokenLabel" | "onPress" | "disabled"> & {
+type TextButtonProps = Pick<Props, "label" | "onPress" | "disabled"> & {
+  /** What a screen reader says, where the label alone would not tell two buttons apart. */
+  spokenLabel?: string;
   color?: ColorName;
 };
 

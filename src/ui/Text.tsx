@@ -4,6 +4,9 @@ import type { ColorName } from "@/theme/colors";
 import { useColors } from "@/theme/themed";
 import { type TextVariant, typography } from "@/theme/typography";
 
+// A figure is large already, and would push its neighbours off the card.
+const FIGURE_GROWTH = 1.2;
+
 interface Props extends TextProps {
   variant?: TextVariant;
   /** By default, captions and overlines are faint and everything else is not. */
@@ -17,6 +20,7 @@ export function Text({ variant = "body", color, centered, style, ...props }: Pro
   const look = { color: colors[color ?? (isFaint ? "caption" : "text")], flexShrink: 1 };
   return (
     <NativeText
+      maxFontSizeMultiplier={variant === "figure" ? FIGURE_GROWTH : undefined}
       {...props}
       style={[typography[variant], look, centered && { textAlign: "center" }, style]}
     />

@@ -55,6 +55,7 @@ function writeBackup(
     }
     // Written last, so that a backup that was interrupted never looks whole.
     refuseIfTooLarge(await writer.writeJournal(writeJournalFile(backup)));
-    return contentsOf(backup, photos.exists);
+    const copied = new Set(files);
+    return contentsOf(backup, (path) => copied.has(path));
   });
 }

@@ -26,7 +26,7 @@ export function PersonSummary({ person }: { person: PersonProfile }): ReactNode 
           )}
         </Column>
         {!inFarewell && (
-          <Text variant="figure" aria-label={`Score ${person.score}`} maxFontSizeMultiplier={1.2}>
+          <Text variant="figure" aria-label={`Score ${person.score}`}>
             {person.score}
           </Text>
         )}

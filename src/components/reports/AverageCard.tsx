@@ -21,9 +21,7 @@ export function AverageCard({ summary }: { summary: Summary }): ReactNode {
         <Column gap="tiny">
           <Text variant="overline">Average score</Text>
           <Row>
-            <Text variant="figure" maxFontSizeMultiplier={1.2}>
-              {average}
-            </Text>
+            <Text variant="figure">{average}</Text>
             <Column grow>
               <Text variant="caption">{describeChange(averageChange)}</Text>
             </Column>

@@ -24,7 +24,7 @@ export function ProgressCard({ tracker }: { tracker: Tracker }): ReactNode {
   return (
     <Card>
       <Row>
-        <Text variant="figure" maxFontSizeMultiplier={1.2}>
+        <Text variant="figure">
           {done}/{total}
         </Text>
         <Column gap="none" grow>

@@ -6,6 +6,7 @@ import { people } from "./core";
 export const interactions = sqliteTable(
   "interactions",
   {
+    // The order of logging, which decides between contacts at the same instant.
     sequence: integer().primaryKey(),
     id: text().notNull().unique(),
     personId: text()

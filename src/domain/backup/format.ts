@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { archiveNoteSchema, archiveWordsSchema, DRAFT_STEPS, FAREWELL_REASONS } from "../archives";
 import { contactFields, CONTACT_KINDS } from "../contacts";
-import { dayFromText, isDateText, mondayOf } from "../days";
+import { dateTextSchema, dayFromText, mondayOf } from "../days";
 import { keyDateSchema } from "../keyDates";
 import { personFields, reminderDaysSchema, STAGES } from "../people";
 import { PHOTO_FOLDER, PHOTO_OWNER_TYPES, photoSchema } from "../photos";
@@ -19,7 +19,7 @@ const instant = z
   .overwrite((text) => text.replace(" ", "T"))
   .check(z.iso.datetime({ offset: true }))
   .transform((text) => new Date(text));
-const date = z.string().refine(isDateText);
+const date = dateTextSchema;
 const count = z.int().min(0);
 const score = count.max(100);
 const stage = z.enum(STAGES);
