@@ -3,13 +3,22 @@ const expo = require("eslint-config-expo/flat");
 const jest = require("eslint-plugin-jest");
 const typescript = require("typescript-eslint");
 
-const SCREEN_LAYERS = ["components", "hooks", "state", "services", "ui", "theme", "domain"];
+const SCREEN_LAYERS = [
+  "components",
+  "hooks",
+  "actions",
+  "state",
+  "services",
+  "ui",
+  "theme",
+  "domain",
+];
 
 /** What each part of src/ may import, besides itself. */
 const LAYERS = {
   "App.tsx": SCREEN_LAYERS,
   app: SCREEN_LAYERS,
-  components: ["hooks", "state", "ui", "theme", "domain"],
+  components: ["hooks", "actions", "state", "ui", "theme", "domain"],
   hooks: ["actions", "db", "state", "services", "domain"],
   state: ["services", "domain"],
   actions: ["db", "services", "domain"],
@@ -99,6 +108,15 @@ module.exports = defineConfig([
         {
           selector: "NewExpression[callee.name='Date'][arguments.length=0]",
           message: "Ask the clock service.",
+        },
+        {
+          selector:
+            "CallExpression[callee.name=/^(commit|deleteWithFiles)/] > :function Identifier[name=/^(services|db)$/]",
+          message: "Inside a transaction, use its Change: a second one would wait for ever.",
+        },
+        {
+          selector: "MemberExpression[object.property.name='db'][property.name='write']",
+          message: "Write through commit, which also follows up.",
         },
       ],
     },

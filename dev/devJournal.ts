@@ -48,6 +48,7 @@ export async function openDevJournal(): Promise<DevJournal> {
       requestAccess: async () => knobs.allowsPhotos && host.photoLibrary.requestAccess(),
     },
   };
+  services.errors.onError(console.error);
   services.reminders.setPermission(knobs.notifications);
 
   async function turn(changes: Partial<Knobs>): Promise<void> {

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { Pressable, ScrollView, StyleSheet, Text, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import type { DevJournal } from "../devJournal";
-import type { MemoryScheduler } from "../standIns/memoryScheduler";
+import type { MemoryNotification, MemoryScheduler } from "../standIns/memoryScheduler";
 import { commandsFor } from "./commands";
 
 interface Props {
@@ -54,16 +54,16 @@ function Reminders({
   scheduler: MemoryScheduler;
   onOpen: () => void;
 }): ReactNode {
-  function tap(personId: string): void {
+  function tap({ personId, opens }: MemoryNotification): void {
     onOpen();
-    scheduler.respond({ personId, choice: "open" });
+    scheduler.respond(opens ? { opens } : { personId, choice: "open" });
   }
 
   return (
     <>
       <Text style={styles.text}>Fired ({scheduler.fired().length}), tap to open</Text>
-      {scheduler.fired().map(({ id, text, personId }) => (
-        <Key key={id} label={text} onPress={() => tap(personId)} />
+      {scheduler.fired().map((one) => (
+        <Key key={one.id} label={one.text} onPress={() => tap(one)} />
       ))}
       <Text style={styles.text}>Pending ({scheduler.pending().length})</Text>
       {scheduler.pending().map(({ id, text, dueAt }) => (

@@ -25,7 +25,7 @@ export async function addSamplePeople({ back, personIds }: Story): Promise<void>
     for (const [index, daysAgo] of [...contactsAgo.entries()].reverse()) {
       const then = back(daysAgo);
       await logContact(then, id, {
-        at: then.clock.now(),
+        day: today - daysAgo,
         kind: kinds[index % kinds.length] ?? "call",
         warmth: warmths[index % warmths.length] ?? 4,
         note: person.remarks?.[index] ?? "",

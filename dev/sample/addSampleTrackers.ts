@@ -1,6 +1,7 @@
 import { addItems } from "@/actions/trackers/addItems";
 import { createTracker } from "@/actions/trackers/createTracker";
 import { editItem } from "@/actions/trackers/editItem";
+import { dayOf } from "@/domain/days";
 import type { TrackerKind } from "@/domain/trackers";
 import type { Story } from "./story";
 
@@ -85,7 +86,7 @@ export async function addSampleTrackers({ back, personIds }: Story): Promise<voi
       const [id] = await addItems(back(daysAgo), tracker.id, text);
       if (id === undefined || doneDaysAgo === undefined) continue;
       const then = back(doneDaysAgo);
-      await editItem(then, id, { text, outcome, doneAt: then.clock.now() });
+      await editItem(then, id, { text, outcome, doneOn: dayOf(then.clock.now()) });
     }
   }
 }

@@ -18,7 +18,12 @@ export function loadSample(services: Services, findPicture: FindPicture): Promis
     const story = createStory({
       ...services,
       reminders,
-      db: { read: (work) => work(tx), write: (work) => work(tx), purgeLog: async () => {} },
+      db: {
+        read: (work) => work(tx),
+        write: (work) => work(tx),
+        purgeLog: async () => {},
+        vacuum: async () => {},
+      },
     });
     await addSamplePeople(story);
     await addSampleTrackers(story);

@@ -4,6 +4,7 @@ import { addPerson } from "@/actions/people/addPerson";
 import { findProfile } from "@/db/people";
 import { readPersonReport } from "@/db/reports";
 import { CONTACT_KINDS, WARMTHS } from "@/domain/contacts";
+import { dayOf } from "@/domain/days";
 import { existing } from "@/domain/failures";
 import { TREND_WEEKS } from "@/domain/reports/trend";
 import { format } from "date-fns/format";
@@ -42,7 +43,8 @@ async function replayPerson(
     notes: "",
   });
   services.clock.set(now);
-  for (const contact of person.contacts) await logContact(services, id, { ...contact, note: "" });
+  for (const contact of person.contacts)
+    await logContact(services, id, { ...contact, day: dayOf(contact.at), note: "" });
 
   const profile = existing(await services.db.read((tx) => findProfile(tx, id)), "person");
   const report = existing(await services.db.read((tx) => readPersonReport(tx, id, now)), "person");

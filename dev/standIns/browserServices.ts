@@ -1,6 +1,7 @@
 import { openDatabase } from "@/db/database";
 import { migrations } from "@/db/migrations";
 import { openSqliteDriver } from "@/platform/sqliteDriver";
+import { createErrorReporter } from "@/services/errorReporter";
 import type { Services } from "@/services/services";
 import { randomUUID } from "expo-crypto";
 import { browserPhotoLibrary, openBrowserPhotoStore } from "./browserPhotos";
@@ -11,13 +12,15 @@ import { createQuietDevice } from "./quietDevice";
 
 export async function createBrowserServices(): Promise<Omit<Services, "clock" | "reminders">> {
   const photos = await openBrowserPhotoStore();
+  const crashQueue = createMemoryCrashQueue();
   return {
     db: await openDatabase(await openSqliteDriver("."), migrations),
     newId: randomUUID,
     photos,
     photoLibrary: browserPhotoLibrary,
     backupFolders: createMemoryBackups(photos),
-    crashQueue: createMemoryCrashQueue(),
+    crashQueue,
+    errors: createErrorReporter(crashQueue),
     authenticator: {
       isAvailable: async () => true,
       authenticate: async (reason) => window.confirm(reason),

@@ -1,5 +1,4 @@
 import { existing } from "@/domain/failures";
-import type { PickedPhoto } from "@/domain/photos";
 import type { PhotoLibrary } from "@/services/photoLibrary";
 import type { PhotoStore } from "@/services/photoStore";
 import type { PhotoBytes } from "./memoryBackups";
@@ -29,11 +28,9 @@ export function createMemoryPhotoStore(): MemoryPhotoStore {
 
 /** A library in which the user picks nothing, until a test says otherwise. */
 export function createEmptyLibrary(): PhotoLibrary {
-  const nothing = async (): Promise<PickedPhoto[]> => [];
   return {
     requestAccess: async () => true,
-    pick: nothing,
-    recoverSelection: nothing,
+    pick: async () => [],
     discardCopies: async () => {},
   };
 }

@@ -1,3 +1,4 @@
+import { notificationIdOf, type OccasionScreen } from "@/domain/notifications";
 import type { Clock } from "@/services/clock";
 import type {
   PermissionState,
@@ -12,6 +13,7 @@ export interface MemoryNotification {
   personId: string;
   dueAt: Date;
   text: string;
+  opens: OccasionScreen | undefined;
 }
 
 export interface MemoryScheduler extends ReminderScheduler {
@@ -37,13 +39,13 @@ export function createMemoryScheduler(clock: Clock): MemoryScheduler {
   const fired = (): MemoryNotification[] => [...notifications.values()].filter(hasFired);
 
   return {
-    async schedule(personId, dueAt, text) {
+    async schedule(personId, dueAt, text, opens) {
       if (permission !== "granted") return null;
       if (dueAt <= clock.now()) throw new Error("A notification cannot be scheduled in the past.");
-      const id = `${personId}@${dueAt.getTime()}`;
+      const id = notificationIdOf({ subjectId: personId, at: dueAt });
       notifications.delete(id);
       if (pending().length < IOS_PENDING_LIMIT)
-        notifications.set(id, { id, personId, dueAt, text });
+        notifications.set(id, { id, personId, dueAt, text, opens });
       return id;
     },
     cancel: async (id) => void notifications.delete(id),

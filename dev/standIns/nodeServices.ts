@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { openDatabase } from "@/db/database";
+import { createErrorReporter } from "@/services/errorReporter";
 import type { Services } from "@/services/services";
 import { InputDatePicker } from "./InputDatePicker";
 import { createMemoryBackups, type MemoryBackups } from "./memoryBackups";
@@ -27,6 +28,7 @@ export async function createNodeServices(
   const driver = await openMemoryDriver(bytes);
   const clock = createStoppedClock(now);
   const photos = createMemoryPhotoStore();
+  const crashQueue = createMemoryCrashQueue();
   return {
     driver,
     db: await openDatabase(driver, readMigrations()),
@@ -37,7 +39,8 @@ export async function createNodeServices(
     photoLibrary: createEmptyLibrary(),
     backupFolders: createMemoryBackups(photos),
     authenticator: { isAvailable: async () => true, authenticate: async () => true },
-    crashQueue: createMemoryCrashQueue(),
+    crashQueue,
+    errors: createErrorReporter(crashQueue),
     device: createQuietDevice(),
     DatePicker: InputDatePicker,
   };

@@ -1,7 +1,9 @@
+import type { Services } from "@/services/services";
+
 /**
  * Runs upkeep that follows a committed change and is done again by `tidyUp`.
- * Its failure is not passed on, because the user's change was saved.
+ * Its failure is reported but not passed on, because the user's change was saved.
  */
-export async function retriedLater(upkeep: Promise<unknown>): Promise<void> {
-  await Promise.allSettled([upkeep]);
+export async function retriedLater({ errors }: Services, upkeep: Promise<unknown>): Promise<void> {
+  await upkeep.catch(errors.report);
 }

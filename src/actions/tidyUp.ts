@@ -1,21 +1,16 @@
 import type { Services } from "@/services/services";
 import { clearLeftovers } from "./clearLeftovers";
-import { recoverPickedPhotos } from "./photos/recoverPickedPhotos";
-import { syncNotifications } from "./reminders/syncNotifications";
+import { syncNotifications } from "./notifications/syncNotifications";
 import { retriedLater } from "./retriedLater";
 
-export type Occasion = "launch" | "return";
+export type Arrival = "launch" | "return";
 
 /** Finishes whatever an interrupted action left undone outside the database. */
-export async function tidyUp(services: Services, occasion: Occasion): Promise<void> {
-  await syncNotifications(services, { renewAll: occasion === "launch" });
+export async function tidyUp(services: Services, arrival: Arrival): Promise<void> {
+  await syncNotifications(services, { renewAll: arrival === "launch" });
   // On a return, the caches may hold what the user has just picked.
-  if (occasion === "return") return;
+  if (arrival === "return") return;
 
-  try {
-    await recoverPickedPhotos(services);
-  } finally {
-    await clearLeftovers(services);
-    await retriedLater(services.crashQueue.flush());
-  }
+  await clearLeftovers(services);
+  await retriedLater(services, services.crashQueue.flush());
 }

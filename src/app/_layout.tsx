@@ -7,7 +7,7 @@ import { OpeningFailed } from "@/components/common/OpeningFailed";
 import { ToastHost } from "@/components/common/ToastHost";
 import { LockCover } from "@/components/settings/LockCover";
 import type { Settings } from "@/domain/settings";
-import { useRenderErrorReport, useUncaughtErrorReports } from "@/hooks/crashReports";
+import { useRenderErrorReport, useCrashReports } from "@/hooks/crashReports";
 import { useReminderResponses } from "@/hooks/reminders";
 import { useDeviceState, useSettings } from "@/hooks/settings";
 import { useLockGate } from "@/hooks/useLockGate";
@@ -47,7 +47,7 @@ function Routes({ settings, welcomed }: { settings: Settings; welcomed: boolean 
   const colors = useColors();
   const lock = useLockGate(settings.lockEnabled);
   useReminderResponses(welcomed && !lock.isCovered);
-  useUncaughtErrorReports(settings.crashReports);
+  useCrashReports(settings.crashReports);
   return (
     <LockCover {...lock}>
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.base } }}>

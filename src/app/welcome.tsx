@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
+import { finishWelcome } from "@/actions/settings/finishWelcome";
 import { useAllowNotifications } from "@/hooks/reminders";
-import { useFinishWelcome } from "@/hooks/settings";
+import { useAction } from "@/hooks/useAction";
 import { Button } from "@/ui/Button";
 import { IconTile } from "@/ui/Icon";
 import { Column } from "@/ui/Layout";
@@ -53,11 +54,11 @@ function Greeting({ onBegin }: { onBegin: () => void }): ReactNode {
 
 function NotificationRequest(): ReactNode {
   const allowNotifications = useAllowNotifications();
-  const finishWelcome = useFinishWelcome();
+  const complete = useAction(finishWelcome);
 
   async function allow(): Promise<void> {
     await allowNotifications();
-    await finishWelcome();
+    await complete();
   }
 
   return (
@@ -67,7 +68,7 @@ function NotificationRequest(): ReactNode {
       message="Stillnear can remind you when it has been a while since you talked with someone. You choose how long a while is."
     >
       <Button label="Allow notifications" onPress={allow} />
-      <Button label="Not now" emphasis="quiet" onPress={finishWelcome} />
+      <Button label="Not now" emphasis="quiet" onPress={complete} />
     </Notice>
   );
 }

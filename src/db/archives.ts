@@ -1,8 +1,8 @@
 import { desc, eq, sql } from "drizzle-orm";
 import type { Archive, ListedArchive } from "@/domain/archives";
 import type { Tx } from "./database";
-import { onePersonOrAll } from "./onePersonOrAll";
 import { archives } from "./schema";
+import { concerns } from "./whom";
 
 type NewArchive = typeof archives.$inferInsert;
 
@@ -20,7 +20,7 @@ export function listArchives(tx: Tx, ofPerson?: string): Promise<ListedArchive[]
   return tx
     .select(listed)
     .from(archives)
-    .where(onePersonOrAll(personId, ofPerson))
+    .where(concerns(personId, ofPerson))
     .orderBy(sql`${finishedAt} desc nulls first`, desc(archives.createdAt));
 }
 

@@ -4,9 +4,10 @@ import { latestWeeksStart } from "@/domain/history";
 import { type Bond, GAPS_CONSIDERED } from "@/domain/reports/bond";
 import { gapsReach, packedContacts, scoringReach, unpackContactLog } from "./contactLogs";
 import type { Tx } from "./database";
-import { onePersonOrAll } from "./onePersonOrAll";
 import { coverAndReminder } from "./people";
-import { people, photos, reminders, stageChanges } from "./schema";
+import { latestStageChange } from "./placed";
+import { people, photos, reminders } from "./schema";
+import { concerns, type Whom } from "./whom";
 
 /** How much of each person's past to read. */
 export interface Slice {
@@ -16,10 +17,6 @@ export interface Slice {
   /** The length of the trend, this week included. */
   weeks: number;
 }
-
-const stageChangedAt = sql`(
-  select at from stage_changes where person_id = people.id order by sequence desc limit 1
-)`.mapWith(stageChanges.at);
 
 const hiddenNotes = sql`(
   select json_group_object(kind, hidden_at) from hidden_notes where person_id = people.id
@@ -36,9 +33,9 @@ const oldestUnsaid = sql`(
 export async function listBonds(
   tx: Tx,
   { today, days, weeks }: Slice,
-  personId?: string,
+  whom?: Whom,
 ): Promise<Bond[]> {
-  const { id, name, stage, reminderDays, birthday, createdAt, firstContactAt } = people;
+  const { id, name, stage, reminderDays, birthday, createdAt, firstContactDay } = people;
   const firstMonday = latestWeeksStart(weeks, today);
   const finishedWeeks = sql`(
     select json_group_array(score) from (
@@ -55,23 +52,24 @@ export async function listBonds(
       reminderDays,
       birthday,
       createdAt,
-      firstContactAt,
+      firstContactDay,
       ...coverAndReminder,
       suggestionDeclinedAt: people.suggestionDeclinedAt,
-      stageChangedAt,
+      stageChange: latestStageChange(today, sql`to_stage = people.stage`),
       hiddenNotes,
       oldestUnsaid,
       finishedWeeks,
       contacts: packedContacts(
         sql`min(${scoringReach(today - days)}, ${gapsReach(GAPS_CONSIDERED, today)})`,
+        today,
       ),
     })
     .from(people)
     .innerJoin(reminders, eq(reminders.personId, people.id))
     .leftJoin(photos, eq(photos.id, people.coverPhotoId))
-    .where(onePersonOrAll(people.id, personId));
+    .where(concerns(people.id, whom));
   return rows.map((row) => ({
     ...row,
-    log: unpackContactLog(row.contacts, row.firstContactAt, today),
+    log: unpackContactLog(row.contacts, row.firstContactDay, today),
   }));
 }

@@ -1,9 +1,10 @@
 import { count, desc, eq, sql } from "drizzle-orm";
 import type { Contact, ContactDetails, KindCount } from "@/domain/contacts";
+import { type Day, lastCountedDay, type Placed } from "@/domain/days";
 import type { Tx } from "./database";
-import { onePersonOrAll } from "./onePersonOrAll";
 import type { Page } from "./page";
 import { interactions, people } from "./schema";
+import { concerns, type Whom } from "./whom";
 
 /** A person's contacts, newest first. */
 export function listContactPage(tx: Tx, personId: string, page: Page): Promise<Contact[]> {
@@ -11,7 +12,7 @@ export function listContactPage(tx: Tx, personId: string, page: Page): Promise<C
     .select()
     .from(interactions)
     .where(eq(interactions.personId, personId))
-    .orderBy(desc(interactions.at), desc(interactions.sequence))
+    .orderBy(desc(interactions.day), desc(interactions.at), desc(interactions.sequence))
     .limit(page.limit)
     .offset(page.offset);
 }
@@ -34,7 +35,11 @@ export async function insertContact(tx: Tx, contact: Contact): Promise<void> {
   await tx.insert(interactions).values(contact);
 }
 
-export async function updateContact(tx: Tx, id: string, details: ContactDetails): Promise<void> {
+export async function updateContact(
+  tx: Tx,
+  id: string,
+  details: ContactDetails & Placed,
+): Promise<void> {
   await tx.update(interactions).set(details).where(eq(interactions.id, id));
 }
 
@@ -42,13 +47,15 @@ export async function deleteContactRow(tx: Tx, id: string): Promise<void> {
   await tx.delete(interactions).where(eq(interactions.id, id));
 }
 
-/** Sets the first and last contact of one person, or of everyone, from the contacts they have. */
-export async function updateContactSpan(tx: Tx, personId?: string): Promise<void> {
+/** Sets the first and last contact of one person, or of everyone, from the contacts that count. */
+export async function updateContactSpan(tx: Tx, today: Day, whom?: Whom): Promise<void> {
+  const counted = sql`from interactions where person_id = people.id and day <= ${lastCountedDay(today)}`;
   await tx
     .update(people)
     .set({
-      firstContactAt: sql`(select min(at) from interactions where person_id = people.id)`,
-      lastContactAt: sql`(select max(at) from interactions where person_id = people.id)`,
+      firstContactDay: sql`(select min(day) ${counted})`,
+      lastContactDay: sql`(select max(day) ${counted})`,
+      lastContactAt: sql`(select at ${counted} order by day desc, at desc limit 1)`,
     })
-    .where(onePersonOrAll(people.id, personId));
+    .where(concerns(people.id, whom));
 }

@@ -4,7 +4,7 @@ import { migrate } from "./migrate";
 import { createQueue } from "./queue";
 import { inTransaction } from "./transaction";
 
-/** The handle that queries run on. Pass it down: a nested `read` or `write` would wait for ever. */
+/** The handle that queries run on. */
 export type Tx = Omit<SqliteRemoteDatabase, "transaction" | "batch">;
 
 type Access = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;
@@ -16,6 +16,8 @@ export interface Database {
   write: Access;
   /** Empties the write-ahead log, where deleted text would otherwise linger. */
   purgeLog: () => Promise<void>;
+  /** Rewrites the file, which removes the rare deleted record that `secure_delete` misses. */
+  vacuum: () => Promise<void>;
 }
 
 // With SQLite's default of 2 MB, restoring a large journal rewrites its index pages over and over.
@@ -47,6 +49,7 @@ export async function openDatabase(
   return {
     read: (work) => inTurn(() => work(tx)),
     write: (work) => inTurn(() => inTransaction(driver, () => work(tx))),
+    vacuum: () => inTurn(() => driver.runScript("vacuum")),
     purgeLog: () => inTurn(() => driver.runScript("pragma wal_checkpoint(truncate)")),
   };
 }

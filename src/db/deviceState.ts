@@ -1,3 +1,4 @@
+import { sql } from "drizzle-orm";
 import { existing } from "@/domain/failures";
 import type { Tx } from "./database";
 import { deviceState } from "./schema";
@@ -10,4 +11,11 @@ export async function readDeviceState(tx: Tx): Promise<DeviceState> {
 
 export async function updateDeviceState(tx: Tx, changes: Partial<DeviceState>): Promise<void> {
   await tx.update(deviceState).set(changes);
+}
+
+export async function noteChangeSinceBackup(tx: Tx, now: Date): Promise<void> {
+  await tx.run(sql`
+    update device_state set changed_since_backup_at = ${now.getTime()}
+    where changed_since_backup_at is null
+  `);
 }

@@ -2,6 +2,7 @@ import { eq, getTableColumns } from "drizzle-orm";
 import type { Person } from "@/domain/people";
 import type { ListedPerson, PersonProfile } from "@/domain/peopleList";
 import type { Tx } from "./database";
+import { restReason } from "./rest";
 import { people, photos, reminders, stageChanges } from "./schema";
 
 type NewPerson = typeof people.$inferInsert;
@@ -9,13 +10,14 @@ type NewPerson = typeof people.$inferInsert;
 /** Columns for a select that joins `people` to its cover photo and its reminder. */
 export const coverAndReminder = {
   coverPath: photos.fileUri,
+  rest: restReason,
   reminder: { state: reminders.state, dueAt: reminders.dueAt },
 };
 
 export function listPeople(tx: Tx): Promise<ListedPerson[]> {
-  const { id, name, stage, score, lastContactAt } = people;
+  const { id, name, stage, score, lastContactDay } = people;
   return tx
-    .select({ id, name, stage, score, lastContactAt, ...coverAndReminder })
+    .select({ id, name, stage, score, lastContactDay, ...coverAndReminder })
     .from(people)
     .innerJoin(reminders, eq(reminders.personId, people.id))
     .leftJoin(photos, eq(photos.id, people.coverPhotoId));

@@ -5,7 +5,10 @@ import type { Tx } from "./database";
 import { insertRows } from "./insertRows";
 import * as schema from "./schema";
 
-const TABLES = { ...schema, contacts: schema.interactions } satisfies Record<ListName, SQLiteTable>;
+export const TABLES = { ...schema, contacts: schema.interactions } satisfies Record<
+  ListName,
+  SQLiteTable
+>;
 
 export type Rows = { [Name in ListName]: (typeof TABLES)[Name]["$inferInsert"][] };
 
@@ -34,8 +37,9 @@ export async function insertRecords(tx: Tx, rows: Rows): Promise<void> {
   for (const name of LIST_NAMES) await insertRows<SQLiteTable>(tx, TABLES[name], rows[name]);
 }
 
-/** Deletes every record but the settings. All other tables cascade from these three. */
+/** Deletes every record but the settings. All other tables cascade from these. */
 export async function clearRecords(tx: Tx): Promise<void> {
+  await tx.delete(schema.hiddenPatterns);
   await tx.delete(schema.archives);
   await tx.delete(schema.trackers);
   await tx.delete(schema.people);

@@ -1,9 +1,12 @@
 import { eq, gt, min, sql } from "drizzle-orm";
+import type { Day } from "@/domain/days";
 import type { Reminder, ReminderFacts } from "@/domain/reminders";
 import type { Tx } from "./database";
 import { insertRows } from "./insertRows";
-import { onePersonOrAll } from "./onePersonOrAll";
-import { people, reminders, stageChanges } from "./schema";
+import { latestStageChange, placedBy } from "./placed";
+import { restReason } from "./rest";
+import { people, reminders } from "./schema";
+import { concerns, type Whom } from "./whom";
 
 export type ReminderRow = Reminder & { id: string; personId: string };
 
@@ -13,25 +16,21 @@ interface ReminderInput extends ReminderFacts {
 }
 
 /** What it takes to plan the reminder of one person, or of everyone. */
-export function listReminderInputs(tx: Tx, personId?: string): Promise<ReminderInput[]> {
+export function listReminderInputs(tx: Tx, today: Day, whom?: Whom): Promise<ReminderInput[]> {
   return tx
     .select({
       personId: people.id,
-      stage: people.stage,
       reminderDays: people.reminderDays,
       createdAt: people.createdAt,
-      lastContactAt: people.lastContactAt,
-      leftFarewellAt: sql`(
-        select max(at) from stage_changes where person_id = people.id and from_stage = 'farewell'
-      )`.mapWith(stageChanges.at),
-      hasFarewellDraft: sql`exists (
-        select 1 from archives where person_id = people.id and finished_at is null
-      )`.mapWith(Boolean),
+      rest: restReason,
+      lastContact: placedBy(sql`last_contact_day`, sql`last_contact_at`),
+      leftFarewell: latestStageChange(today, sql`from_stage = 'farewell'`),
+      spaceEnded: placedBy(sql`space_ended_on`, sql`space_ended_at`),
       current: reminders,
     })
     .from(people)
     .leftJoin(reminders, eq(reminders.personId, people.id))
-    .where(onePersonOrAll(people.id, personId));
+    .where(concerns(people.id, whom));
 }
 
 export function findReminder(tx: Tx, personId: string): Promise<ReminderRow | undefined> {

@@ -1,12 +1,12 @@
-import { and, eq, gte, lt, or, sql } from "drizzle-orm";
+import { and, gte, lt, or, sql } from "drizzle-orm";
 import type { ContactLog } from "@/domain/contacts";
 import { type Day, dayToText, mondayOf } from "@/domain/days";
 import { historyStart, type WeekScore } from "@/domain/history";
 import { packedContacts, scoringReach, unpackContactLog } from "./contactLogs";
 import type { Tx } from "./database";
 import { insertRows } from "./insertRows";
-import { onePersonOrAll } from "./onePersonOrAll";
 import { people, scoreHistory } from "./schema";
+import { concerns, type Whom } from "./whom";
 
 export interface ScoreInput {
   personId: string;
@@ -20,23 +20,23 @@ export async function listScoreInputs(
   tx: Tx,
   firstDay: Day,
   today: Day,
-  personId?: string,
+  whom?: Whom,
 ): Promise<ScoreInput[]> {
   const rows = await tx
     .select({
       id: people.id,
       reminderDays: people.reminderDays,
       score: people.score,
-      firstContactAt: people.firstContactAt,
-      contacts: packedContacts(scoringReach(firstDay)),
+      firstContactDay: people.firstContactDay,
+      contacts: packedContacts(scoringReach(firstDay), today),
     })
     .from(people)
-    .where(onePersonOrAll(people.id, personId));
+    .where(concerns(people.id, whom));
   return rows.map((row) => ({
     personId: row.id,
     reminderDays: row.reminderDays,
     savedScore: row.score,
-    log: unpackContactLog(row.contacts, row.firstContactAt, today),
+    log: unpackContactLog(row.contacts, row.firstContactDay, today),
   }));
 }
 
@@ -62,12 +62,12 @@ export async function insertMissingWeeks(
   await insertRows(tx, scoreHistory, rows, "ignore");
 }
 
-export async function deleteWeeksFrom(tx: Tx, personId: string, day: Day): Promise<void> {
+export async function deleteWeeksFrom(tx: Tx, day: Day, whom?: Whom): Promise<void> {
   await tx
     .delete(scoreHistory)
     .where(
       and(
-        eq(scoreHistory.personId, personId),
+        concerns(scoreHistory.personId, whom),
         gte(scoreHistory.weekStart, dayToText(mondayOf(day))),
       ),
     );

@@ -20,6 +20,9 @@ const progress = {
   lastDoneAt: sql`(select max(done_at) from tracker_items where tracker_id = trackers.id)`.mapWith(
     trackers.completedAt,
   ),
+  lastDoneOn: sql<
+    number | null
+  >`(select max(done_on) from tracker_items where tracker_id = trackers.id)`,
   nextItem: sql`(
     select json_object('id', id, 'text', text) from tracker_items
     where tracker_id = trackers.id and done_at is null order by position limit 1

@@ -1,5 +1,5 @@
 import type { KindCount } from "./contacts";
-import { type DateText, dayOf, dayToText } from "./days";
+import { type DateText, dayToText } from "./days";
 import type { Person } from "./people";
 import type { Tracker, TrackerItem, TrackerKind } from "./trackers";
 
@@ -25,22 +25,22 @@ export function freezeTrackers(trackers: Tracker[], items: TrackerItem[]): Track
     kind,
     items: items
       .filter((item) => item.trackerId === id)
-      .map(({ text, doneAt, outcome }) => ({
+      .map(({ text, doneOn, outcome }) => ({
         text,
-        doneOn: doneAt && dayToText(dayOf(doneAt)),
+        doneOn: doneOn === null ? null : dayToText(doneOn),
         outcome,
       })),
   }));
 }
 
 export function freezeTimeTogether(
-  { firstContactAt, lastContactAt }: Person,
+  { firstContactDay, lastContactDay }: Person,
   kinds: KindCount[],
 ): TimeTogether | null {
-  if (!firstContactAt || !lastContactAt) return null;
+  if (firstContactDay === null || lastContactDay === null) return null;
   return {
-    firstOn: dayToText(dayOf(firstContactAt)),
-    lastOn: dayToText(dayOf(lastContactAt)),
+    firstOn: dayToText(firstContactDay),
+    lastOn: dayToText(lastContactDay),
     kinds,
   };
 }

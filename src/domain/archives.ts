@@ -6,7 +6,7 @@ import { NAME_LIMIT } from "./people";
 import type { PhotoFile } from "./photos";
 import { longText, optionalLine, requiredLine } from "./text";
 
-export const FAREWELL_REASONS = ["died", "grew-apart", "moved", "other"] as const;
+export const FAREWELL_REASONS = ["died", "grew-apart", "moved", "had-to-leave", "other"] as const;
 export type FarewellReason = (typeof FAREWELL_REASONS)[number];
 
 export const DRAFT_STEPS = ["title", "letter", "dates", "photos", "review"] as const;

@@ -1,6 +1,5 @@
 import { z } from "zod";
-import type { Day } from "./days";
-import { pastInstant } from "./pastInstant";
+import { type Day, pastDaySchema } from "./days";
 import { longText } from "./text";
 import { counted } from "./wording";
 
@@ -39,7 +38,7 @@ export const warmthLabels: Record<Warmth, string> = {
 export const CONTACT_NOTE_LIMIT = 2000;
 
 export interface ContactDetails {
-  at: Date;
+  day: Day;
   kind: ContactKind;
   warmth: Warmth;
   note: string;
@@ -48,6 +47,7 @@ export interface ContactDetails {
 export interface Contact extends ContactDetails {
   id: string;
   personId: string;
+  at: Date;
 }
 
 /** A contact as the rules see it. */
@@ -75,7 +75,7 @@ export const contactFields = z.object({
 
 export function contactSchema(
   today: Day,
-  savedAt: Date | null = null,
+  savedDay: Day | null = null,
 ): z.ZodType<ContactDetails, ContactDetails> {
-  return contactFields.extend({ at: pastInstant(today, savedAt) });
+  return contactFields.extend({ day: pastDaySchema(today, savedDay) });
 }

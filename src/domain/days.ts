@@ -25,9 +25,28 @@ export function dayOf(instant: Date): Day {
   return dayFromParts(instant.getFullYear(), instant.getMonth() + 1, instant.getDate());
 }
 
-/** A contact ahead of a clock that was set back counts as today's. */
-export function contactDay(at: Date, today: Day): Day {
-  return Math.min(dayOf(at), today);
+/** When something happened: the day on which the user placed it, and the instant within the day. */
+export interface Placed {
+  day: Day;
+  at: Date;
+}
+
+/**
+ * A stored day can lie ahead, after a flight or a wrong clock. Tomorrow counts as today, and
+ * anything later counts for nothing yet.
+ */
+export function lastCountedDay(today: Day): Day {
+  return today + 1;
+}
+
+/** How many days ago a stored day counts as, or null while it counts for nothing. */
+export function daysSince(day: Day, today: Day): number | null {
+  return day > lastCountedDay(today) ? null : Math.max(0, today - day);
+}
+
+/** Whether a stored day counts as 0 to `days` - 1 days ago. */
+export function isInLastDays(days: number, day: Day, today: Day): boolean {
+  return (daysSince(day, today) ?? Infinity) < days;
 }
 
 export function utcMidnight(day: Day): Date {
@@ -72,3 +91,10 @@ export function isDateText(text: string): boolean {
 }
 
 export const dateTextSchema = z.string().refine(isDateText, "Choose a real date.");
+
+/** A day up to today. A saved one stays valid when the clock has been set back behind it. */
+export function pastDaySchema(today: Day, saved: Day | null = null): z.ZodType<Day, Day> {
+  return z
+    .int("Choose a date.")
+    .refine((day) => day <= today || day === saved, "Choose today or an earlier day.");
+}

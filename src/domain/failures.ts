@@ -25,14 +25,14 @@ export function existing<Found>(record: Found | null | undefined, noun: string):
 export function isStorageFull(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   if (error.cause) return isStorageFull(error.cause);
-  return /disk is full|no space left|enough space/i.test(error.message);
+  return /disk is full|no space left|enough space|out of space/i.test(error.message);
 }
 
-/** Why a change was not saved, in words for the user. */
+/** Why an action failed, in words for the user. It says only what is known. */
 export function explainFailure(error: unknown): string {
   if (error instanceof Refusal) return error.message;
   if (isStorageFull(error)) {
     return "Not saved: your phone’s storage is full. Free some space and try again.";
   }
-  return "Not saved: Stillnear could not write to your phone’s storage. Please try again.";
+  return "Something went wrong, and that did not finish. Please try again.";
 }

@@ -4,6 +4,7 @@ export const reasonLabels: Record<FarewellReason, string> = {
   died: "They died",
   "grew-apart": "We grew apart",
   moved: "A move",
+  "had-to-leave": "I had to leave",
   other: "Something else",
 };
 
@@ -11,6 +12,7 @@ const dedications: Record<FarewellReason, { toSomeone: string; alone: string }> 
   died: { toSomeone: "In memory of", alone: "In memory" },
   "grew-apart": { toSomeone: "My time with", alone: "A time together" },
   moved: { toSomeone: "Across the miles, for", alone: "Across the miles" },
+  "had-to-leave": { toSomeone: "On leaving", alone: "On leaving" },
   other: { toSomeone: "For", alone: "A farewell" },
 };
 
@@ -40,6 +42,12 @@ export const letterPrompts: Record<FarewellReason, string[]> = {
     "What small habit of theirs will you miss?",
     "What did having them nearby make possible?",
     "What do you wish for them in the new place?",
+  ],
+  "had-to-leave": [
+    "What do you want to remember about why you left?",
+    "What could you never say out loud?",
+    "What is yours again now?",
+    "What would you tell yourself on a day of doubt?",
   ],
   other: [
     "How did it begin?",

@@ -22,7 +22,7 @@ export function firstDayToScore(since: Day, today: Day): Day {
 /** The Sunday score of each finished week from the week of `since` on, oldest first. */
 export function finishedWeekScores(
   log: ContactLog,
-  intervalDays: number,
+  reminderDays: number,
   since: Day,
   today: Day,
 ): WeekScore[] {
@@ -30,7 +30,7 @@ export function finishedWeekScores(
   const firstMonday = mondayOf(Math.max(since, log.firstDay, historyStart(today)));
   const weeks: WeekScore[] = [];
   for (let monday = firstMonday; sundayOf(monday) < today; monday += DAYS_IN_WEEK) {
-    weeks.push({ monday, score: scoreOn(sundayOf(monday), log, intervalDays) });
+    weeks.push({ monday, score: scoreOn(sundayOf(monday), log, reminderDays) });
   }
   return weeks;
 }

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { formatBirthday, isBirthday } from "./birthdays";
-import { dayOf, dayToText } from "./days";
+import { type Day, dayToText } from "./days";
 import type { Person } from "./people";
 import { readWholeNumber, requiredLine } from "./text";
 
@@ -47,11 +47,11 @@ export function withKeyDateChange(
 
 /** The dates that the journal knows about a person and the archive does not have yet. */
 export function offeredKeyDates(person: Person, chosen: readonly KeyDate[]): KeyDate[] {
-  const dateOf = (instant: Date | null): string | null => instant && dayToText(dayOf(instant));
+  const dateOf = (day: Day | null): string | null => (day === null ? null : dayToText(day));
   return [
     { label: "Birthday", date: person.birthday },
-    { label: "First contact", date: dateOf(person.firstContactAt) },
-    { label: "Last contact", date: dateOf(person.lastContactAt) },
+    { label: "First contact", date: dateOf(person.firstContactDay) },
+    { label: "Last contact", date: dateOf(person.lastContactDay) },
   ].flatMap(({ label, date }) =>
     date === null || chosen.some((one) => one.date === date) ? [] : { label, date },
   );

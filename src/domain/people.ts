@@ -61,8 +61,8 @@ export type PersonInput = Omit<PersonDetails, "reminderDays"> & { reminderDays: 
 export interface Person extends PersonDetails {
   id: string;
   coverPhotoId: string | null;
-  firstContactAt: Date | null;
-  lastContactAt: Date | null;
+  firstContactDay: Day | null;
+  lastContactDay: Day | null;
   score: number;
   createdAt: Date;
 }

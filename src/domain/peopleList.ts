@@ -1,6 +1,7 @@
-import { contactDay, type Day } from "./days";
+import { type Day, daysSince } from "./days";
 import type { Person, Stage } from "./people";
 import type { ReminderStatus } from "./reminders";
+import type { RestReason } from "./rest";
 import { compareNames } from "./text";
 import { daysAgo } from "./wording";
 
@@ -8,11 +9,12 @@ import { daysAgo } from "./wording";
 export interface PersonProfile extends Person {
   coverPath: string | null;
   reminder: ReminderStatus;
+  rest: RestReason | null;
 }
 
 export type ListedPerson = Pick<
   PersonProfile,
-  "id" | "name" | "stage" | "score" | "lastContactAt" | "coverPath" | "reminder"
+  "id" | "name" | "stage" | "score" | "lastContactDay" | "rest" | "coverPath" | "reminder"
 >;
 
 export type StageFilter = Stage | "all";
@@ -25,8 +27,9 @@ export const peopleOrderLabels: Record<PeopleOrder, string> = {
 };
 
 /** "24 days ago", or null for someone with no contact. */
-export function sinceLastContact(lastContactAt: Date | null, today: Day): string | null {
-  return lastContactAt && daysAgo(today - contactDay(lastContactAt, today));
+export function sinceLastContact(lastContactDay: Day | null, today: Day): string | null {
+  const days = lastContactDay === null ? null : daysSince(lastContactDay, today);
+  return days === null ? null : daysAgo(days);
 }
 
 /**
@@ -37,7 +40,7 @@ function rank(person: ListedPerson, order: PeopleOrder): number {
   if (order === "name") return 0;
   if (person.stage === "farewell") return Number.MAX_SAFE_INTEGER;
   if (order === "score") return person.score;
-  return person.lastContactAt?.getTime() ?? Number.MIN_SAFE_INTEGER;
+  return person.lastContactDay ?? Number.MIN_SAFE_INTEGER;
 }
 
 export function arrangePeople(

@@ -2,40 +2,44 @@ import { addDays } from "date-fns/addDays";
 import { addMinutes } from "date-fns/addMinutes";
 import { isEqual } from "date-fns/isEqual";
 import { max } from "date-fns/max";
+import { type Day, dayOf, instantOn, lastCountedDay, type Placed } from "./days";
 import type { Person } from "./people";
 import { outsideQuietHours, type QuietHours } from "./quietHours";
+import type { RestReason } from "./rest";
 
 export const REMINDER_STATES = ["scheduled", "fired", "snoozed", "cancelled"] as const;
 export type ReminderState = (typeof REMINDER_STATES)[number];
 
 export const SNOOZE_DAYS = 3;
-/** iOS holds 64 pending notifications and drops the rest. */
-export const MAX_PENDING_NOTIFICATIONS = 60;
+export const MORNING_HOUR = 9;
 
 export interface ReminderStatus {
   state: ReminderState;
   dueAt: Date;
 }
 
-export interface Reminder extends ReminderStatus {
+interface Timing {
+  countedFromDay: Day;
+  /** It gives the reminder its clock time. */
   countedFrom: Date;
-  intervalDays: number;
+  reminderDays: number;
+  snoozedOn: Day | null;
   snoozedUntil: Date | null;
+}
+
+export interface Reminder extends ReminderStatus, Timing {
   /** When a notification is still to be shown; null once none is. */
   notifyAt: Date | null;
   notificationId: string | null;
 }
 
 /** What a person's reminder follows from. */
-export interface ReminderFacts extends Pick<
-  Person,
-  "stage" | "reminderDays" | "createdAt" | "lastContactAt"
-> {
-  leftFarewellAt: Date | null;
-  hasFarewellDraft: boolean;
+export interface ReminderFacts extends Pick<Person, "reminderDays" | "createdAt"> {
+  rest: RestReason | null;
+  lastContact: Placed | null;
+  leftFarewell: Placed | null;
+  spaceEnded: Placed | null;
 }
-
-type Timing = Pick<Reminder, "countedFrom" | "intervalDays" | "snoozedUntil">;
 
 export function isDue(reminder: ReminderStatus, now: Date): boolean {
   return !isPaused(reminder) && reminder.dueAt.getTime() <= now.getTime();
@@ -45,13 +49,14 @@ export function isPaused(reminder: ReminderStatus): boolean {
   return reminder.state === "cancelled";
 }
 
-export function notificationText(name: string): string {
-  return `It's been a while since you talked with ${name}.`;
-}
-
 /** When to show a reminder whose time passed before it could be scheduled. */
 export function lateNotificationTime(now: Date, quiet: QuietHours): Date {
   return outsideQuietHours(addMinutes(now, 1), quiet);
+}
+
+/** When to show a reminder that fell overdue while the user was setting the journal up. */
+export function nextMorning(now: Date, quiet: QuietHours): Date {
+  return outsideQuietHours(instantOn(dayOf(now) + 1, MORNING_HOUR), quiet);
 }
 
 /** The reminder that a person should have now, given the one that they had. */
@@ -61,9 +66,9 @@ export function planReminder(
   quiet: QuietHours,
   now: Date,
 ): Reminder {
-  const timing = timingFor(facts, current);
+  const timing = timingFor(facts, current, now);
   const planned = reminderFor(timing, quiet, now);
-  if (facts.stage === "farewell" || facts.hasFarewellDraft) {
+  if (facts.rest !== null) {
     return { ...planned, state: "cancelled", notifyAt: null };
   }
   if (!current || !isEqual(targetOf(current), targetOf(timing))) return planned;
@@ -74,31 +79,60 @@ export function planReminder(
 
   // It is the same reminder as before. It never repeats, and only new quiet hours can move it.
   const hasHadItsTurn = (current.notifyAt ?? current.dueAt) <= now;
-  const hasMoved = current.notifyAt?.getTime() !== planned.notifyAt?.getTime();
-  return hasMoved && !hasHadItsTurn ? planned : { ...current, ...timing };
+  const notifyAt = isDue(planned, now)
+    ? outsideQuietHours(current.notifyAt ?? now, quiet)
+    : planned.dueAt;
+  const hasMoved = current.notifyAt?.getTime() !== notifyAt.getTime();
+  return hasMoved && !hasHadItsTurn ? { ...planned, notifyAt } : { ...current, ...timing };
 }
 
 export function snoozed(current: Reminder, quiet: QuietHours, now: Date): Reminder {
-  const { countedFrom, intervalDays } = current;
-  const snoozedUntil = addDays(max([current.dueAt, now]), SNOOZE_DAYS);
-  return reminderFor({ countedFrom, intervalDays, snoozedUntil }, quiet, now);
+  const { countedFromDay, countedFrom, reminderDays } = current;
+  const snooze = {
+    snoozedOn: dayOf(now),
+    snoozedUntil: addDays(max([current.dueAt, now]), SNOOZE_DAYS),
+  };
+  return reminderFor({ countedFromDay, countedFrom, reminderDays, ...snooze }, quiet, now);
 }
 
-function timingFor(facts: ReminderFacts, current: Reminder | null): Timing {
-  const lastInTouch = facts.lastContactAt ?? facts.createdAt;
-  const countedFrom = max([lastInTouch, facts.leftFarewellAt ?? lastInTouch]);
+function timingFor(facts: ReminderFacts, current: Reminder | null, now: Date): Timing {
+  const before = current && { day: current.countedFromDay, at: current.countedFrom };
+  const start = startOf(facts, before, now);
   const keepsSnooze =
-    current?.intervalDays === facts.reminderDays && countedFrom <= current.countedFrom;
+    before !== null &&
+    !isLater(start, before) &&
+    current?.reminderDays === facts.reminderDays &&
+    (current.snoozedOn ?? -Infinity) <= lastCountedDay(dayOf(now));
   return {
-    countedFrom,
-    intervalDays: facts.reminderDays,
+    countedFromDay: start.day,
+    countedFrom: start.at,
+    reminderDays: facts.reminderDays,
+    snoozedOn: keepsSnooze ? current.snoozedOn : null,
     snoozedUntil: keepsSnooze ? current.snoozedUntil : null,
   };
 }
 
+/** What the reminder counts from, given what it counted from before. */
+function startOf(facts: ReminderFacts, before: Placed | null, now: Date): Placed {
+  const { lastContact, createdAt, leftFarewell, spaceEnded } = facts;
+  const counts = (event: Placed | null): event is Placed =>
+    event !== null && event.day <= lastCountedDay(dayOf(now));
+  // The reminder alone remembers on which day the person was added, wherever the phone is now.
+  const added =
+    before && isEqual(before.at, createdAt) ? before : { day: dayOf(createdAt), at: createdAt };
+  const inTouch = [lastContact, added, before].find(counts) ?? { day: dayOf(now), at: now };
+  return [leftFarewell, spaceEnded]
+    .filter(counts)
+    .reduce((latest, event) => (isLater(event, latest) ? event : latest), inTouch);
+}
+
+function isLater(a: Placed, b: Placed): boolean {
+  return a.day === b.day ? a.at > b.at : a.day > b.day;
+}
+
 /** The due time before quiet hours are applied. */
-function targetOf(timing: Timing): Date {
-  return timing.snoozedUntil ?? addDays(timing.countedFrom, timing.intervalDays);
+function targetOf({ snoozedUntil, countedFrom, countedFromDay, reminderDays }: Timing): Date {
+  return snoozedUntil ?? addDays(countedFrom, countedFromDay + reminderDays - dayOf(countedFrom));
 }
 
 export function reminderFor(timing: Timing, quiet: QuietHours, now: Date): Reminder {

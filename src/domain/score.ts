@@ -17,21 +17,21 @@ interface ExactScore extends ScoreParts {
 
 const NO_SCORE: ExactScore = { recency: 0, frequency: 0, warmth: 0, denominator: 1 };
 
-export function exactScoreOn(day: Day, log: ContactLog, intervalDays: number): ExactScore {
+export function exactScoreOn(day: Day, log: ContactLog, reminderDays: number): ExactScore {
   const contacts = log.contacts.filter((contact) => contact.day <= day);
   const latest = contacts[0];
   if (!latest || log.firstDay === null) return NO_SCORE;
 
-  const recencyOutOf = 2 * intervalDays;
+  const recencyOutOf = 2 * reminderDays;
   const recency = Math.max(0, recencyOutOf - (day - latest.day));
 
   // Each contact covers one interval, and only the days since the first contact need covering.
   const recent = contacts.filter((contact) => day - contact.day < FREQUENCY_WINDOW_DAYS);
   const frequencyOutOf = Math.max(
-    intervalDays,
+    reminderDays,
     Math.min(FREQUENCY_WINDOW_DAYS, day - log.firstDay),
   );
-  const frequency = Math.min(frequencyOutOf, recent.length * intervalDays);
+  const frequency = Math.min(frequencyOutOf, recent.length * reminderDays);
 
   const sample = contacts.slice(0, WARMTH_SAMPLE_SIZE);
   const warmthOutOf = 4 * sample.length;
@@ -47,21 +47,21 @@ export function exactScoreOn(day: Day, log: ContactLog, intervalDays: number): E
 }
 
 /** The score from 0 to 100 on a day, from the contacts on or before it. */
-export function scoreOn(day: Day, log: ContactLog, intervalDays: number): number {
-  const { recency, frequency, warmth, denominator } = exactScoreOn(day, log, intervalDays);
+export function scoreOn(day: Day, log: ContactLog, reminderDays: number): number {
+  const { recency, frequency, warmth, denominator } = exactScoreOn(day, log, reminderDays);
   return Math.round((recency + frequency + warmth) / denominator);
 }
 
 /** The parts in whole points that add up to the score: the largest remainders round up. */
-export function scorePartsOn(day: Day, log: ContactLog, intervalDays: number): ScoreParts {
-  const { denominator, ...exact } = exactScoreOn(day, log, intervalDays);
+export function scorePartsOn(day: Day, log: ContactLog, reminderDays: number): ScoreParts {
+  const { denominator, ...exact } = exactScoreOn(day, log, reminderDays);
   const parts = {
     recency: Math.floor(exact.recency / denominator),
     frequency: Math.floor(exact.frequency / denominator),
     warmth: Math.floor(exact.warmth / denominator),
   };
   const pointsLeft =
-    scoreOn(day, log, intervalDays) - parts.recency - parts.frequency - parts.warmth;
+    scoreOn(day, log, reminderDays) - parts.recency - parts.frequency - parts.warmth;
   const names: (keyof ScoreParts)[] = ["recency", "frequency", "warmth"];
   names.sort((a, b) => (exact[b] % denominator) - (exact[a] % denominator));
   for (const name of names.slice(0, pointsLeft)) parts[name] += 1;

@@ -1,6 +1,5 @@
 import { z } from "zod";
-import { type Day, dayOf } from "./days";
-import { pastInstant } from "./pastInstant";
+import { type Day, pastDaySchema } from "./days";
 import { optionalLine, requiredLine } from "./text";
 import { formatShortDate } from "./wording";
 
@@ -27,6 +26,7 @@ export const itemStarters: Record<TrackerKind, string[]> = {
 export const TRACKER_TITLE_LIMIT = 80;
 export const ITEM_TEXT_LIMIT = 280;
 export const ITEM_OUTCOME_LIMIT = 280;
+export const PRIVATE_NOTE_LIMIT = 2000;
 
 export interface TrackerDetails {
   title: string;
@@ -39,6 +39,7 @@ export interface Tracker extends TrackerDetails {
   personName: string | null;
   completedAt: Date | null;
   lastDoneAt: Date | null;
+  lastDoneOn: Day | null;
   done: number;
   total: number;
   nextItem: Pick<TrackerItem, "id" | "text"> | null;
@@ -56,7 +57,7 @@ export interface TrackerWithItems extends Tracker {
 
 export interface ItemDetails {
   text: string;
-  doneAt: Date | null;
+  doneOn: Day | null;
   /** A line about how it went. */
   outcome: string;
 }
@@ -66,6 +67,9 @@ export interface TrackerItem extends ItemDetails {
   trackerId: string;
   /** Counts from 0, with no gaps. */
   position: number;
+  doneAt: Date | null;
+  /** The contact in which it was ticked. */
+  contactId: string | null;
   createdAt: Date;
 }
 
@@ -89,9 +93,9 @@ export const itemFields = z.object({
 
 export function itemSchema(
   today: Day,
-  savedDoneAt: Date | null,
+  savedDoneOn: Day | null,
 ): z.ZodType<ItemDetails, ItemDetails> {
-  return itemFields.extend({ doneAt: pastInstant(today, savedDoneAt).nullable() });
+  return itemFields.extend({ doneOn: pastDaySchema(today, savedDoneOn).nullable() });
 }
 
 export function isComplete({ done, total }: Pick<Tracker, "done" | "total">): boolean {
@@ -112,11 +116,11 @@ export function trackerContext({ kind, personName }: Tracker): string {
 /** "Said on Dec 2 · She laughed", or null for an open item. */
 export function doneLine(
   kind: TrackerKind,
-  { doneAt, outcome }: ItemDetails,
+  { doneOn, outcome }: ItemDetails,
   today: Day,
 ): string | null {
-  if (!doneAt) return null;
-  return [`${doneLabels[kind]} on ${formatShortDate(dayOf(doneAt), today)}`, outcome]
+  if (doneOn === null) return null;
+  return [`${doneLabels[kind]} on ${formatShortDate(doneOn, today)}`, outcome]
     .filter(Boolean)
     .join(" · ");
 }

@@ -1,18 +1,9 @@
 import { router } from "expo-router";
-import {
-  addArchiveNote,
-  deleteArchiveNote,
-  editArchiveNote,
-} from "@/actions/archives/archiveNotes";
-import { changeKeyDates } from "@/actions/archives/changeKeyDates";
-import { deleteArchive } from "@/actions/archives/deleteArchive";
-import { finishArchive } from "@/actions/archives/finishArchive";
-import { includePhotos } from "@/actions/archives/includePhotos";
 import { startArchive } from "@/actions/archives/startArchive";
 import { findArchiveNote, listArchiveNotes } from "@/db/archiveNotes";
 import { findArchive, listArchives } from "@/db/archives";
 import type { Archive, ArchiveNote, ListedArchive } from "@/domain/archives";
-import { type Bound, useAction } from "./useAction";
+import { useAction } from "./useAction";
 import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
 
 export function useArchives(personId?: string): JournalQuery<ListedArchive[]> {
@@ -38,12 +29,3 @@ export function useStartArchive(personId: string | null): () => Promise<void> {
     if (outcome.ok) router.navigate(`/archives/${outcome.value.id}/write`);
   };
 }
-
-export const useFinishArchive = (): Bound<typeof finishArchive> => useAction(finishArchive);
-export const useDeleteArchive = (): Bound<typeof deleteArchive> => useAction(deleteArchive);
-export const useChangeKeyDates = (): Bound<typeof changeKeyDates> => useAction(changeKeyDates);
-export const useIncludePhotos = (): Bound<typeof includePhotos> => useAction(includePhotos);
-export const useAddArchiveNote = (): Bound<typeof addArchiveNote> => useAction(addArchiveNote);
-export const useEditArchiveNote = (): Bound<typeof editArchiveNote> => useAction(editArchiveNote);
-export const useDeleteArchiveNote = (): Bound<typeof deleteArchiveNote> =>
-  useAction(deleteArchiveNote);

@@ -1,19 +1,16 @@
 import { useEffect } from "react";
-import { reportRenderError } from "@/actions/settings/reportRenderError";
-import { crashReportOf } from "@/domain/crashReports";
 import { useServices } from "@/state/ServicesProvider";
-import { useAction } from "./useAction";
 
-export function useUncaughtErrorReports(hasOptedIn: boolean): void {
-  const { device, crashQueue } = useServices();
+export function useCrashReports(hasOptedIn: boolean): void {
+  const { device, errors } = useServices();
   useEffect(() => {
-    if (hasOptedIn)
-      return device.onUncaughtError((error) => crashQueue.enqueue(crashReportOf(error)));
-  }, [hasOptedIn, device, crashQueue]);
+    errors.allowCrashReports(hasOptedIn);
+    if (hasOptedIn) return device.onUncaughtError(errors.report);
+  }, [hasOptedIn, device, errors]);
 }
 
 /** An error while rendering never reaches the global handler. */
 export function useRenderErrorReport(error: Error): void {
-  const report = useAction(reportRenderError);
-  useEffect(() => void report(error), [report, error]);
+  const { errors } = useServices();
+  useEffect(() => errors.report(error), [errors, error]);
 }

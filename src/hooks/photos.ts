@@ -1,17 +1,14 @@
 import { router } from "expo-router";
 import { useState } from "react";
 import { addPhotos } from "@/actions/photos/addPhotos";
-import { chooseCover } from "@/actions/photos/chooseCover";
-import { editPhoto } from "@/actions/photos/editPhoto";
 import { pickPhotos } from "@/actions/photos/pickPhotos";
-import { removePhoto } from "@/actions/photos/removePhoto";
 import { findPhoto, listPhotos } from "@/db/photos";
 import { readSettings } from "@/db/settings";
 import type { Photo, PhotoOwner, PickedPhoto } from "@/domain/photos";
 import type { Progress } from "@/domain/progress";
 import { onSystemScreen } from "@/state/lock";
 import { useServices } from "@/state/ServicesProvider";
-import { type Bound, useAction } from "./useAction";
+import { useAction } from "./useAction";
 import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
 
 export function usePhotos(ownerId: string): JournalQuery<Photo[]> {
@@ -35,15 +32,11 @@ export function useSlides(ownerId: string): JournalQuery<{ photos: Photo[]; seco
   }));
 }
 
-export const useEditPhoto = (): Bound<typeof editPhoto> => useAction(editPhoto);
-export const useRemovePhoto = (): Bound<typeof removePhoto> => useAction(removePhoto);
-export const useChooseCover = (): Bound<typeof chooseCover> => useAction(chooseCover);
-
 /** Opens the phone's library, or the page that explains why it cannot be opened. */
-export function usePickPhotos(): (owner: PhotoOwner | null) => Promise<PickedPhoto[]> {
+export function usePickPhotos(): (howMany: "one" | "several") => Promise<PickedPhoto[]> {
   const pick = useAction(pickPhotos);
-  return async (owner) => {
-    const outcome = await onSystemScreen(() => pick(owner));
+  return async (howMany) => {
+    const outcome = await onSystemScreen(() => pick(howMany));
     if (!outcome.ok) return [];
     if (outcome.value !== "denied") return outcome.value;
     router.navigate("/photo-access");
@@ -60,7 +53,7 @@ export function useAddPhotos(owner: PhotoOwner): {
   const [progress, setProgress] = useState<Progress | null>(null);
 
   async function add(): Promise<void> {
-    await save(owner, await pick(owner), { onProgress: setProgress });
+    await save(owner, await pick("several"), { onProgress: setProgress });
     setProgress(null);
   }
 

@@ -8,7 +8,7 @@ import type { PermissionState } from "@/services/reminderScheduler";
 import { onSystemScreen } from "@/state/lock";
 import { useServices } from "@/state/ServicesProvider";
 import { showToast } from "@/state/toast";
-import { type Bound, useAction } from "./useAction";
+import { type Outcome, useAction } from "./useAction";
 
 export function useNotificationPermission(): PermissionState | undefined {
   const { reminders } = useServices();
@@ -16,7 +16,7 @@ export function useNotificationPermission(): PermissionState | undefined {
     .data;
 }
 
-export function useAllowNotifications(): Bound<typeof allowNotifications> {
+export function useAllowNotifications(): () => Promise<Outcome<void>> {
   const allow = useAction(allowNotifications);
   return () => onSystemScreen(allow);
 }
@@ -37,7 +37,9 @@ export function useReminderResponses(isReady: boolean): void {
   const snooze = useSnooze();
   useEffect(() => {
     if (!isReady) return;
-    return reminders.onResponse(({ personId, choice }) => {
+    return reminders.onResponse((response) => {
+      if ("opens" in response) return router.push(response.opens);
+      const { personId, choice } = response;
       router.push(`/people/${personId}`);
       if (choice === "snooze") void snooze(personId);
     });

@@ -1,13 +1,11 @@
 import { router } from "expo-router";
 import { changeInterval } from "@/actions/people/changeInterval";
-import { declineSuggestion } from "@/actions/reports/declineSuggestion";
-import { hideNote } from "@/actions/reports/hideNote";
 import { readPersonReport, readSummary } from "@/db/reports";
 import type { PatternNote } from "@/domain/reports/patternNotes";
 import type { PersonReport } from "@/domain/reports/personReport";
 import type { Summary } from "@/domain/reports/summary";
 import { showToast } from "@/state/toast";
-import { type Bound, useAction } from "./useAction";
+import { useAction } from "./useAction";
 import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
 
 export function useSummary(): JournalQuery<Summary> {
@@ -17,10 +15,6 @@ export function useSummary(): JournalQuery<Summary> {
 export function usePersonReport(personId: string): JournalQuery<PersonReport> {
   return useJournalQuery(["report", personId], (tx, now) => readPersonReport(tx, personId, now));
 }
-
-export const useHideNote = (): Bound<typeof hideNote> => useAction(hideNote);
-export const useDeclineSuggestion = (): Bound<typeof declineSuggestion> =>
-  useAction(declineSuggestion);
 
 export function useNextStep(): (note: PatternNote) => Promise<void> {
   const saveInterval = useAction(changeInterval);

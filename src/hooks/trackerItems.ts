@@ -1,7 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { addItems } from "@/actions/trackers/addItems";
 import { deleteItem } from "@/actions/trackers/deleteItem";
-import { editItem } from "@/actions/trackers/editItem";
 import { moveItem } from "@/actions/trackers/moveItem";
 import { tickItem } from "@/actions/trackers/tickItem";
 import { undoDeleteItem } from "@/actions/trackers/undoDeleteItem";
@@ -16,7 +14,7 @@ import {
 import { useServices } from "@/state/ServicesProvider";
 import { showToast } from "@/state/toast";
 import { trackerKey } from "./trackers";
-import { type Bound, useAction } from "./useAction";
+import { useAction } from "./useAction";
 import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
 
 export function useItem(id: string): JournalQuery<{ item: TrackerItem; tracker: Tracker }> {
@@ -38,10 +36,6 @@ export function useUnsaidWords(personId: string): JournalQuery<string[]> {
   });
 }
 
-export const useAddItems = (): Bound<typeof addItems> => useAction(addItems);
-export const useEditItem = (): Bound<typeof editItem> => useAction(editItem);
-export const useMoveItem = (): Bound<typeof moveItem> => useAction(moveItem);
-
 export function useTickItem(): (itemId: string, isDone: boolean) => Promise<void> {
   const { device } = useServices();
   const tick = useAction(tickItem);
@@ -55,7 +49,7 @@ export function useTickItem(): (itemId: string, isDone: boolean) => Promise<void
 /** Shows the new order before it is saved, so that a dropped item does not jump back first. */
 export function useDropItem(tracker: TrackerWithItems): (from: number, to: number) => void {
   const queryClient = useQueryClient();
-  const move = useMoveItem();
+  const move = useAction(moveItem);
   return (from, to) => {
     const items = [...tracker.items];
     const [dropped] = items.splice(from, 1);

@@ -1,10 +1,6 @@
-import { createTracker } from "@/actions/trackers/createTracker";
-import { deleteTracker } from "@/actions/trackers/deleteTracker";
-import { editTracker } from "@/actions/trackers/editTracker";
 import { countOpenItems } from "@/db/trackerItems";
 import { countTrackers, findTrackerWithItems, listTrackerPage, listTrackers } from "@/db/trackers";
 import type { Tracker, TrackerCount, TrackerKind, TrackerWithItems } from "@/domain/trackers";
-import { type Bound, useAction } from "./useAction";
 import { type JournalPages, useJournalPages } from "./useJournalPages";
 import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
 
@@ -28,7 +24,3 @@ export function useTrackers(personId: string): JournalQuery<Tracker[]> {
 export function useTracker(id: string): JournalQuery<TrackerWithItems> {
   return useJournalQuery(trackerKey(id), (tx) => findTrackerWithItems(tx, id));
 }
-
-export const useCreateTracker = (): Bound<typeof createTracker> => useAction(createTracker);
-export const useEditTracker = (): Bound<typeof editTracker> => useAction(editTracker);
-export const useDeleteTracker = (): Bound<typeof deleteTracker> => useAction(deleteTracker);

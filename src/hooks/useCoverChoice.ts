@@ -27,7 +27,7 @@ export function useCoverChoice(): CoverChoice {
   return {
     picked,
     async pick() {
-      const [photo] = await pickPhotos(null);
+      const [photo] = await pickPhotos("one");
       if (photo) setPicked(photo);
     },
     remove: () => setPicked(null),

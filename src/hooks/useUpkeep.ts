@@ -2,7 +2,7 @@ import { min } from "date-fns/min";
 import { useCallback, useEffect, useState } from "react";
 import { AppState } from "react-native";
 import { refreshScores } from "@/actions/scores/refreshScores";
-import { type Occasion, tidyUp } from "@/actions/tidyUp";
+import { type Arrival, tidyUp } from "@/actions/tidyUp";
 import { findNextDueTime } from "@/db/reminders";
 import { dayOf, instantOn } from "@/domain/days";
 import { useServices } from "@/state/ServicesProvider";
@@ -21,10 +21,10 @@ export function useUpkeep(): number {
   const [rounds, setRounds] = useState(0);
 
   const catchUp = useCallback(
-    (occasion: Occasion) => {
+    (arrival: Arrival) => {
       void refresh().then(() => {
         setRounds((done) => done + 1);
-        return tidy(occasion);
+        return tidy(arrival);
       });
     },
     [refresh, tidy],

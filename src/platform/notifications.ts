@@ -1,5 +1,6 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
+import { notificationIdOf, type OccasionScreen } from "@/domain/notifications";
 import { SNOOZE_DAYS } from "@/domain/reminders";
 import type {
   PendingNotification,
@@ -26,7 +27,7 @@ export async function createReminderScheduler(): Promise<ReminderScheduler> {
   // Android needs its channel before it will ask for permission.
   if (Platform.OS === "android") {
     await Notifications.setNotificationChannelAsync(CHANNEL, {
-      name: "Reminders to reconnect",
+      name: "Reminders",
       importance: Notifications.AndroidImportance.DEFAULT,
     });
   }
@@ -48,11 +49,18 @@ export async function createReminderScheduler(): Promise<ReminderScheduler> {
   };
 }
 
-async function schedule(personId: string, dueAt: Date, text: string): Promise<string | null> {
+async function schedule(
+  personId: string,
+  dueAt: Date,
+  text: string,
+  opens?: OccasionScreen,
+): Promise<string | null> {
   if ((await permissionState()) !== "granted") return null;
   return Notifications.scheduleNotificationAsync({
-    identifier: `${personId}@${dueAt.getTime()}`,
-    content: { body: text, data: { personId }, categoryIdentifier: CATEGORY },
+    identifier: notificationIdOf({ subjectId: personId, at: dueAt }),
+    content: opens
+      ? { body: text, data: { opens } }
+      : { body: text, data: { personId }, categoryIdentifier: CATEGORY },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: dueAt,
@@ -97,11 +105,16 @@ function onResponse(listener: (response: ReminderResponse) => void): () => void 
 
   function report({ notification, actionIdentifier }: Notifications.NotificationResponse): void {
     const { identifier, content } = notification.request;
-    const personId = content.data?.personId;
-    if (answered.has(identifier) || typeof personId !== "string") return;
+    const { personId, opens } = (content.data ?? {}) as {
+      personId?: string;
+      opens?: OccasionScreen;
+    };
+    if (answered.has(identifier)) return;
     answered.add(identifier);
     Notifications.clearLastNotificationResponse();
-    listener({ personId, choice: actionIdentifier === SNOOZE_BUTTON ? "snooze" : "open" });
+    if (opens) listener({ opens });
+    if (personId)
+      listener({ personId, choice: actionIdentifier === SNOOZE_BUTTON ? "snooze" : "open" });
   }
 
   const subscription = Notifications.addNotificationResponseReceivedListener(report);

@@ -2,6 +2,7 @@ import { randomUUID } from "expo-crypto";
 import { Directory, File, Paths } from "expo-file-system";
 import { openDatabase } from "@/db/database";
 import { migrations } from "@/db/migrations";
+import { createErrorReporter } from "@/services/errorReporter";
 import type { Services } from "@/services/services";
 import { phoneAuthenticator } from "./authenticator";
 import { createBackupFolders } from "./backupFolders";
@@ -16,6 +17,7 @@ import { openSqliteDriver } from "./sqliteDriver";
 /** The real services. plugins/withPrivateData.js keeps the default folder out of cloud backups. */
 export async function createPhoneServices(folderName = "journal"): Promise<Services> {
   const folder = new Directory(Paths.document, folderName);
+  const crashQueue = createCrashQueue(new File(folder, "crash-reports.jsonl"));
   return {
     db: await openDatabase(await openSqliteDriver(folder.uri), migrations),
     // eslint-disable-next-line no-restricted-syntax -- This is the clock service.
@@ -26,7 +28,8 @@ export async function createPhoneServices(folderName = "journal"): Promise<Servi
     photoLibrary: phonePhotoLibrary,
     backupFolders: createBackupFolders(folder),
     authenticator: phoneAuthenticator,
-    crashQueue: createCrashQueue(new File(folder, "crash-reports.jsonl")),
+    crashQueue,
+    errors: createErrorReporter(crashQueue),
     device: phoneDevice,
     DatePicker: PhoneDatePicker,
   };

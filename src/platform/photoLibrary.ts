@@ -20,11 +20,6 @@ export const phonePhotoLibrary: PhotoLibrary = {
     return photosOf(assets);
   },
 
-  async recoverSelection() {
-    const result = await ImagePicker.getPendingResultAsync();
-    return result && "assets" in result ? photosOf(result.assets) : [];
-  },
-
   async discardCopies(picked) {
     const copies = picked.filter(({ uri }) => uri.startsWith(Paths.cache.uri));
     for (const { uri } of copies) deleteIfPresent(new File(uri));

@@ -5,7 +5,5 @@ export interface PhotoLibrary {
   requestAccess: () => Promise<boolean>;
   /** Returns temporary copies of what the user picks, which is nothing if they cancel. */
   pick: (howMany: "one" | "several") => Promise<PickedPhoto[]>;
-  /** What was picked while Android killed the app. It is returned once. */
-  recoverSelection: () => Promise<PickedPhoto[]>;
   discardCopies: (picked: PickedPhoto[]) => Promise<void>;
 }

@@ -1,3 +1,5 @@
+import type { OccasionScreen } from "@/domain/notifications";
+
 /** "askable" means not allowed yet, while the system would still show its request. */
 export type PermissionState = "granted" | "askable" | "denied";
 
@@ -7,17 +9,21 @@ export interface PendingNotification {
 }
 
 /** What the user did with a notification. */
-export interface ReminderResponse {
-  personId: string;
-  choice: "open" | "snooze";
-}
+export type ReminderResponse =
+  { personId: string; choice: "open" | "snooze" } | { opens: OccasionScreen };
 
 export interface ReminderScheduler {
   /**
    * Returns the notification's id, or null without permission. Scheduling the same person and
-   * time again replaces the first.
+   * time again replaces the first. An occasion gives its own subject in place of a person, and the
+   * screen that it `opens`; it has no Snooze.
    */
-  schedule: (personId: string, dueAt: Date, text: string) => Promise<string | null>;
+  schedule: (
+    personId: string,
+    dueAt: Date,
+    text: string,
+    opens?: OccasionScreen,
+  ) => Promise<string | null>;
   /** Removes a notification, whether it is pending or already delivered. */
   cancel: (notificationId: string) => Promise<void>;
   permissionState: () => Promise<PermissionState>;

@@ -5,6 +5,7 @@ import type { Clock } from "./clock";
 import type { CrashQueue } from "./crashQueue";
 import type { DatePicker } from "./datePicker";
 import type { Device } from "./device";
+import type { ErrorReporter } from "./errorReporter";
 import type { PhotoLibrary } from "./photoLibrary";
 import type { PhotoStore } from "./photoStore";
 import type { ReminderScheduler } from "./reminderScheduler";
@@ -20,6 +21,7 @@ export interface Services {
   backupFolders: BackupFolders;
   authenticator: Authenticator;
   crashQueue: CrashQueue;
+  errors: ErrorReporter;
   device: Device;
   DatePicker: DatePicker;
 }

@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { MutationCache, QueryCache, QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { createContext, type ReactNode, use, useState } from "react";
 import type { Services } from "@/services/services";
 
@@ -10,7 +10,7 @@ interface Props {
 }
 
 export function ServicesProvider({ services, children }: Props): ReactNode {
-  const [queryClient] = useState(createQueryClient);
+  const [queryClient] = useState(() => createQueryClient(services));
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
@@ -25,9 +25,12 @@ export function useServices(): Services {
 }
 
 // Only this app writes to the journal, so a result stays fresh until an action invalidates it.
-function createQueryClient(): QueryClient {
+function createQueryClient({ errors }: Services): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({ onError: errors.report }),
+    mutationCache: new MutationCache({ onError: errors.report }),
     defaultOptions: {
+      mutations: { networkMode: "always", gcTime: 1000 },
       queries: { networkMode: "always", staleTime: Infinity, retry: false, gcTime: 0 },
     },
   });

@@ -30,6 +30,19 @@ export const lightColors = {
   distant: "#7A7383",
   farewell: "#7357A8",
 
+  // These fills are the same in both themes, under dark text.
+  warmth1: "#8E9CCB",
+  warmth2: "#B4C6E0",
+  warmth3: "#D9CFC6",
+  warmth4: "#F4BE8E",
+  warmth5: "#EC8F78",
+  avatar1: "#F6DFC8",
+  avatar2: "#F1D5D8",
+  avatar3: "#DDD8EE",
+  avatar4: "#CFE3DC",
+  avatar5: "#D3E0F0",
+  onPastel: "#241F2B",
+
   // The slideshow is dark in both themes.
   theatre: "#000000",
   theatreScrim: "rgba(0, 0, 0, 0.62)",

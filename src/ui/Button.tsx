@@ -20,6 +20,7 @@ interface Props {
   emphasis?: Emphasis;
   icon?: IconName;
   disabled?: boolean;
+  repeats?: boolean;
   /** Shares a row's width with its siblings. */
   grow?: boolean;
 }

@@ -21,6 +21,7 @@ interface Props {
   onPress: () => unknown;
   look?: Look;
   disabled?: boolean;
+  repeats?: boolean;
 }
 
 export function IconButton({ icon, label, look = "card", ...props }: Props): ReactNode {

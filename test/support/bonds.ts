@@ -1,8 +1,9 @@
+import { dayOf } from "@/domain/days";
 import { notesFor } from "@/domain/reports/patternNotes";
 import { ago, aLog } from "./builders";
 import { NOW } from "./services";
 
-export const aBond = ({ contacts = [], dueAgo = -10, ...details } = {}) => ({
+export const aBond = ({ contacts = [], dueAgo = -10, stageChangedAt = null, ...details } = {}) => ({
   id: details.name ?? "Maya",
   name: "Maya",
   coverPath: null,
@@ -13,7 +14,8 @@ export const aBond = ({ contacts = [], dueAgo = -10, ...details } = {}) => ({
   reminder: { state: "scheduled", dueAt: ago(dueAgo) },
   log: aLog(contacts),
   finishedWeeks: [],
-  stageChangedAt: null,
+  stageChange: stageChangedAt && { at: stageChangedAt, day: dayOf(stageChangedAt) },
+  rest: details.stage === "farewell" ? "farewell" : null,
   suggestionDeclinedAt: null,
   hiddenNotes: {},
   oldestUnsaid: null,

@@ -4,7 +4,7 @@ import { addPerson } from "@/actions/people/addPerson";
 import { refreshScores } from "@/actions/scores/refreshScores";
 import { tidyUp } from "@/actions/tidyUp";
 import { findProfile } from "@/db/people";
-import { dayFromText } from "@/domain/days";
+import { dayFromText, dayOf } from "@/domain/days";
 import { NOW } from "./services";
 
 export const TODAY = dayFromText("2027-03-10");
@@ -21,8 +21,9 @@ export const aPerson = (details = {}) => ({
   ...details,
 });
 
-export const aContact = (details = {}) => ({
-  at: new Date(NOW),
+export const aContact = ({ at = new Date(NOW), ...details } = {}) => ({
+  at,
+  day: dayOf(at),
   kind: "call",
   warmth: 4,
   note: "",

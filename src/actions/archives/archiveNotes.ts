@@ -2,30 +2,33 @@ import { deleteArchiveNoteRow, insertArchiveNote, updateArchiveNote } from "@/db
 import { type ArchiveNoteDetails, archiveNoteSchema } from "@/domain/archives";
 import { checked } from "@/domain/failures";
 import type { Services } from "@/services/services";
+import { commit } from "../commit";
 
 export function addArchiveNote(
-  { db, clock, newId }: Services,
+  services: Services,
   archiveId: string,
   input: ArchiveNoteDetails,
 ): Promise<void> {
-  return db.write((tx) =>
+  return commit(services, ({ tx, now, newId }) =>
     insertArchiveNote(tx, {
       ...checked(archiveNoteSchema, input),
       id: newId(),
       archiveId,
-      createdAt: clock.now(),
+      createdAt: now,
     }),
   );
 }
 
 export function editArchiveNote(
-  { db }: Services,
+  services: Services,
   noteId: string,
   input: ArchiveNoteDetails,
 ): Promise<void> {
-  return db.write((tx) => updateArchiveNote(tx, noteId, checked(archiveNoteSchema, input)));
+  return commit(services, ({ tx }) =>
+    updateArchiveNote(tx, noteId, checked(archiveNoteSchema, input)),
+  );
 }
 
-export function deleteArchiveNote({ db }: Services, noteId: string): Promise<void> {
-  return db.write((tx) => deleteArchiveNoteRow(tx, noteId));
+export function deleteArchiveNote(services: Services, noteId: string): Promise<void> {
+  return commit(services, ({ tx }) => deleteArchiveNoteRow(tx, noteId));
 }

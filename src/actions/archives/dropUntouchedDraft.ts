@@ -1,10 +1,15 @@
-import { findArchive } from "@/db/archives";
+import { deleteArchiveRow, findArchive } from "@/db/archives";
 import { isUntouchedDraft } from "@/domain/archives";
 import type { Services } from "@/services/services";
-import { deleteArchive } from "./deleteArchive";
+import { commit } from "../commit";
+import { replanReminders } from "../steps/replanReminders";
 
 /** A glance at the first step must not leave a draft behind, with the person's reminders paused. */
-export async function dropUntouchedDraft(services: Services, archiveId: string): Promise<void> {
-  const archive = await services.db.read((tx) => findArchive(tx, archiveId));
-  if (archive && isUntouchedDraft(archive)) await deleteArchive(services, archiveId);
+export function dropUntouchedDraft(services: Services, archiveId: string): Promise<void> {
+  return commit(services, async (change) => {
+    const archive = await findArchive(change.tx, archiveId);
+    if (!archive || !isUntouchedDraft(archive)) return;
+    await deleteArchiveRow(change.tx, archiveId);
+    if (archive.personId !== null) await replanReminders(change, archive.personId);
+  });
 }

@@ -8,28 +8,26 @@ import { type ArchiveWords, archiveWordsSchema } from "@/domain/archives";
 import { freezeTimeTogether, freezeTrackers } from "@/domain/archiveSnapshots";
 import { checked, existing } from "@/domain/failures";
 import type { Services } from "@/services/services";
-import { moveToStage } from "../people/moveToStage";
-import { replanReminders } from "../reminders/replanReminders";
-import { syncNotifications } from "../reminders/syncNotifications";
+import { commit } from "../commit";
+import { moveToStage } from "../steps/moveToStage";
 
 export async function finishArchive(
   services: Services,
   archiveId: string,
   words: ArchiveWords,
 ): Promise<void> {
-  await services.db.write(async (tx) => {
+  await commit(services, async (change) => {
+    const { tx, now } = change;
     const { personId, finishedAt } = existing(await findArchive(tx, archiveId), "archive");
     if (finishedAt !== null) return;
     await updateArchive(tx, archiveId, {
       ...checked(archiveWordsSchema, words),
-      finishedAt: services.clock.now(),
+      finishedAt: now,
     });
     if (personId === null) return;
     await takeSnapshots(tx, archiveId, personId);
-    await moveToStage(services, tx, personId, "farewell");
-    await replanReminders(services, tx, personId);
+    await moveToStage(change, personId, "farewell");
   });
-  await syncNotifications(services);
 }
 
 async function takeSnapshots(tx: Tx, archiveId: string, personId: string): Promise<void> {

@@ -1,15 +1,16 @@
 import { insertPhotos, listPhotos } from "@/db/photos";
 import type { Photo } from "@/domain/photos";
 import type { Services } from "@/services/services";
+import { commit } from "../commit";
 
 /** Gives an archive its own rows for some of a person's photos. The files are shared. */
 export function includePhotos(
-  { db, clock, newId }: Services,
+  services: Services,
   archiveId: string,
   personId: string,
   photoIds: Photo["id"][],
 ): Promise<void> {
-  return db.write(async (tx) => {
+  return commit(services, async ({ tx, now, newId }) => {
     const included = new Set((await listPhotos(tx, archiveId)).map((photo) => photo.fileUri));
     const wanted = (await listPhotos(tx, personId)).filter(
       ({ id, fileUri }) => photoIds.includes(id) && !included.has(fileUri),
@@ -21,7 +22,7 @@ export function includePhotos(
         id: newId(),
         ownerType: "archive",
         ownerId: archiveId,
-        createdAt: clock.now(),
+        createdAt: now,
       })),
     );
   });

@@ -3,15 +3,16 @@ import { type ArchiveWords, archiveWordsSchema, type DraftStep } from "@/domain/
 import { existing } from "@/domain/failures";
 import { withoutControls } from "@/domain/text";
 import type { Services } from "@/services/services";
+import { commitQuietly } from "../commitQuietly";
 
 /** Saves whatever has been typed, within the limits or not, and the step that the user is on. */
 export function saveArchiveWords(
-  { db }: Services,
+  services: Services,
   archiveId: string,
   words: ArchiveWords,
   draftStep: DraftStep,
 ): Promise<void> {
-  return db.write(async (tx) => {
+  return commitQuietly(services, async ({ tx }) => {
     const { finishedAt } = existing(await findArchive(tx, archiveId), "archive");
     if (finishedAt === null) return updateArchive(tx, archiveId, { ...asTyped(words), draftStep });
 

@@ -1,33 +1,29 @@
 import { insertArchive, listArchives } from "@/db/archives";
-import type { Tx } from "@/db/database";
 import { findPerson } from "@/db/people";
 import { existing } from "@/domain/failures";
 import type { Services } from "@/services/services";
-import { replanReminders } from "../reminders/replanReminders";
-import { syncNotifications } from "../reminders/syncNotifications";
+import { commit } from "../commit";
+import type { Change } from "../steps/change";
+import { replanReminders } from "../steps/replanReminders";
 
 /** Starts a draft, or finds the one that the person already has. It pauses their reminders. */
-export async function startArchive(
-  services: Services,
-  personId: string | null,
-): Promise<{ id: string }> {
-  const id = await services.db.write(async (tx) => {
-    if (personId !== null) return draftFor(services, tx, personId);
-    const draft = { id: services.newId(), createdAt: services.clock.now() };
-    await insertArchive(tx, draft);
-    return draft.id;
+export function startArchive(services: Services, personId: string | null): Promise<{ id: string }> {
+  return commit(services, async (change) => {
+    if (personId !== null) return { id: await draftFor(change, personId) };
+    const id = change.newId();
+    await insertArchive(change.tx, { id, createdAt: change.now });
+    return { id };
   });
-  await syncNotifications(services);
-  return { id };
 }
 
-async function draftFor(services: Services, tx: Tx, personId: string): Promise<string> {
+async function draftFor(change: Change, personId: string): Promise<string> {
+  const { tx, now, newId } = change;
   const started = (await listArchives(tx, personId)).find(({ finishedAt }) => finishedAt === null);
   if (started) return started.id;
 
   const { name } = existing(await findPerson(tx, personId), "person");
-  const id = services.newId();
-  await insertArchive(tx, { id, personId, personName: name, createdAt: services.clock.now() });
-  await replanReminders(services, tx, personId);
+  const id = newId();
+  await insertArchive(tx, { id, personId, personName: name, createdAt: now });
+  await replanReminders(change, personId);
   return id;
 }

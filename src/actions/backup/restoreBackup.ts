@@ -3,7 +3,6 @@ import type { OnProgress } from "@/domain/progress";
 import type { Services } from "@/services/services";
 import { clearLeftovers } from "../clearLeftovers";
 import { withPhotoFiles } from "../photos/photoFiles";
-import { syncNotifications } from "../reminders/syncNotifications";
 import type { CheckedBackup } from "./checkBackup";
 import { replaceJournal } from "./replaceJournal";
 
@@ -24,7 +23,6 @@ export async function restoreBackup(
       }
       await replaceJournal(services, backup);
     });
-    await syncNotifications(services);
   } finally {
     await clearLeftovers(services);
   }

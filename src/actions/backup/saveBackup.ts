@@ -8,6 +8,7 @@ import type { OnProgress } from "@/domain/progress";
 import { preferencesSchema } from "@/domain/settings";
 import type { BackupWriter, PickedFolder } from "@/services/backupFolders";
 import type { Services } from "@/services/services";
+import { commitQuietly } from "../commitQuietly";
 import { withPhotoFiles } from "../photos/photoFiles";
 
 export async function saveBackup(
@@ -22,7 +23,7 @@ export async function saveBackup(
     const contents = await writeBackup(services, writer, savedAt, onProgress);
     // The backup is whole and stays, even on a phone too full to note its date.
     await Promise.allSettled([
-      services.db.write((tx) => updateDeviceState(tx, { lastBackupAt: savedAt })),
+      commitQuietly(services, ({ tx }) => updateDeviceState(tx, { lastBackupAt: savedAt })),
     ]);
     return contents;
   } catch (cause) {

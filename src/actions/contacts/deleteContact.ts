@@ -1,14 +1,13 @@
 import { deleteContactRow, findContact } from "@/db/contacts";
 import { existing } from "@/domain/failures";
 import type { Services } from "@/services/services";
-import { syncNotifications } from "../reminders/syncNotifications";
-import { followContactChange } from "./followContactChange";
+import { commit } from "../commit";
+import { followContactChange } from "../steps/followContactChange";
 
-export async function deleteContact(services: Services, contactId: string): Promise<void> {
-  await services.db.write(async (tx) => {
-    const contact = existing(await findContact(tx, contactId), "contact");
-    await deleteContactRow(tx, contactId);
-    await followContactChange(services, tx, contact.personId, contact.at);
+export function deleteContact(services: Services, contactId: string): Promise<void> {
+  return commit(services, async (change) => {
+    const contact = existing(await findContact(change.tx, contactId), "contact");
+    await deleteContactRow(change.tx, contactId);
+    await followContactChange(change, contact.day, contact.personId);
   });
-  await syncNotifications(services);
 }

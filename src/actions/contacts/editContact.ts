@@ -1,25 +1,22 @@
-import { isEqual } from "date-fns/isEqual";
-import { min } from "date-fns/min";
 import { findContact, updateContact } from "@/db/contacts";
 import { type ContactDetails, contactSchema } from "@/domain/contacts";
-import { dayOf } from "@/domain/days";
+import { instantForPickedDay } from "@/domain/days";
 import { checked, existing } from "@/domain/failures";
 import type { Services } from "@/services/services";
-import { syncNotifications } from "../reminders/syncNotifications";
-import { followContactChange } from "./followContactChange";
+import { commit } from "../commit";
+import { followContactChange } from "../steps/followContactChange";
 
-export async function editContact(
+export function editContact(
   services: Services,
   contactId: string,
   input: ContactDetails,
 ): Promise<void> {
-  await services.db.write(async (tx) => {
+  return commit(services, async (change) => {
+    const { tx, now, today } = change;
     const saved = existing(await findContact(tx, contactId), "contact");
-    const details = checked(contactSchema(dayOf(services.clock.now()), saved.at), input);
-    await updateContact(tx, contactId, details);
-    if (!isEqual(details.at, saved.at) || details.warmth !== saved.warmth) {
-      await followContactChange(services, tx, saved.personId, min([saved.at, details.at]));
-    }
+    const details = checked(contactSchema(today, saved.day), input);
+    const at = details.day === saved.day ? saved.at : instantForPickedDay(details.day, now);
+    await updateContact(tx, contactId, { ...details, at });
+    await followContactChange(change, Math.min(saved.day, details.day), saved.personId);
   });
-  await syncNotifications(services);
 }

@@ -1,27 +1,30 @@
 import { insertContact } from "@/db/contacts";
 import { type ContactDetails, contactSchema } from "@/domain/contacts";
-import { dayOf } from "@/domain/days";
+import { instantForPickedDay } from "@/domain/days";
 import { checked } from "@/domain/failures";
 import type { Completion } from "@/domain/trackers";
 import type { Services } from "@/services/services";
-import { syncNotifications } from "../reminders/syncNotifications";
-import { tickAtContact } from "../trackers/tickAtContact";
-import { followContactChange } from "./followContactChange";
+import { commit } from "../commit";
+import { followContactChange } from "../steps/followContactChange";
+import { tickAtContact } from "../steps/tickAtContact";
 
-/** `doneItemIds` are tracker items that were said or shared during this contact. */
-export async function logContact(
+/**
+ * `at` is for a contact whose time of day is known. `doneItemIds` are tracker items that were said
+ * or shared during it.
+ */
+export function logContact(
   services: Services,
   personId: string,
-  input: ContactDetails,
+  input: ContactDetails & { at?: Date },
   doneItemIds: string[] = [],
 ): Promise<{ id: string; completions: Completion[] }> {
-  const details = checked(contactSchema(dayOf(services.clock.now())), input);
-  const id = services.newId();
-  const completions = await services.db.write(async (tx) => {
-    await insertContact(tx, { ...details, id, personId });
-    await followContactChange(services, tx, personId, details.at);
-    return tickAtContact(tx, personId, doneItemIds, details.at);
+  return commit(services, async (change) => {
+    const { tx, now, today, newId } = change;
+    const details = checked(contactSchema(today), input);
+    const at = input.at ?? instantForPickedDay(details.day, now);
+    const contact = { ...details, id: newId(), personId, at };
+    await insertContact(tx, contact);
+    await followContactChange(change, contact.day, personId);
+    return { id: contact.id, completions: await tickAtContact(tx, contact, doneItemIds) };
   });
-  await syncNotifications(services);
-  return { id, completions };
 }

@@ -1,13 +1,15 @@
-import { findPerson } from "@/db/people";
-import { existing } from "@/domain/failures";
+import { checked } from "@/domain/failures";
+import { reminderDaysSchema } from "@/domain/people";
 import type { Services } from "@/services/services";
-import { editPerson } from "./editPerson";
+import { commit } from "../commit";
+import { setReminderDays } from "../steps/setReminderDays";
 
-export async function changeInterval(
+export function changeInterval(
   services: Services,
   personId: string,
   reminderDays: number,
 ): Promise<void> {
-  const person = existing(await services.db.read((tx) => findPerson(tx, personId)), "person");
-  await editPerson(services, personId, { ...person, reminderDays });
+  return commit(services, (change) =>
+    setReminderDays(change, personId, checked(reminderDaysSchema, reminderDays)),
+  );
 }

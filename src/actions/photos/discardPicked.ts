@@ -4,5 +4,5 @@ import { retriedLater } from "../retriedLater";
 
 /** The picker's copies are the originals, location and all, so they go as soon as they can. */
 export function discardPicked(services: Services, picked: PickedPhoto[]): Promise<void> {
-  return retriedLater(services.photoLibrary.discardCopies(picked));
+  return retriedLater(services, services.photoLibrary.discardCopies(picked));
 }

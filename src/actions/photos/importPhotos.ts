@@ -4,6 +4,7 @@ import { PHOTO_FOLDER, type PhotoOwner, type PickedPhoto } from "@/domain/photos
 import type { OnProgress } from "@/domain/progress";
 import { counted } from "@/domain/wording";
 import type { Services } from "@/services/services";
+import { commit } from "../commit";
 import { retriedLater } from "../retriedLater";
 import { withPhotoFiles } from "./photoFiles";
 
@@ -20,14 +21,15 @@ export async function importPhotos(
   { onProgress, asCover = false }: ImportOptions = {},
 ): Promise<string[]> {
   const savedIds: string[] = [];
-  const shortfall = (cause: string): Refusal =>
-    new Refusal(`Saved ${savedIds.length} of ${counted(picked.length, "photo")}. ${cause}`);
+  const shortfall = (reason: string): Refusal =>
+    new Refusal(`Saved ${savedIds.length} of ${counted(picked.length, "photo")}. ${reason}`);
 
   for (const [index, photo] of picked.entries()) {
     onProgress?.({ current: index + 1, total: picked.length });
     try {
       savedIds.push(await withPhotoFiles(() => importPhoto(services, owner, photo, asCover)));
     } catch (error) {
+      services.errors.report(error);
       if (isStorageFull(error)) throw shortfall("Your phone’s storage is full.");
     }
   }
@@ -47,13 +49,13 @@ async function importPhoto(
   try {
     const size = await services.photos.importImage(uri, fileUri);
     const row = { ...owner, ...size, id, fileUri, takenAt, createdAt: services.clock.now() };
-    await services.db.write(async (tx) => {
+    await commit(services, async ({ tx }) => {
       await insertPhotos(tx, [row]);
       if (asCover) await updateCover(tx, owner, id);
     });
     return id;
   } catch (error) {
-    await retriedLater(services.photos.remove(fileUri));
+    await retriedLater(services, services.photos.remove(fileUri));
     throw error;
   }
 }

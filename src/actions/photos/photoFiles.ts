@@ -1,8 +1,9 @@
-import type { Tx } from "@/db/database";
 import { listFilesInUse } from "@/db/photos";
 import { createQueue } from "@/db/queue";
 import type { Photo } from "@/domain/photos";
 import type { Services } from "@/services/services";
+import { commit } from "../commit";
+import type { Work } from "../commitQuietly";
 import { retriedLater } from "../retriedLater";
 
 /** A file exists for a moment before its row does. Work on files takes turns, so none is swept then. */
@@ -11,10 +12,13 @@ export const withPhotoFiles = createQueue();
 /** Deletes photo rows in one transaction, and then each of their files that no other row shows. */
 export async function deleteWithFiles(
   services: Services,
-  deleteRows: (tx: Tx) => Promise<Photo[]>,
+  deleteRows: Work<Photo[]>,
 ): Promise<void> {
-  const paths = (await services.db.write(deleteRows)).map((photo) => photo.fileUri);
-  await retriedLater(withPhotoFiles(() => deleteUnusedFiles(services, paths)));
+  const paths = (await commit(services, deleteRows)).map((photo) => photo.fileUri);
+  await retriedLater(
+    services,
+    withPhotoFiles(() => deleteUnusedFiles(services, paths)),
+  );
 }
 
 /** Deletes every file that no row shows. */

@@ -3,14 +3,13 @@ import { readSettings } from "@/db/settings";
 import { existing, Refusal } from "@/domain/failures";
 import { isPaused, snoozed } from "@/domain/reminders";
 import type { Services } from "@/services/services";
-import { syncNotifications } from "./syncNotifications";
+import { commit } from "../commit";
 
 export async function snoozeReminder(services: Services, personId: string): Promise<void> {
-  await services.db.write(async (tx) => {
+  await commit(services, async ({ tx, now }) => {
     const reminder = existing(await findReminder(tx, personId), "person");
     if (isPaused(reminder)) throw new Refusal("Reminders are paused for this person.");
-    const later = snoozed(reminder, await readSettings(tx), services.clock.now());
+    const later = snoozed(reminder, await readSettings(tx), now);
     await replaceReminders(tx, [{ ...reminder, ...later }]);
   });
-  await syncNotifications(services);
 }

@@ -1,6 +1,9 @@
 import { updatePerson } from "@/db/people";
 import type { Services } from "@/services/services";
+import { commit } from "../commit";
 
-export function declineSuggestion({ db, clock }: Services, personId: string): Promise<void> {
-  return db.write((tx) => updatePerson(tx, personId, { suggestionDeclinedAt: clock.now() }));
+export function declineSuggestion(services: Services, personId: string): Promise<void> {
+  return commit(services, ({ tx, now }) =>
+    updatePerson(tx, personId, { suggestionDeclinedAt: now }),
+  );
 }

@@ -1,7 +1,8 @@
 import { saveHiddenNote } from "@/db/reports";
 import type { NoteKind } from "@/domain/reports/patternNotes";
 import type { Services } from "@/services/services";
+import { commit } from "../commit";
 
-export function hideNote({ db, clock }: Services, personId: string, kind: NoteKind): Promise<void> {
-  return db.write((tx) => saveHiddenNote(tx, { personId, kind, hiddenAt: clock.now() }));
+export function hideNote(services: Services, personId: string, kind: NoteKind): Promise<void> {
+  return commit(services, ({ tx, now }) => saveHiddenNote(tx, { personId, kind, hiddenAt: now }));
 }

@@ -1,23 +1,25 @@
+import { countsDifferentlyOn } from "@/db/clockDrift";
 import { readDeviceState, updateDeviceState } from "@/db/deviceState";
 import { deleteWeeksOutsideHistory } from "@/db/scores";
-import { dayFromText, dayOf, dayToText, mondayOf } from "@/domain/days";
+import { dayFromText, dayToText, mondayOf } from "@/domain/days";
 import { historyStart } from "@/domain/history";
 import type { Services } from "@/services/services";
-import { replanReminders } from "../reminders/replanReminders";
-import { rescore } from "./rescore";
+import { commitQuietly } from "../commitQuietly";
+import { followContactChange } from "../steps/followContactChange";
+import { rescore } from "../steps/rescore";
 
 /** Brings everyone's score and weekly history up to today. */
-export async function refreshScores(services: Services): Promise<void> {
-  const today = dayOf(services.clock.now());
-  await services.db.write(async (tx) => {
+export function refreshScores(services: Services): Promise<void> {
+  return commitQuietly(services, async (change) => {
+    const { tx, today } = change;
     const { scoredOn } = await readDeviceState(tx);
-    const canResume = scoredOn !== null && dayFromText(scoredOn) <= today;
-    const since = canResume ? dayFromText(scoredOn) : historyStart(today);
+    const since = scoredOn === null ? null : dayFromText(scoredOn);
+    const canResume = since !== null && since <= today && !(await countsDifferentlyOn(tx, today));
 
-    if (mondayOf(since) !== mondayOf(today)) await deleteWeeksOutsideHistory(tx, today);
-    await rescore(tx, since, today);
-    // A clock that was ahead may have marked reminders as fired that are still to come.
-    if (!canResume) await replanReminders(services, tx);
+    if (!canResume || mondayOf(since) !== mondayOf(today))
+      await deleteWeeksOutsideHistory(tx, today);
+    if (canResume) await rescore(change, since);
+    else await followContactChange(change, historyStart(today));
     await updateDeviceState(tx, { scoredOn: dayToText(today) });
   });
 }

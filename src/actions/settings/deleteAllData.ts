@@ -3,15 +3,15 @@ import { clearRecords } from "@/db/records";
 import { resetSettings } from "@/db/settings";
 import type { Services } from "@/services/services";
 import { clearLeftovers } from "../clearLeftovers";
-import { syncNotifications } from "../reminders/syncNotifications";
+import { commit } from "../commit";
 
 export async function deleteAllData(services: Services): Promise<void> {
-  await services.db.write(async (tx) => {
+  const { crashQueue } = services;
+  await commit(services, async ({ tx }) => {
     await clearRecords(tx);
     await resetSettings(tx);
-    await updateDeviceState(tx, { lastBackupAt: null, pickingFor: null });
-    await services.crashQueue.clear();
+    await updateDeviceState(tx, { lastBackupAt: null, changedSinceBackupAt: null });
+    await crashQueue.clear();
   });
-  await syncNotifications(services);
   await clearLeftovers(services);
 }

@@ -1,18 +1,16 @@
 import { updateSettings } from "@/db/settings";
 import { Refusal } from "@/domain/failures";
 import type { Services } from "@/services/services";
+import { commit } from "../commit";
 
-export async function setLock(
-  { db, authenticator }: Services,
-  lockEnabled: boolean,
-): Promise<void> {
-  if (lockEnabled && !(await authenticator.isAvailable())) {
+export async function setLock(services: Services, lockEnabled: boolean): Promise<void> {
+  if (lockEnabled && !(await services.authenticator.isAvailable())) {
     throw new Refusal("App lock stays off: set a passcode for this phone first.");
   }
-  if (!(await authenticator.authenticate(`Turn app lock ${lockEnabled ? "on" : "off"}`))) {
+  if (!(await services.authenticator.authenticate(`Turn app lock ${lockEnabled ? "on" : "off"}`))) {
     throw new Refusal(
       `App lock stays ${lockEnabled ? "off" : "on"}: your phone did not confirm that it is you.`,
     );
   }
-  await db.write((tx) => updateSettings(tx, { lockEnabled }));
+  await commit(services, ({ tx }) => updateSettings(tx, { lockEnabled }));
 }

@@ -1,24 +1,19 @@
-import type { Tx } from "@/db/database";
 import { listReminderInputs, replaceReminders } from "@/db/reminders";
 import { readSettings } from "@/db/settings";
+import type { Whom } from "@/db/whom";
 import { planReminder } from "@/domain/reminders";
-import type { Services } from "@/services/services";
+import type { Change } from "./change";
 
-/**
- * Makes the reminder of one person, or of everyone, follow from what the transaction has changed.
- * Call `syncNotifications` once it has committed.
- */
+/** Makes these people's reminders follow from what the transaction has changed. */
 export async function replanReminders(
-  services: Services,
-  tx: Tx,
-  personId?: string,
+  { tx, now, today, newId }: Change,
+  whom?: Whom,
 ): Promise<void> {
-  const now = services.clock.now();
   const settings = await readSettings(tx);
-  const inputs = await listReminderInputs(tx, personId);
+  const inputs = await listReminderInputs(tx, today, whom);
   const rows = inputs.map((input) => ({
     ...planReminder(input, input.current, settings, now),
-    id: input.current?.id ?? services.newId(),
+    id: input.current?.id ?? newId(),
     personId: input.personId,
   }));
   await replaceReminders(tx, rows);

@@ -1,12 +1,13 @@
-import type { Tx } from "@/db/database";
 import { insertMissingWeeks, listScoreInputs, updateScores } from "@/db/scores";
+import type { Whom } from "@/db/whom";
 import type { Day } from "@/domain/days";
 import { finishedWeekScores, firstDayToScore } from "@/domain/history";
 import { scoreOn } from "@/domain/score";
+import type { Change } from "./change";
 
-/** Saves today's score and each unrecorded week from `since` on, for one person or for everyone. */
-export async function rescore(tx: Tx, since: Day, today: Day, personId?: string): Promise<void> {
-  const inputs = await listScoreInputs(tx, firstDayToScore(since, today), today, personId);
+/** Saves today's score and each unrecorded week from `since` on. */
+export async function rescore({ tx, today }: Change, since: Day, whom?: Whom): Promise<void> {
+  const inputs = await listScoreInputs(tx, firstDayToScore(since, today), today, whom);
 
   const changedScores: Record<string, number> = {};
   for (const input of inputs) {

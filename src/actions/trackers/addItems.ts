@@ -3,16 +3,12 @@ import { findTracker } from "@/db/trackers";
 import { checked, existing } from "@/domain/failures";
 import { itemLinesSchema } from "@/domain/itemLines";
 import type { Services } from "@/services/services";
-import { settleCompletion } from "./settleCompletion";
+import { commit } from "../commit";
+import { settleCompletion } from "../steps/settleCompletion";
 
 /** Adds one item for each line, at the end. Returns their ids. */
-export function addItems(
-  { db, clock, newId }: Services,
-  trackerId: string,
-  typed: string,
-): Promise<string[]> {
-  const createdAt = clock.now();
-  return db.write(async (tx) => {
+export function addItems(services: Services, trackerId: string, typed: string): Promise<string[]> {
+  return commit(services, async ({ tx, now, newId }) => {
     const { total } = existing(await findTracker(tx, trackerId), "tracker");
     const items = checked(itemLinesSchema, typed).map((text, line) => ({
       id: newId(),
@@ -20,8 +16,10 @@ export function addItems(
       text,
       position: total + line,
       doneAt: null,
+      doneOn: null,
+      contactId: null,
       outcome: "",
-      createdAt,
+      createdAt: now,
     }));
     await appendItems(tx, items);
     await settleCompletion(tx, trackerId);

@@ -2,6 +2,7 @@ import { insertTracker } from "@/db/trackers";
 import { checked } from "@/domain/failures";
 import { type TrackerDetails, trackerSchema } from "@/domain/trackers";
 import type { Services } from "@/services/services";
+import { commit } from "../commit";
 
 export async function createTracker(
   services: Services,
@@ -9,8 +10,6 @@ export async function createTracker(
 ): Promise<{ id: string }> {
   const details = checked(trackerSchema, input);
   const id = services.newId();
-  await services.db.write((tx) =>
-    insertTracker(tx, { ...details, id, createdAt: services.clock.now() }),
-  );
+  await commit(services, ({ tx, now }) => insertTracker(tx, { ...details, id, createdAt: now }));
   return { id };
 }

@@ -2,7 +2,8 @@ import { findItem, takeItemOut } from "@/db/trackerItems";
 import { existing } from "@/domain/failures";
 import type { Completion, TrackerItem } from "@/domain/trackers";
 import type { Services } from "@/services/services";
-import { settleCompletion } from "./settleCompletion";
+import { commit } from "../commit";
+import { settleCompletion } from "../steps/settleCompletion";
 
 interface Deletion {
   /** For `undoDeleteItem`. */
@@ -10,8 +11,8 @@ interface Deletion {
   completion: Completion | null;
 }
 
-export function deleteItem({ db }: Services, itemId: string): Promise<Deletion> {
-  return db.write(async (tx) => {
+export function deleteItem(services: Services, itemId: string): Promise<Deletion> {
+  return commit(services, async ({ tx }) => {
     const item = existing(await findItem(tx, itemId), "item");
     await takeItemOut(tx, item);
     return { item, completion: await settleCompletion(tx, item.trackerId) };

@@ -1,10 +1,11 @@
 import type { TrackerItem } from "@/domain/trackers";
 import type { Services } from "@/services/services";
-import { placeItem } from "./placeItem";
-import { settleCompletion } from "./settleCompletion";
+import { commit } from "../commit";
+import { placeItem } from "../steps/placeItem";
+import { settleCompletion } from "../steps/settleCompletion";
 
-export function undoDeleteItem({ db }: Services, item: TrackerItem): Promise<void> {
-  return db.write(async (tx) => {
+export function undoDeleteItem(services: Services, item: TrackerItem): Promise<void> {
+  return commit(services, async ({ tx }) => {
     await placeItem(tx, item, item.position);
     await settleCompletion(tx, item.trackerId);
   });

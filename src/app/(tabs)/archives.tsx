@@ -10,14 +10,11 @@ import { FloatingAdd } from "@/ui/FloatingAdd";
 import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { useTabPadding } from "@/ui/tabSpace";
-import { useSinglePress } from "@/ui/useSinglePress";
 
 export default function ArchivesTab(): ReactNode {
   const query = useArchives();
   const padding = useTabPadding();
-  const startArchive = useStartArchive(null);
-  const singlePress = useSinglePress();
-  const start = (): unknown => singlePress(startArchive);
+  const start = useStartArchive(null);
   return (
     <Screen overline="Those who shaped you" title="Archives">
       <Loaded query={query}>

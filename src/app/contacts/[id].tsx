@@ -1,11 +1,14 @@
 import type { ReactNode } from "react";
+import { deleteContact } from "@/actions/contacts/deleteContact";
+import { editContact } from "@/actions/contacts/editContact";
 import { DeleteButton } from "@/components/common/DeleteButton";
 import { LoadedPage } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
 import { ContactFields } from "@/components/people/ContactFields";
 import { type Contact, contactSchema } from "@/domain/contacts";
-import { useContact, useDeleteContact, useEditContact } from "@/hooks/contacts";
+import { useContact } from "@/hooks/contacts";
 import { goBack, useRouteId } from "@/hooks/navigation";
+import { useAction } from "@/hooks/useAction";
 import { useEditorForm } from "@/hooks/useEditorForm";
 import { useToday } from "@/state/now";
 import { Button } from "@/ui/Button";
@@ -20,12 +23,12 @@ export default function EditContact(): ReactNode {
 }
 
 function EditContactForm({ contact }: { contact: Contact }): ReactNode {
-  const editContact = useEditContact();
-  const deleteContact = useDeleteContact();
+  const saveChanges = useAction(editContact);
+  const remove = useAction(deleteContact);
   const form = useEditorForm({
-    schema: contactSchema(useToday(), contact.at),
+    schema: contactSchema(useToday(), contact.day),
     initial: contact,
-    save: (details) => editContact(contact.id, details),
+    save: (details) => saveChanges(contact.id, details),
   });
   return (
     <Page overline="Timeline" title="Edit contact">
@@ -34,7 +37,7 @@ function EditContactForm({ contact }: { contact: Contact }): ReactNode {
         <DeleteButton
           noun="contact"
           consequence="The score and the reminder will follow from the contacts that remain."
-          action={() => deleteContact(contact.id)}
+          action={() => remove(contact.id)}
           onDone={() => form.leave(goBack)}
         />
       </ScrollBody>

@@ -1,11 +1,14 @@
 import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
-import { InstantField } from "@/components/common/InstantField";
+import { editItem } from "@/actions/trackers/editItem";
+import { moveItem } from "@/actions/trackers/moveItem";
+import { DayField } from "@/components/common/DayField";
 import { LoadedPage } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
 import { doneLabels, itemSchema, type Tracker, type TrackerItem } from "@/domain/trackers";
 import { goBack, useRouteId } from "@/hooks/navigation";
-import { useDeleteItem, useEditItem, useItem, useMoveItem } from "@/hooks/trackerItems";
+import { useDeleteItem, useItem } from "@/hooks/trackerItems";
+import { useAction } from "@/hooks/useAction";
 import { useEditorForm } from "@/hooks/useEditorForm";
 import { useToday } from "@/state/now";
 import { Button } from "@/ui/Button";
@@ -24,13 +27,13 @@ export default function EditItem(): ReactNode {
 
 function EditItemForm({ item, tracker }: { item: TrackerItem; tracker: Tracker }): ReactNode {
   const { id, position } = item;
-  const editItem = useEditItem();
-  const moveItem = useMoveItem();
+  const saveChanges = useAction(editItem);
+  const move = useAction(moveItem);
   const deleteItem = useDeleteItem();
   const form = useEditorForm({
-    schema: itemSchema(useToday(), item.doneAt),
+    schema: itemSchema(useToday(), item.doneOn),
     initial: item,
-    save: (details) => editItem(id, details),
+    save: (details) => saveChanges(id, details),
   });
 
   async function deleteAndLeave(): Promise<void> {
@@ -41,13 +44,13 @@ function EditItemForm({ item, tracker }: { item: TrackerItem; tracker: Tracker }
     <Page overline={tracker.title} title="Edit item">
       <ScrollBody footer={<Button label="Save" onPress={form.submit} />}>
         <FormText control={form.control} name="text" label="Item" multiline />
-        {item.doneAt && (
+        {item.doneOn !== null && (
           <>
             <Controller
               control={form.control}
-              name="doneAt"
+              name="doneOn"
               render={({ field, fieldState }) => (
-                <InstantField
+                <DayField
                   label={`${doneLabels[tracker.kind]} on`}
                   value={field.value}
                   error={fieldState.error?.message}
@@ -70,16 +73,18 @@ function EditItemForm({ item, tracker }: { item: TrackerItem; tracker: Tracker }
               icon="arrow-up"
               emphasis="quiet"
               grow
+              repeats
               disabled={position === 0}
-              onPress={() => moveItem(id, position - 1)}
+              onPress={() => move(id, position - 1)}
             />
             <Button
               label="Move down"
               icon="arrow-down"
               emphasis="quiet"
               grow
+              repeats
               disabled={position === tracker.total - 1}
-              onPress={() => moveItem(id, position + 1)}
+              onPress={() => move(id, position + 1)}
             />
           </Row>
         </Section>

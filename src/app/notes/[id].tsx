@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
+import { editArchiveNote, deleteArchiveNote } from "@/actions/archives/archiveNotes";
 import { NoteFields } from "@/components/archives/NoteFields";
 import { DeleteButton } from "@/components/common/DeleteButton";
 import { LoadedPage } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
 import { type ArchiveNote, archiveNoteSchema } from "@/domain/archives";
-import { useArchiveNote, useDeleteArchiveNote, useEditArchiveNote } from "@/hooks/archives";
+import { useArchiveNote } from "@/hooks/archives";
 import { goBack, useRouteId } from "@/hooks/navigation";
+import { useAction } from "@/hooks/useAction";
 import { useEditorForm } from "@/hooks/useEditorForm";
 import { Button } from "@/ui/Button";
 import { ScrollBody } from "@/ui/ScrollBody";
@@ -19,8 +21,8 @@ export default function EditNote(): ReactNode {
 }
 
 function EditNoteForm({ note }: { note: ArchiveNote }): ReactNode {
-  const editNote = useEditArchiveNote();
-  const deleteNote = useDeleteArchiveNote();
+  const editNote = useAction(editArchiveNote);
+  const deleteNote = useAction(deleteArchiveNote);
   const form = useEditorForm({
     schema: archiveNoteSchema,
     initial: note,

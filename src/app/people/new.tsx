@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
+import { addPerson } from "@/actions/people/addPerson";
 import { LoadedPage } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
 import { CoverField } from "@/components/people/CoverField";
 import { PersonFields } from "@/components/people/PersonFields";
 import { personSchema } from "@/domain/people";
 import { goBack } from "@/hooks/navigation";
-import { useAddPerson } from "@/hooks/people";
 import { useSettings } from "@/hooks/settings";
+import { useAction } from "@/hooks/useAction";
 import { useCoverChoice } from "@/hooks/useCoverChoice";
 import { useEditorForm } from "@/hooks/useEditorForm";
 import { useToday } from "@/state/now";
@@ -23,7 +24,7 @@ export default function NewPerson(): ReactNode {
 }
 
 function NewPersonForm({ reminderDays }: { reminderDays: number }): ReactNode {
-  const addPerson = useAddPerson();
+  const add = useAction(addPerson);
   const cover = useCoverChoice();
   const form = useEditorForm({
     schema: personSchema(useToday()),
@@ -37,7 +38,7 @@ function NewPersonForm({ reminderDays }: { reminderDays: number }): ReactNode {
     },
     hasOtherChanges: cover.picked !== undefined,
     async save(details) {
-      const outcome = await addPerson(details);
+      const outcome = await add(details);
       if (outcome.ok) await cover.saveFor(outcome.value.id);
       return outcome;
     },

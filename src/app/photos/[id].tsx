@@ -1,5 +1,8 @@
 import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
+import { chooseCover } from "@/actions/photos/chooseCover";
+import { editPhoto } from "@/actions/photos/editPhoto";
+import { removePhoto } from "@/actions/photos/removePhoto";
 import { DateTextField } from "@/components/common/DateTextField";
 import { DeleteButton } from "@/components/common/DeleteButton";
 import { LoadedPage } from "@/components/common/Loaded";
@@ -7,7 +10,8 @@ import { Page } from "@/components/common/Page";
 import { PhotoFrame } from "@/components/photos/PhotoFrame";
 import { type Photo, photoSchema } from "@/domain/photos";
 import { goBack, useRouteId } from "@/hooks/navigation";
-import { useChooseCover, useEditPhoto, usePhoto, useRemovePhoto } from "@/hooks/photos";
+import { usePhoto } from "@/hooks/photos";
+import { useAction } from "@/hooks/useAction";
 import { useEditorForm } from "@/hooks/useEditorForm";
 import { showToast } from "@/state/toast";
 import { radius } from "@/theme/metrics";
@@ -24,17 +28,17 @@ export default function PhotoPage(): ReactNode {
 }
 
 function PhotoForm({ photo }: { photo: Photo }): ReactNode {
-  const editPhoto = useEditPhoto();
-  const chooseCover = useChooseCover();
-  const removePhoto = useRemovePhoto();
+  const saveChanges = useAction(editPhoto);
+  const setCover = useAction(chooseCover);
+  const remove = useAction(removePhoto);
   const form = useEditorForm({
     schema: photoSchema,
     initial: photo,
-    save: (details) => editPhoto(photo.id, details),
+    save: (details) => saveChanges(photo.id, details),
   });
 
   async function makeCover(): Promise<void> {
-    if ((await chooseCover(photo.id)).ok) showToast("This is now the cover");
+    if ((await setCover(photo.id)).ok) showToast("This is now the cover");
   }
 
   return (
@@ -66,7 +70,7 @@ function PhotoForm({ photo }: { photo: Photo }): ReactNode {
           verb="Remove"
           noun="photo"
           consequence={`It is removed from this ${photo.ownerType} only. Your phone’s library is not changed.`}
-          action={() => removePhoto(photo.id)}
+          action={() => remove(photo.id)}
           onDone={() => form.leave(goBack)}
         />
       </ScrollBody>

@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from "react";
+import { deleteAllData } from "@/actions/settings/deleteAllData";
 import { Page } from "@/components/common/Page";
 import { tidyLine } from "@/domain/text";
 import { useCloseScreen } from "@/hooks/navigation";
-import { useDeleteAllData } from "@/hooks/settings";
+import { useAction } from "@/hooks/useAction";
 import { showToast } from "@/state/toast";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
@@ -12,12 +13,12 @@ import { TextField } from "@/ui/TextField";
 
 export default function DeleteAllData(): ReactNode {
   const [typed, setTyped] = useState("");
-  const deleteAllData = useDeleteAllData();
+  const remove = useAction(deleteAllData);
   const close = useCloseScreen();
   const isConfirmed = tidyLine(typed) === "DELETE";
 
   async function deleteAndLeave(): Promise<void> {
-    if (!(await deleteAllData()).ok) return;
+    if (!(await remove()).ok) return;
     showToast("All data has been deleted");
     close();
   }

@@ -1,10 +1,12 @@
 import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
+import { savePreferences } from "@/actions/settings/savePreferences";
 import { LoadedPage } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
 import { TimeField } from "@/components/settings/TimeField";
 import { type Preferences, preferencesSchema } from "@/domain/settings";
-import { useSavePreferences, useSettings } from "@/hooks/settings";
+import { useSettings } from "@/hooks/settings";
+import { useAction } from "@/hooks/useAction";
 import { useEditorForm } from "@/hooks/useEditorForm";
 import { Button } from "@/ui/Button";
 import { FormText } from "@/ui/FormText";
@@ -24,7 +26,7 @@ function ReminderForm({ saved }: { saved: Preferences }): ReactNode {
   const { control, submit } = useEditorForm({
     schema: preferencesSchema,
     initial: { ...saved, defaultReminderDays: String(saved.defaultReminderDays) },
-    save: useSavePreferences(),
+    save: useAction(savePreferences),
   });
   return (
     <Page overline="Settings" title="Reminders">

@@ -1,10 +1,11 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { deleteArchive } from "@/actions/archives/deleteArchive";
 import type { ListedArchive } from "@/domain/archives";
 import { dayOf } from "@/domain/days";
 import { formatFullDate } from "@/domain/wording";
-import { useDeleteArchive } from "@/hooks/archives";
+import { useAction } from "@/hooks/useAction";
 import { useConfirmedDelete } from "@/hooks/useConfirmedDelete";
 import { radius, space } from "@/theme/metrics";
 import { Button } from "@/ui/Button";
@@ -37,12 +38,12 @@ export function ArchiveCard({ archive }: { archive: ListedArchive }): ReactNode 
 }
 
 function DraftCard({ archive: { id, title, personName } }: { archive: ListedArchive }): ReactNode {
-  const deleteArchive = useDeleteArchive();
+  const remove = useAction(deleteArchive);
   const discard = useConfirmedDelete({
     verb: "Discard",
     noun: "draft",
     consequence: "Its letter and key dates go for good, with any photo that only it shows.",
-    action: () => deleteArchive(id),
+    action: () => remove(id),
   });
   return (
     <Card>

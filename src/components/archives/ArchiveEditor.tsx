@@ -1,8 +1,9 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
+import { deleteArchive } from "@/actions/archives/deleteArchive";
 import { type Archive, faultsIn, latestWords, stepWithFault } from "@/domain/archives";
-import { useDeleteArchive } from "@/hooks/archives";
 import { useCloseScreen } from "@/hooks/navigation";
+import { useAction } from "@/hooks/useAction";
 import { useArchiveWriter } from "@/hooks/useArchiveWriter";
 import { useConfirmedDelete } from "@/hooks/useConfirmedDelete";
 import { Button } from "@/ui/Button";
@@ -18,12 +19,12 @@ export function ArchiveEditor({ archive }: { archive: Archive }): ReactNode {
   const [firstStep] = useState(() => stepWithFault(faultsIn(latestWords(archive))) ?? "letter");
   const writer = useArchiveWriter(archive, firstStep);
   const close = useCloseScreen();
-  const deleteArchive = useDeleteArchive();
+  const remove = useAction(deleteArchive);
   const askAndDelete = useConfirmedDelete({
     noun: "archive",
     consequence:
       "Its letter, notes, key dates and snapshots go for good, with any photo that only it shows. The person, their stage and their own photos stay.",
-    action: () => deleteArchive(archive.id),
+    action: () => remove(archive.id),
     onDone: () => writer.leave(() => router.dismiss(2)),
   });
   const faults = faultsIn(writer.words);

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
+import { finishArchive } from "@/actions/archives/finishArchive";
 import {
   type Archive,
   DRAFT_STEPS,
@@ -7,15 +8,14 @@ import {
   faultsIn,
   stepWithFault,
 } from "@/domain/archives";
-import { useFinishArchive } from "@/hooks/archives";
 import { useAndroidBack, useCloseScreen } from "@/hooks/navigation";
+import { useAction } from "@/hooks/useAction";
 import { useArchiveWriter } from "@/hooks/useArchiveWriter";
 import { Button } from "@/ui/Button";
 import { IconButton } from "@/ui/IconButton";
 import { Row } from "@/ui/Layout";
 import { StepMarks } from "@/ui/StepMarks";
 import { Text } from "@/ui/Text";
-import { useSinglePress } from "@/ui/useSinglePress";
 import { Page } from "../common/Page";
 import { WriterBody } from "./WriterBody";
 
@@ -45,9 +45,8 @@ const WORDING: Record<DraftStep, { title: string; guidance: string }> = {
 
 export function DraftWriter({ archive }: { archive: Archive }): ReactNode {
   const writer = useArchiveWriter(archive, archive.draftStep);
-  const finishArchive = useFinishArchive();
+  const complete = useAction(finishArchive);
   const close = useCloseScreen();
-  const singlePress = useSinglePress();
   const [hasTriedToFinish, setHasTriedToFinish] = useState(false);
 
   const index = DRAFT_STEPS.indexOf(writer.step);
@@ -61,12 +60,11 @@ export function DraftWriter({ archive }: { archive: Archive }): ReactNode {
   function goTo(step: DraftStep): void {
     if (step !== "review") return writer.goTo(step);
     setHasTriedToFinish(true);
-    // "Save archive" appears where this was pressed, and a double tap must not skip the review.
-    singlePress(() => writer.goTo(stepWithFault(faults) ?? step));
+    writer.goTo(stepWithFault(faults) ?? step);
   }
 
   async function finish(): Promise<void> {
-    if ((await finishArchive(archive.id, writer.words)).ok)
+    if ((await complete(archive.id, writer.words)).ok)
       writer.leave(() => router.replace(`/archives/${archive.id}`));
   }
 
@@ -94,7 +92,7 @@ export function DraftWriter({ archive }: { archive: Archive }): ReactNode {
               <Button label="Continue" grow onPress={() => goTo(next)} />
             </Row>
           ) : (
-            <Button label="Save archive" onPress={() => singlePress(finish)} />
+            <Button label="Save archive" onPress={finish} />
           )
         }
       />

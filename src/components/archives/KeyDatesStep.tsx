@@ -1,9 +1,10 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { changeKeyDates } from "@/actions/archives/changeKeyDates";
 import type { Archive } from "@/domain/archives";
 import { formatKeyDate, offeredKeyDates } from "@/domain/keyDates";
-import { useChangeKeyDates } from "@/hooks/archives";
 import { usePerson } from "@/hooks/people";
+import { useAction } from "@/hooks/useAction";
 import { Button } from "@/ui/Button";
 import { RowCard } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
@@ -33,7 +34,7 @@ export function KeyDatesStep({ archive }: { archive: Archive }): ReactNode {
 }
 
 function OfferedDates({ archive, personId }: { archive: Archive; personId: string }): ReactNode {
-  const changeKeyDates = useChangeKeyDates();
+  const saveChange = useAction(changeKeyDates);
   const person = usePerson(personId).data;
   const offers = person ? offeredKeyDates(person, archive.keyDates) : [];
   if (offers.length === 0) return null;
@@ -47,7 +48,7 @@ function OfferedDates({ archive, personId }: { archive: Archive; personId: strin
             detail={formatKeyDate(offer.date)}
             trailing={<Icon name="add" color="secondary" />}
             spokenLabel={`Add ${offer.label}, ${formatKeyDate(offer.date)}`}
-            onPress={() => changeKeyDates(archive.id, { add: offer })}
+            onPress={() => saveChange(archive.id, { add: offer })}
           />
         ))}
       </RowCard>

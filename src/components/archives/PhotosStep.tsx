@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
+import { includePhotos } from "@/actions/archives/includePhotos";
+import { removePhoto } from "@/actions/photos/removePhoto";
 import type { Archive } from "@/domain/archives";
 import type { Photo } from "@/domain/photos";
-import { useIncludePhotos } from "@/hooks/archives";
-import { usePhotos, useRemovePhoto } from "@/hooks/photos";
+import { usePhotos } from "@/hooks/photos";
+import { useAction } from "@/hooks/useAction";
 import { useServices } from "@/state/ServicesProvider";
 import { TextButton } from "@/ui/Button";
 import { CheckMark } from "@/ui/Checkbox";
@@ -34,10 +36,10 @@ function TheirPhotos({ archiveId, personId }: { archiveId: string; personId: str
   const { device } = useServices();
   const theirs = usePhotos(personId).data ?? [];
   const included = usePhotos(archiveId).data ?? [];
-  const includePhotos = useIncludePhotos();
-  const removePhoto = useRemovePhoto();
+  const takeIn = useAction(includePhotos);
+  const remove = useAction(removePhoto);
   const include = (photos: Photo[]): unknown =>
-    includePhotos(
+    takeIn(
       archiveId,
       personId,
       photos.map(({ id }) => id),
@@ -45,7 +47,7 @@ function TheirPhotos({ archiveId, personId }: { archiveId: string; personId: str
 
   async function leaveOut(copy: Photo, original: Photo): Promise<void> {
     const isUnedited = copy.caption === original.caption && copy.takenAt === original.takenAt;
-    if (isUnedited || (await device.confirm(LOSE_CAPTION))) await removePhoto(copy.id);
+    if (isUnedited || (await device.confirm(LOSE_CAPTION))) await remove(copy.id);
   }
 
   function asCheckbox(photo: Photo): Partial<TouchableProps> {

@@ -6,7 +6,7 @@ import { FormText } from "@/ui/FormText";
 import { optionsOf } from "@/ui/options";
 import { Segments } from "@/ui/Segments";
 import { SelectField } from "@/ui/SelectField";
-import { InstantField } from "../common/InstantField";
+import { DayField } from "../common/DayField";
 
 const KINDS = optionsOf(contactKindLabels);
 const WARMTH_OPTIONS = WARMTHS.map((value) => ({
@@ -24,9 +24,9 @@ export function ContactFields({
     <>
       <Controller
         control={control}
-        name="at"
+        name="day"
         render={({ field, fieldState }) => (
-          <InstantField
+          <DayField
             label="Date"
             value={field.value}
             error={fieldState.error?.message}

@@ -20,7 +20,7 @@ export function PersonRow({ person }: { person: ListedPerson }): ReactNode {
   const now = useNow();
   const due = isDue(person.reminder, now);
   const hasScore = person.stage !== "farewell";
-  const lastContact = sinceLastContact(person.lastContactAt, dayOf(now)) ?? "No contact yet";
+  const lastContact = sinceLastContact(person.lastContactDay, dayOf(now)) ?? "No contact yet";
   const status = isPaused(person.reminder) ? "Reminders paused" : capitalized(lastContact);
   const spoken = [
     person.name,

@@ -11,7 +11,7 @@ import { Avatar } from "./Avatar";
 import { StageChip } from "./StageChip";
 
 export function PersonSummary({ person }: { person: PersonProfile }): ReactNode {
-  const lastContact = sinceLastContact(person.lastContactAt, useToday());
+  const lastContact = sinceLastContact(person.lastContactDay, useToday());
   const inFarewell = person.stage === "farewell";
   return (
     <Card>

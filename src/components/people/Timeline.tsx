@@ -3,7 +3,6 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { type Contact, type ContactKind, contactKindLabels, warmthLabels } from "@/domain/contacts";
-import { dayOf } from "@/domain/days";
 import { formatShortDate } from "@/domain/wording";
 import { useTimeline } from "@/hooks/contacts";
 import { useToday } from "@/state/now";
@@ -74,7 +73,7 @@ export function Timeline({ personId, children }: Props): ReactNode {
 }
 
 function ContactRow({ contact }: { contact: Contact }): ReactNode {
-  const date = formatShortDate(dayOf(contact.at), useToday());
+  const date = formatShortDate(contact.day, useToday());
   return (
     <ListRow
       leading={<IconTile name={kindIcons[contact.kind]} />}

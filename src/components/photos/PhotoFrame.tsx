@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import { removePhoto } from "@/actions/photos/removePhoto";
 import type { PhotoFile } from "@/domain/photos";
-import { useRemovePhoto } from "@/hooks/photos";
+import { useAction } from "@/hooks/useAction";
 import { useConfirmedDelete } from "@/hooks/useConfirmedDelete";
 import { useServices } from "@/state/ServicesProvider";
 import { space } from "@/theme/metrics";
@@ -37,12 +38,12 @@ export function PhotoFrame({ photo, fit, style, children }: Props): ReactNode {
 }
 
 function MissingPhoto({ id }: { id: string }): ReactNode {
-  const removePhoto = useRemovePhoto();
+  const remove = useAction(removePhoto);
   const askAndRemove = useConfirmedDelete({
     verb: "Remove",
     noun: "photo",
     consequence: "Its file is no longer on this phone. Its caption and date will go too.",
-    action: () => removePhoto(id),
+    action: () => remove(id),
   });
 
   return (

@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { hideNote } from "@/actions/reports/hideNote";
 import { HIDDEN_FOR_DAYS, type NoteKind, type PatternNote } from "@/domain/reports/patternNotes";
-import { useHideNote, useNextStep } from "@/hooks/reports";
+import { useNextStep } from "@/hooks/reports";
+import { useAction } from "@/hooks/useAction";
 import { showToast } from "@/state/toast";
 import { space } from "@/theme/metrics";
 import { TextButton } from "@/ui/Button";
@@ -26,10 +28,10 @@ export const noteIcons: Record<NoteKind, IconName> = {
 
 export function NoteRow({ note }: { note: PatternNote }): ReactNode {
   const takeStep = useNextStep();
-  const hideNote = useHideNote();
+  const putAway = useAction(hideNote);
 
   async function hide(): Promise<void> {
-    if ((await hideNote(note.personId, note.kind)).ok)
+    if ((await putAway(note.personId, note.kind)).ok)
       showToast(`Hidden for ${HIDDEN_FOR_DAYS} days`);
   }
 

@@ -11,10 +11,10 @@ export function StageHistory({
   report: PersonReport;
 }): ReactNode {
   const firstStage = stageChanges.at(-1)?.from ?? person.stage;
-  const moves = stageChanges.map(({ to, at }) => ({
+  const moves = stageChanges.map(({ to, day }) => ({
     color: to,
     title: `Moved to ${stageLabels[to]}`,
-    detail: formatFullDate(dayOf(at)),
+    detail: formatFullDate(day),
   }));
   const added = {
     color: firstStage,

@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
+import { changeStage } from "@/actions/people/changeStage";
+import { declineSuggestion } from "@/actions/reports/declineSuggestion";
 import { stageLabels } from "@/domain/people";
 import type { Suggestion } from "@/domain/reports/suggestions";
-import { useChangeStage } from "@/hooks/people";
-import { useDeclineSuggestion, usePersonReport } from "@/hooks/reports";
+import { usePersonReport } from "@/hooks/reports";
+import { useAction } from "@/hooks/useAction";
 import { showToast } from "@/state/toast";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
@@ -14,11 +16,11 @@ interface Props extends Suggestion {
 }
 
 export function SuggestionCard({ person, stage, reason }: Props): ReactNode {
-  const changeStage = useChangeStage();
-  const decline = useDeclineSuggestion();
+  const saveChange = useAction(changeStage);
+  const decline = useAction(declineSuggestion);
 
   async function confirm(): Promise<void> {
-    if ((await changeStage(person.id, stage)).ok) showToast(`Moved to ${stageLabels[stage]}`);
+    if ((await saveChange(person.id, stage)).ok) showToast(`Moved to ${stageLabels[stage]}`);
   }
 
   return (

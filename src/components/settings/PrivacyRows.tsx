@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
+import { setCrashReports } from "@/actions/settings/setCrashReports";
 import type { Settings } from "@/domain/settings";
-import { useSetCrashReports, useSetLock } from "@/hooks/settings";
+import { useSetLock } from "@/hooks/settings";
+import { useAction } from "@/hooks/useAction";
 import { RowCard } from "@/ui/Card";
 import { SwitchRow } from "@/ui/SwitchRow";
 
@@ -19,7 +21,7 @@ export function PrivacyRows({ settings }: { settings: Settings }): ReactNode {
         title="Crash reports"
         detail="They hold none of your words. This version keeps them on your phone and sends them nowhere."
         value={settings.crashReports}
-        onChange={useSetCrashReports()}
+        onChange={useAction(setCrashReports)}
       />
     </RowCard>
   );

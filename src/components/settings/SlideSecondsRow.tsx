@@ -1,13 +1,14 @@
 import type { ReactNode } from "react";
+import { savePreferences } from "@/actions/settings/savePreferences";
 import { SLIDE_SECONDS } from "@/domain/settings";
-import { useSavePreferences } from "@/hooks/settings";
+import { useAction } from "@/hooks/useAction";
 import { IconTile } from "@/ui/Icon";
 import { IconButton } from "@/ui/IconButton";
 import { Row } from "@/ui/Layout";
 import { ListRow } from "@/ui/ListRow";
 
 export function SlideSecondsRow({ seconds }: { seconds: number }): ReactNode {
-  const save = useSavePreferences();
+  const save = useAction(savePreferences);
   return (
     <ListRow
       leading={<IconTile name="images-outline" />}

@@ -2,7 +2,9 @@ import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import { useReorderableDrag } from "react-native-reorderable-list";
-import { useMoveItem, useTickItem } from "@/hooks/trackerItems";
+import { moveItem } from "@/actions/trackers/moveItem";
+import { useTickItem } from "@/hooks/trackerItems";
+import { useAction } from "@/hooks/useAction";
 import { space, touchSize } from "@/theme/metrics";
 import { CardSlice } from "@/ui/Card";
 import { Checkbox } from "@/ui/Checkbox";
@@ -33,7 +35,7 @@ export const ItemRow = memo(function ItemRow({
   isLast,
 }: Props): ReactNode {
   const tick = useTickItem();
-  const move = useMoveItem();
+  const move = useAction(moveItem);
   const startDrag = useReorderableDrag();
   const isDone = doneLine !== null;
   return (

@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { dayOf } from "@/domain/days";
 import { doneLabels, type Tracker } from "@/domain/trackers";
 import { formatShortDate } from "@/domain/wording";
 import { useToday } from "@/state/now";
@@ -10,7 +9,7 @@ import { Text } from "@/ui/Text";
 
 export function ProgressCard({ tracker }: { tracker: Tracker }): ReactNode {
   const today = useToday();
-  const { done, total, kind, lastDoneAt, completedAt } = tracker;
+  const { done, total, kind, lastDoneOn, completedAt } = tracker;
   if (total === 0) {
     return (
       <Card>
@@ -31,8 +30,8 @@ export function ProgressCard({ tracker }: { tracker: Tracker }): ReactNode {
           <Text variant="link" color="secondary">
             {completedAt ? "Complete" : `${doneLabels[kind]} so far`}
           </Text>
-          {lastDoneAt && (
-            <Text variant="caption">Last one on {formatShortDate(dayOf(lastDoneAt), today)}</Text>
+          {lastDoneOn !== null && (
+            <Text variant="caption">Last one on {formatShortDate(lastDoneOn, today)}</Text>
           )}
         </Column>
       </Row>

@@ -1,8 +1,9 @@
 import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, type TextInput } from "react-native";
+import { addItems } from "@/actions/trackers/addItems";
 import { itemLinesSchema } from "@/domain/itemLines";
 import { itemStarters, type TrackerKind, type TrackerWithItems } from "@/domain/trackers";
-import { useAddItems } from "@/hooks/trackerItems";
+import { useAction } from "@/hooks/useAction";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { radius } from "@/theme/metrics";
 import { PillButton } from "@/ui/Button";
@@ -23,7 +24,7 @@ const asLines = (...texts: string[]): string => texts.filter((text) => text.trim
 
 /** A tracker's items, with the field that adds to them. */
 export function TrackerBoard({ tracker }: { tracker: TrackerWithItems }): ReactNode {
-  const addItems = useAddItems();
+  const append = useAction(addItems);
   const input = useRef<TextInput>(null);
   const [typed, setTyped] = useState("");
   const starters = itemStarters[tracker.kind];
@@ -37,7 +38,7 @@ export function TrackerBoard({ tracker }: { tracker: TrackerWithItems }): ReactN
     if (!canAdd) return;
     // Cleared at once, because the next item may be typed before this one is saved.
     setTyped("");
-    if (!(await addItems(tracker.id, typed)).ok) setTyped((since) => asLines(typed, since));
+    if (!(await append(tracker.id, typed)).ok) setTyped((since) => asLines(typed, since));
   }
 
   function start(starter: string): void {

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { dayOf } from "@/domain/days";
 import { type Tracker, trackerContext, trackerKindLabels } from "@/domain/trackers";
 import { formatFullDate } from "@/domain/wording";
 import { useTickItem } from "@/hooks/trackerItems";
@@ -12,7 +11,6 @@ import { Column, Row } from "@/ui/Layout";
 import { ProgressBar } from "@/ui/ProgressBar";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
-import { useSinglePress } from "@/ui/useSinglePress";
 
 interface Props {
   tracker: Tracker;
@@ -21,8 +19,7 @@ interface Props {
 
 export function TrackerCard({ tracker, showsPerson }: Props): ReactNode {
   const tick = useTickItem();
-  const singlePress = useSinglePress();
-  const { id, title, done, total, nextItem, completedAt } = tracker;
+  const { id, title, done, total, nextItem, completedAt, lastDoneOn } = tracker;
   const context = showsPerson ? trackerContext(tracker) : trackerKindLabels[tracker.kind];
   return (
     <Card style={nextItem && styles.withNextItem}>
@@ -46,18 +43,14 @@ export function TrackerCard({ tracker, showsPerson }: Props): ReactNode {
           </Row>
           {/* Keyed, so that a card reused for another tracker does not animate between the two. */}
           <ProgressBar key={id} label="Progress" value={done} max={total} />
-          {completedAt && (
-            <Text variant="caption">Completed on {formatFullDate(dayOf(completedAt))}</Text>
+          {completedAt && lastDoneOn !== null && (
+            <Text variant="caption">Completed on {formatFullDate(lastDoneOn)}</Text>
           )}
           {total === 0 && <Text variant="caption">Nothing in it yet</Text>}
         </Column>
       </Touchable>
       {nextItem && (
-        <Checkbox
-          label={nextItem.text}
-          checked={false}
-          onChange={() => singlePress(() => tick(nextItem.id, true))}
-        />
+        <Checkbox label={nextItem.text} checked={false} onChange={() => tick(nextItem.id, true)} />
       )}
     </Card>
   );

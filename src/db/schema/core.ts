@@ -39,11 +39,16 @@ export const people = sqliteTable(
     birthday: text(),
     notes: text().notNull(),
     coverPhotoId: text().references((): AnySQLiteColumn => photos.id, { onDelete: "set null" }),
-    firstContactAt: integer({ mode: "timestamp_ms" }),
+    phone: text().notNull().default(""),
+    firstContactDay: integer(),
+    lastContactDay: integer(),
     lastContactAt: integer({ mode: "timestamp_ms" }),
     score: integer().notNull().default(0),
     /** When the user last answered "Not now" to a suggested stage. */
     suggestionDeclinedAt: integer({ mode: "timestamp_ms" }),
+    isTakingSpace: integer({ mode: "boolean" }).notNull().default(false),
+    spaceEndedAt: integer({ mode: "timestamp_ms" }),
+    spaceEndedOn: integer(),
     createdAt: integer({ mode: "timestamp_ms" }).notNull(),
     updatedAt: integer({ mode: "timestamp_ms" }).notNull(),
   },
@@ -73,6 +78,11 @@ export const archives = sqliteTable(
     timeTogether: text({ mode: "json" }).$type<TimeTogether>(),
     draftStep: text({ enum: DRAFT_STEPS }).notNull().default("title"),
     pendingWords: text({ mode: "json" }).$type<ArchiveWords>(),
+    /** Whether each photo or contact goes into a draft, by id, where the user has said. */
+    draftChoices: text({ mode: "json" }).$type<Record<string, boolean>>().notNull().default({}),
+    /** False until the user has written or chosen something. Such a draft pauses nothing. */
+    isBegun: integer({ mode: "boolean" }).notNull().default(true),
+    isCovered: integer({ mode: "boolean" }).notNull().default(false),
     createdAt: integer({ mode: "timestamp_ms" }).notNull(),
     /** Null while the archive is a draft. */
     finishedAt: integer({ mode: "timestamp_ms" }),
@@ -105,6 +115,8 @@ export const photos = sqliteTable(
     height: integer().notNull(),
     caption: text().notNull().default(""),
     takenAt: text(),
+    /** Null until the user puts the owner's photos in order. Those without one come last. */
+    position: integer(),
     createdAt: integer({ mode: "timestamp_ms" }).notNull(),
     // A foreign key points at one table, so the owner is derived into one column for each.
     personId: text()

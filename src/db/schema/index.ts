@@ -1,3 +1,4 @@
+export * from "./archiveMoments";
 export * from "./archiveNotes";
 export * from "./contacts";
 export * from "./core";

@@ -14,6 +14,7 @@ export const stageChanges = sqliteTable(
     from: text("from_stage", { enum: STAGES }).notNull(),
     to: text("to_stage", { enum: STAGES }).notNull(),
     at: integer({ mode: "timestamp_ms" }).notNull(),
+    day: integer().notNull(),
   },
   (table) => [
     index("stage_changes_by_person").on(table.personId),
@@ -48,3 +49,8 @@ export const hiddenNotes = sqliteTable(
   },
   (table) => [primaryKey({ columns: [table.personId, table.kind] })],
 );
+
+export const hiddenPatterns = sqliteTable("hidden_patterns", {
+  kind: text().primaryKey(),
+  hiddenAt: integer({ mode: "timestamp_ms" }).notNull(),
+});

@@ -1,7 +1,7 @@
 import { sql } from "drizzle-orm";
 import { check, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 import { REMINDER_DAYS } from "@/domain/people";
-import type { PhotoOwner } from "@/domain/photos";
+import type { PeopleOrder } from "@/domain/peopleList";
 import { SLIDE_SECONDS } from "@/domain/settings";
 import { isBetween } from "./checks";
 
@@ -15,6 +15,9 @@ export const settings = sqliteTable(
     lockEnabled: integer({ mode: "boolean" }).notNull().default(false),
     slideSeconds: integer().notNull().default(SLIDE_SECONDS.default),
     crashReports: integer({ mode: "boolean" }).notNull().default(false),
+    namesInNotifications: integer({ mode: "boolean" }).notNull().default(true),
+    birthdayNotices: integer({ mode: "boolean" }).notNull().default(false),
+    weeklyLook: integer({ mode: "boolean" }).notNull().default(false),
   },
   (table) => [
     check("settings_single_row", sql`${table.id} = 1`),
@@ -38,9 +41,14 @@ export const deviceState = sqliteTable(
     notificationsAllowed: integer({ mode: "boolean" }).notNull().default(false),
     /** The clock's offset as last seen, in minutes. In a new time zone, quiet hours fall elsewhere. */
     utcOffset: integer(),
-    /** Whose photos the library was last opened for, in case Android kills the app meanwhile. */
-    pickingFor: text({ mode: "json" }).$type<PhotoOwner>(),
+    peopleOrder: text().$type<PeopleOrder>().notNull().default("name"),
+    birthdayNoticesOffered: integer({ mode: "boolean" }).notNull().default(false),
     lastBackupAt: integer({ mode: "timestamp_ms" }),
+    /** When the oldest change that no backup holds was made. */
+    changedSinceBackupAt: integer({ mode: "timestamp_ms" }),
+    backupPutOffAt: integer({ mode: "timestamp_ms" }),
+    /** What tells whether a passphrase is the chosen one. It cannot give the passphrase back. */
+    passphraseCheck: text(),
   },
   (table) => [check("device_state_single_row", sql`${table.id} = 1`)],
 );

@@ -9,7 +9,7 @@ function findDuplicate(records: Records): string | undefined {
   const keys: [ListName, string[]][] = [
     ...LISTS_WITH_IDS.map((name): [ListName, string[]] => [name, idsOf(records[name])]),
     ["reminders", records.reminders.map((one) => one.personId)],
-    ["scoreHistory", records.scoreHistory.map((one) => one.personId + one.weekStart)],
+    ["hiddenPatterns", records.hiddenPatterns.map((one) => one.kind)],
     ["hiddenNotes", records.hiddenNotes.map((one) => one.personId + one.kind)],
   ];
   const [name] = keys.find(([, values]) => new Set(values).size < values.length) ?? [];
@@ -25,12 +25,12 @@ const LISTS_WITH_IDS = [
   "trackerItems",
   "archives",
   "archiveNotes",
+  "archiveMoments",
   "photos",
 ] as const;
 const LISTS_ABOUT_PEOPLE = [
   "contacts",
   "stageChanges",
-  "scoreHistory",
   "hiddenNotes",
   "reminders",
   "trackers",
@@ -52,6 +52,8 @@ function findBrokenReference(records: Records): string | undefined {
     ["archives", "photos", records.archives.map((one) => one.coverPhotoId)],
     ["trackerItems", "trackers", records.trackerItems.map((one) => one.trackerId)],
     ["archiveNotes", "archives", records.archiveNotes.map((one) => one.archiveId)],
+    ["trackerItems", "contacts", records.trackerItems.map((one) => one.contactId)],
+    ["archiveMoments", "archives", records.archiveMoments.map((one) => one.archiveId)],
     ["photos", "people", ownersOfType("person")],
     ["photos", "archives", ownersOfType("archive")],
   ];

@@ -1,7 +1,9 @@
 import { lightFormat } from "date-fns/lightFormat";
 import type { z } from "zod";
+import { dayToText } from "../days";
 import { Refusal } from "../failures";
 import { findInconsistency } from "./consistency";
+import { isDayField } from "./fields";
 import {
   type Backup,
   BACKUP_FORMAT,
@@ -10,7 +12,10 @@ import {
   headerSchema,
   JOURNAL_FILE,
   MAX_JOURNAL_MEGABYTES,
+  type ListName,
+  RECORDS,
 } from "./format";
+import { upgradeVersion1 } from "./version1";
 
 /** It holds the time, because iOS refuses to create a folder that exists. */
 export function backupFolderName(now: Date): string {
@@ -23,12 +28,26 @@ export function writeJournalFile(backup: Backup): string {
     ([name, value]) => {
       const isList = Array.isArray(value) && value.length > 0;
       const json = isList
-        ? `[\n${value.map((record) => `    ${JSON.stringify(record)}`).join(",\n")}\n  ]`
+        ? `[\n${linesOf(name as ListName, value).join(",\n")}\n  ]`
         : JSON.stringify(value);
       return `  "${name}": ${json}`;
     },
   );
   return `{\n${entries.join(",\n")}\n}\n`;
+}
+
+function linesOf(name: ListName, records: object[]): string[] {
+  const dayFields = Object.entries<z.ZodType>(RECORDS[name].shape).filter(([, field]) =>
+    isDayField(field),
+  );
+  return records.map((record) => {
+    const spelled: Record<string, unknown> = { ...record };
+    for (const [field] of dayFields) {
+      const day = spelled[field];
+      if (typeof day === "number") spelled[field] = dayToText(day);
+    }
+    return `    ${JSON.stringify(spelled)}`;
+  });
 }
 
 export function refuseIfTooLarge(bytes: number): void {
@@ -47,7 +66,9 @@ export function readJournalFile(text: string): Backup {
   if (header.version > BACKUP_VERSION)
     throw new Refusal("That backup was saved by a newer Stillnear. Update the app to restore it.");
 
-  const result = backupSchema.safeParse(json);
+  const result = backupSchema.safeParse(
+    header.version === 1 ? upgradeVersion1(json as Record<string, unknown>) : json,
+  );
   if (!result.success) throw damaged(describeFault(result.error));
   const inconsistency = findInconsistency(result.data);
   if (inconsistency) throw damaged(inconsistency);

@@ -1,8 +1,7 @@
 import type { ContactLog, DatedContact } from "../contacts";
-import type { Day } from "../days";
+import type { Day, Placed } from "../days";
 import type { Stage } from "../people";
 import type { PersonProfile } from "../peopleList";
-import { isPaused } from "../reminders";
 
 /** The most gaps that any rule looks at. */
 export const GAPS_CONSIDERED = 10;
@@ -10,13 +9,21 @@ export const GAPS_CONSIDERED = 10;
 /** All that the reports know about one person. */
 export interface Bond extends Pick<
   PersonProfile,
-  "id" | "name" | "coverPath" | "stage" | "reminderDays" | "birthday" | "createdAt" | "reminder"
+  | "id"
+  | "name"
+  | "coverPath"
+  | "stage"
+  | "reminderDays"
+  | "birthday"
+  | "createdAt"
+  | "reminder"
+  | "rest"
 > {
   log: ContactLog;
   /** The recorded scores of the latest finished weeks, oldest first. */
   finishedWeeks: number[];
   /** When a stage change put them in the stage that they are in, if one did. */
-  stageChangedAt: Date | null;
+  stageChange: Placed | null;
   suggestionDeclinedAt: Date | null;
   /** The instant at which each kind of note was last hidden. */
   hiddenNotes: Partial<Record<string, number>>;
@@ -24,16 +31,14 @@ export interface Bond extends Pick<
   oldestUnsaid: { trackerId: string; writtenAt: number } | null;
 }
 
-/** True in farewell, and while a farewell is being written. The app then offers no advice. */
-export function isAtRest({ stage, reminder }: Bond): boolean {
-  return stage === "farewell" || isPaused(reminder);
+export function isAtRest({ rest }: Bond): boolean {
+  return rest !== null;
 }
 
-export interface StageChange {
+export interface StageChange extends Placed {
   id: string;
   from: Stage;
   to: Stage;
-  at: Date;
 }
 
 /** The days between two neighbouring days that have a contact. */

@@ -1,4 +1,4 @@
-import { type Day, dayOf } from "../days";
+import { type Day, dayOf, isInLastDays } from "../days";
 import { type Bond, isAtRest } from "./bond";
 import { backInTouch } from "./notes/backInTouch";
 import { birthdaySoon, missedBirthday } from "./notes/birthdayNotes";
@@ -55,7 +55,8 @@ export function summaryNoteFor(bond: Bond, now: Date): PatternNote | null {
 
 function noteOfKind(kind: NoteKind, bond: Bond, today: Day, now: Date): PatternNote | null {
   const hiddenAt = bond.hiddenNotes[kind];
-  const isHidden = hiddenAt !== undefined && today - dayOf(new Date(hiddenAt)) < HIDDEN_FOR_DAYS;
+  const isHidden =
+    hiddenAt !== undefined && isInLastDays(HIDDEN_FOR_DAYS, dayOf(new Date(hiddenAt)), today);
   if (isHidden || isAtRest(bond)) return null;
   const finding = RULES[kind](bond, today, now);
   return finding && { ...finding, kind, personId: bond.id };

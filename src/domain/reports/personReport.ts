@@ -91,6 +91,6 @@ function chartWeeks(bond: Bond, stageChanges: StageChange[], today: Day): ChartW
     monday,
     score: trend[week] ?? null,
     contacts: bond.log.contacts.filter((contact) => mondayOf(contact.day) === monday).length,
-    movedTo: stageChanges.find((change) => mondayOf(dayOf(change.at)) === monday)?.to ?? null,
+    movedTo: stageChanges.find((change) => mondayOf(change.day) === monday)?.to ?? null,
   }));
 }

@@ -1,4 +1,4 @@
-import { type Day, dayOf } from "../days";
+import { type Day, dayOf, isInLastDays } from "../days";
 import type { Stage } from "../people";
 import { exactScoreOn, scoreOn } from "../score";
 import { formatSpan } from "../wording";
@@ -31,7 +31,7 @@ export function suggestionFor(bond: Bond, today: Day): Suggestion | null {
     const reason = `The score has been below ${DRIFTING_BELOW} for two weeks.`;
     return hasStayedLow(bond, today) ? { stage: "drifting", reason } : null;
   }
-  const stageSetAt = bond.stageChangedAt ?? bond.createdAt;
+  const stageSetAt = bond.stageChange?.at ?? bond.createdAt;
   if (score >= STEADY_FROM && latest.time > stageSetAt.getTime()) {
     return { stage: "steady", reason: `You are in touch again, and the score is ${score}.` };
   }
@@ -39,11 +39,14 @@ export function suggestionFor(bond: Bond, today: Day): Suggestion | null {
 }
 
 function wasSettledLately(bond: Bond, today: Day): boolean {
-  const isWithin = (days: number, at: Date | null): boolean =>
-    at !== null && today - dayOf(at) <= days;
+  const isWithin = (days: number, day: Day | null): boolean =>
+    day !== null && isInLastDays(days + 1, day, today);
   return (
-    isWithin(QUIET_AFTER_CHANGE_DAYS, bond.stageChangedAt) ||
-    isWithin(QUIET_AFTER_NOT_NOW_DAYS, bond.suggestionDeclinedAt)
+    isWithin(QUIET_AFTER_CHANGE_DAYS, bond.stageChange?.day ?? null) ||
+    isWithin(
+      QUIET_AFTER_NOT_NOW_DAYS,
+      bond.suggestionDeclinedAt && dayOf(bond.suggestionDeclinedAt),
+    )
   );
 }
 

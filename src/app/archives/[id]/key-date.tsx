@@ -1,13 +1,15 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
+import { changeKeyDates } from "@/actions/archives/changeKeyDates";
 import { KeyDateField } from "@/components/archives/KeyDateField";
 import { DeleteButton } from "@/components/common/DeleteButton";
 import { LoadedPage } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
 import { type KeyDate, keyDateSchema } from "@/domain/keyDates";
-import { useArchive, useChangeKeyDates } from "@/hooks/archives";
+import { useArchive } from "@/hooks/archives";
 import { goBack } from "@/hooks/navigation";
+import { useAction } from "@/hooks/useAction";
 import { useEditorForm } from "@/hooks/useEditorForm";
 import { Button } from "@/ui/Button";
 import { FormText } from "@/ui/FormText";
@@ -34,11 +36,11 @@ function KeyDateForm({
   archiveId: string;
   saved: KeyDate | undefined;
 }): ReactNode {
-  const changeKeyDates = useChangeKeyDates();
+  const saveChange = useAction(changeKeyDates);
   const form = useEditorForm({
     schema: keyDateSchema,
     initial: saved ?? { label: "", date: "" },
-    save: (keyDate) => changeKeyDates(archiveId, { remove: saved, add: keyDate }),
+    save: (keyDate) => saveChange(archiveId, { remove: saved, add: keyDate }),
   });
   return (
     <Page title="Key date">
@@ -65,7 +67,7 @@ function KeyDateForm({
             verb="Remove"
             noun="date"
             consequence="The archive’s other dates stay."
-            action={() => changeKeyDates(archiveId, { remove: saved })}
+            action={() => saveChange(archiveId, { remove: saved })}
             onDone={() => form.leave(goBack)}
           />
         )}

@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
+import { addArchiveNote } from "@/actions/archives/archiveNotes";
 import { NoteFields } from "@/components/archives/NoteFields";
 import { Page } from "@/components/common/Page";
 import { archiveNoteSchema } from "@/domain/archives";
 import { dayToText } from "@/domain/days";
-import { useAddArchiveNote } from "@/hooks/archives";
 import { useRouteId } from "@/hooks/navigation";
+import { useAction } from "@/hooks/useAction";
 import { useEditorForm } from "@/hooks/useEditorForm";
 import { useToday } from "@/state/now";
 import { Button } from "@/ui/Button";
@@ -12,7 +13,7 @@ import { ScrollBody } from "@/ui/ScrollBody";
 
 export default function NewNote(): ReactNode {
   const archiveId = useRouteId();
-  const addNote = useAddArchiveNote();
+  const addNote = useAction(addArchiveNote);
   const form = useEditorForm({
     schema: archiveNoteSchema,
     initial: { date: dayToText(useToday()), text: "" },

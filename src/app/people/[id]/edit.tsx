@@ -1,5 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { deletePerson } from "@/actions/people/deletePerson";
+import { editPerson } from "@/actions/people/editPerson";
 import { DeleteButton } from "@/components/common/DeleteButton";
 import { LoadedPage } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
@@ -8,7 +10,8 @@ import { PersonFields } from "@/components/people/PersonFields";
 import { personSchema } from "@/domain/people";
 import type { PersonProfile } from "@/domain/peopleList";
 import { useRouteId } from "@/hooks/navigation";
-import { useDeletePerson, useEditPerson, usePerson } from "@/hooks/people";
+import { usePerson } from "@/hooks/people";
+import { useAction } from "@/hooks/useAction";
 import { useCoverChoice } from "@/hooks/useCoverChoice";
 import { useEditorForm } from "@/hooks/useEditorForm";
 import { useToday } from "@/state/now";
@@ -26,15 +29,15 @@ export default function EditPerson(): ReactNode {
 }
 
 function EditPersonForm({ person }: { person: PersonProfile }): ReactNode {
-  const editPerson = useEditPerson();
-  const deletePerson = useDeletePerson();
+  const saveChanges = useAction(editPerson);
+  const remove = useAction(deletePerson);
   const cover = useCoverChoice();
   const form = useEditorForm({
     schema: personSchema(useToday()),
     initial: { ...person, reminderDays: String(person.reminderDays) },
     hasOtherChanges: cover.picked !== undefined,
     async save(details) {
-      const outcome = await editPerson(person.id, details);
+      const outcome = await saveChanges(person.id, details);
       if (outcome.ok) await cover.saveFor(person.id);
       return outcome;
     },
@@ -48,7 +51,7 @@ function EditPersonForm({ person }: { person: PersonProfile }): ReactNode {
         <DeleteButton
           noun="person"
           consequence="Their contacts, photos, trackers and reminder go with them. Any farewell archive stays, with its photos."
-          action={() => deletePerson(person.id)}
+          action={() => remove(person.id)}
           onDone={() => form.leave(backToList)}
         />
       </ScrollBody>

@@ -1,17 +1,17 @@
 import { type ReactNode, useState } from "react";
+import { logContact } from "@/actions/contacts/logContact";
 import { LoadedPage } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
 import { ContactFields } from "@/components/people/ContactFields";
 import { OpenItemsField } from "@/components/trackers/OpenItemsField";
 import { contactSchema } from "@/domain/contacts";
-import { dayOf } from "@/domain/days";
 import type { Person } from "@/domain/people";
 import { completionMessage } from "@/domain/trackers";
-import { useLogContact } from "@/hooks/contacts";
 import { goBack, useRouteId } from "@/hooks/navigation";
 import { usePerson } from "@/hooks/people";
+import { useAction } from "@/hooks/useAction";
 import { useEditorForm } from "@/hooks/useEditorForm";
-import { useNow } from "@/state/now";
+import { useToday } from "@/state/now";
 import { showToast } from "@/state/toast";
 import { Button } from "@/ui/Button";
 import { ScrollBody } from "@/ui/ScrollBody";
@@ -25,13 +25,13 @@ export default function LogContact(): ReactNode {
 }
 
 function LogContactForm({ person }: { person: Person }): ReactNode {
-  const now = useNow();
-  const logContact = useLogContact();
+  const today = useToday();
+  const log = useAction(logContact);
   const [doneItemIds, setDoneItemIds] = useState<string[]>([]);
   const form = useEditorForm({
-    schema: contactSchema(dayOf(now)),
-    initial: { at: now, kind: "call", warmth: 4, note: "" },
-    save: (details) => logContact(person.id, details, doneItemIds),
+    schema: contactSchema(today),
+    initial: { day: today, kind: "call", warmth: 4, note: "" },
+    save: (details) => log(person.id, details, doneItemIds),
     hasOtherChanges: doneItemIds.length > 0,
     onSaved: ({ completions }) => {
       if (completions.length > 0) showToast(completions.map(completionMessage).join("\n"));

@@ -1,9 +1,11 @@
 import type { ReactNode } from "react";
+import { changeStage } from "@/actions/people/changeStage";
 import { LoadedPage } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
 import { type Stage, stageLabels, stageMeanings } from "@/domain/people";
 import { useCloseScreen, useRouteId } from "@/hooks/navigation";
-import { useChangeStage, usePerson } from "@/hooks/people";
+import { usePerson } from "@/hooks/people";
+import { useAction } from "@/hooks/useAction";
 import { ChoiceList } from "@/ui/ChoiceList";
 import { optionsOf } from "@/ui/options";
 import { ScrollBody } from "@/ui/ScrollBody";
@@ -13,11 +15,11 @@ const OPTIONS = optionsOf(stageLabels, stageMeanings);
 
 export default function ChangeStage(): ReactNode {
   const id = useRouteId();
-  const changeStage = useChangeStage();
+  const saveChange = useAction(changeStage);
   const close = useCloseScreen();
 
   async function choose(stage: Stage): Promise<void> {
-    if ((await changeStage(id, stage)).ok) close();
+    if ((await saveChange(id, stage)).ok) close();
   }
 
   return (

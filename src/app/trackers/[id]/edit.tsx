@@ -1,12 +1,15 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { deleteTracker } from "@/actions/trackers/deleteTracker";
+import { editTracker } from "@/actions/trackers/editTracker";
 import { DeleteButton } from "@/components/common/DeleteButton";
 import { LoadedPage } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
 import { TrackerFields } from "@/components/trackers/TrackerFields";
 import { type Tracker, trackerSchema } from "@/domain/trackers";
 import { useRouteId } from "@/hooks/navigation";
-import { useDeleteTracker, useEditTracker, useTracker } from "@/hooks/trackers";
+import { useTracker } from "@/hooks/trackers";
+import { useAction } from "@/hooks/useAction";
 import { useEditorForm } from "@/hooks/useEditorForm";
 import { Button } from "@/ui/Button";
 import { ScrollBody } from "@/ui/ScrollBody";
@@ -20,12 +23,12 @@ export default function EditTracker(): ReactNode {
 }
 
 function EditTrackerForm({ id, title, kind, personId }: Tracker): ReactNode {
-  const editTracker = useEditTracker();
-  const deleteTracker = useDeleteTracker();
+  const saveChanges = useAction(editTracker);
+  const remove = useAction(deleteTracker);
   const form = useEditorForm({
     schema: trackerSchema,
     initial: { title, kind, personId },
-    save: (details) => editTracker(id, details),
+    save: (details) => saveChanges(id, details),
   });
   return (
     <Page overline="Edit" title={title}>
@@ -34,7 +37,7 @@ function EditTrackerForm({ id, title, kind, personId }: Tracker): ReactNode {
         <DeleteButton
           noun="tracker"
           consequence="All of its items go with it, ticked or not."
-          action={() => deleteTracker(id)}
+          action={() => remove(id)}
           // Back past the tracker's own page, to wherever it was opened from.
           onDone={() => form.leave(() => router.dismiss(2))}
         />

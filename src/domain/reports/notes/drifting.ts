@@ -1,10 +1,9 @@
-import { dayOf } from "../../days";
 import { daysAgo, formatShortDate } from "../../wording";
 import type { NoteRule } from "./note";
 
-export const drifting: NoteRule = ({ name, stage, stageChangedAt, log }, today) => {
-  if (stage !== "drifting" || !stageChangedAt) return null;
-  const date = formatShortDate(dayOf(stageChangedAt), today);
+export const drifting: NoteRule = ({ name, stage, stageChange, log }, today) => {
+  if (stage !== "drifting" || !stageChange) return null;
+  const date = formatShortDate(stageChange.day, today);
   const latest = log.contacts[0];
   return {
     title: `Moved to drifting on ${date}`,

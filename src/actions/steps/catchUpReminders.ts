@@ -1,41 +1,28 @@
-import type { Tx } from "@/db/database";
 import { readDeviceState, updateDeviceState } from "@/db/deviceState";
 import {
-  listSoonestNotifications,
+  hasPassedNotification,
   markDelivered,
   postponeMissed,
   silenceOverdue,
-  type WantedNotification,
 } from "@/db/notifications";
 import { readSettings } from "@/db/settings";
 import { lateNotificationTime } from "@/domain/reminders";
-import type { Services } from "@/services/services";
+import type { Change } from "./change";
 import { replanReminders } from "./replanReminders";
 
-/**
- * The notifications that should be pending. It first takes in what happened while the app was not
- * looking: times that passed, a new time zone, a change of permission.
- */
-export async function listWantedNotifications(
-  services: Services,
-  tx: Tx,
-  isAllowed: boolean,
-): Promise<WantedNotification[]> {
-  const now = services.clock.now();
+/** Takes in what happened while the app was not looking: time, travel, a change of permission. */
+export async function catchUpReminders(change: Change, isAllowed: boolean): Promise<void> {
+  const { tx, now } = change;
   const utcOffset = now.getTimezoneOffset();
   const lastSeen = await readDeviceState(tx);
   const stayedAllowed = isAllowed && lastSeen.notificationsAllowed;
   const hasTravelled = utcOffset !== lastSeen.utcOffset;
-
-  const soonest = await listSoonestNotifications(tx);
-  if (stayedAllowed && !hasTravelled && soonest.every(({ notifyAt }) => notifyAt > now))
-    return soonest;
+  if (stayedAllowed && !hasTravelled && !(await hasPassedNotification(tx, now))) return;
 
   await markDelivered(tx, now);
-  if (hasTravelled) await replanReminders(services, tx);
+  if (hasTravelled) await replanReminders(change);
   if (stayedAllowed)
     await postponeMissed(tx, now, lateNotificationTime(now, await readSettings(tx)));
   else await silenceOverdue(tx, now);
   await updateDeviceState(tx, { utcOffset, notificationsAllowed: isAllowed });
-  return isAllowed ? listSoonestNotifications(tx) : [];
 }

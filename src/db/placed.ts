@@ -1,0 +1,21 @@
+import { type SQL, sql } from "drizzle-orm";
+import { type Day, lastCountedDay, type Placed } from "@/domain/days";
+
+function readPlaced(json: string): Placed | null {
+  const [day, time] = JSON.parse(json) as [Day | null, number];
+  return day === null ? null : { day, at: new Date(time) };
+}
+
+/** A day and its instant, selected as one value. */
+export function placedBy(day: SQL, at: SQL): SQL<Placed | null> {
+  return sql`json_array(${day}, ${at})`.mapWith(readPlaced);
+}
+
+/** For a select from `people`: their latest stage change that counts, and meets a condition. */
+export function latestStageChange(today: Day, condition: SQL): SQL<Placed | null> {
+  return sql`(
+    select json_array(day, at) from stage_changes
+    where person_id = people.id and day <= ${lastCountedDay(today)} and ${condition}
+    order by sequence desc limit 1
+  )`.mapWith(readPlaced);
+}
