@@ -1,45 +1,16 @@
-import {
-  addArchiveNote,
-  deleteArchiveNote,
-  editArchiveNote,
-} from "@/actions/archives/archiveNotes";
-import { changeKeyDates } from "@/actions/archives/changeKeyDates";
-import { deleteArchive } from "@/actions/archives/deleteArchive";
-import { finishArchive } from "@/actions/archives/finishArchive";
-import { includePhotos } from "@/actions/archives/includePhotos";
-import { saveArchiveWords } from "@/actions/archives/saveArchiveWords";
-import { startArchive } from "@/actions/archives/startArchive";
-import { deleteContact } from "@/actions/contacts/deleteContact";
-import { editContact } from "@/actions/contacts/editContact";
-import { logContact } from "@/actions/contacts/logContact";
-import { addPerson } from "@/actions/people/addPerson";
-import { changeInterval } from "@/actions/people/changeInterval";
-import { changeStage } from "@/actions/people/changeStage";
-import { deletePerson } from "@/actions/people/deletePerson";
-import { editPerson } from "@/actions/people/editPerson";
-import { chooseCover } from "@/actions/photos/chooseCover";
-import { editPhoto } from "@/actions/photos/editPhoto";
 import { removePhoto } from "@/actions/photos/removePhoto";
-import { replacePersonCover } from "@/actions/photos/replacePersonCover";
-import { snoozeReminder } from "@/actions/reminders/snoozeReminder";
-import { declineSuggestion } from "@/actions/reports/declineSuggestion";
-import { hideNote } from "@/actions/reports/hideNote";
-import { refreshScores } from "@/actions/scores/refreshScores";
-import { deleteAllData } from "@/actions/settings/deleteAllData";
-import { savePreferences } from "@/actions/settings/savePreferences";
-import { setCrashReports } from "@/actions/settings/setCrashReports";
-import { setLock } from "@/actions/settings/setLock";
 import { addItems } from "@/actions/trackers/addItems";
-import { createTracker } from "@/actions/trackers/createTracker";
 import { deleteItem } from "@/actions/trackers/deleteItem";
-import { deleteTracker } from "@/actions/trackers/deleteTracker";
-import { editItem } from "@/actions/trackers/editItem";
-import { editTracker } from "@/actions/trackers/editTracker";
-import { moveItem } from "@/actions/trackers/moveItem";
-import { tickItem } from "@/actions/trackers/tickItem";
-import { undoDeleteItem } from "@/actions/trackers/undoDeleteItem";
-import { someWords } from "../support/archives";
-import { aContact, ago, aPerson, givenPerson, launch } from "../support/builders";
+import { readDeviceState } from "@/db/deviceState";
+import { givenPerson, launch } from "../support/builders";
+import { archivesCases } from "../support/faultCases/archives";
+import { backupCases } from "../support/faultCases/backup";
+import { contactsCases } from "../support/faultCases/contacts";
+import { peopleCases } from "../support/faultCases/people";
+import { photosCases } from "../support/faultCases/photos";
+import { reportsCases } from "../support/faultCases/reports";
+import { settingsCases } from "../support/faultCases/settings";
+import { trackersCases } from "../support/faultCases/trackers";
 import { failStep, snapshotOf } from "../support/faults";
 import { backUp, dumpJournal, givenFullJournal, restore } from "../support/journal";
 import { givenPhotos, somePicked } from "../support/photos";
@@ -61,59 +32,22 @@ beforeAll(async () => {
   openCopy = snapshotOf(services);
 });
 
-const A_NOTE = { date: "2027-03-02", text: "Words" };
-const A_TRACKER = { title: "New", kind: "words", personId: null };
-
 const ACTIONS = {
-  addPerson: (on) => addPerson(on, aPerson()),
-  editPerson: (on) => editPerson(on, the.maya, aPerson({ name: "Maja", stage: "steady" })),
-  changeStage: (on) => changeStage(on, the.maya, "farewell"),
-  changeInterval: (on) => changeInterval(on, the.maya, 90),
-  deletePerson: (on) => deletePerson(on, the.maya),
-  logContact: (on) => logContact(on, the.maya, aContact(), [the.openItem]),
-  editContact: (on) => editContact(on, the.contact, aContact({ at: ago(20) })),
-  deleteContact: (on) => deleteContact(on, the.contact),
-  refreshScores: (on) => refreshScores({ ...on, clock: { now: () => ago(-20) } }),
-  snoozeReminder: (on) => snoozeReminder(on, the.maya),
-  hideNote: (on) => hideNote(on, the.maya, "warming"),
-  declineSuggestion: (on) => declineSuggestion(on, the.maya),
-  createTracker: (on) => createTracker(on, A_TRACKER),
-  editTracker: (on) => editTracker(on, the.tracker, A_TRACKER),
-  deleteTracker: (on) => deleteTracker(on, the.tracker),
-  addItems: (on) => addItems(on, the.tracker, "One\nTwo"),
-  tickItem: (on) => tickItem(on, the.openItem, true),
-  editItem: (on) => editItem(on, the.openItem, { text: "New", doneOn: null, outcome: "" }),
-  moveItem: (on) => moveItem(on, the.openItem, 0),
-  deleteItem: (on) => deleteItem(on, the.openItem),
-  undoDeleteItem: (on) => undoDeleteItem(on, the.deletedItem),
-  addPhotos: (on) => givenPhotos(on, the.maya, 1),
-  editPhoto: (on) => editPhoto(on, the.photo, { caption: "New", takenAt: null }),
-  chooseCover: (on) => chooseCover(on, the.otherPhoto),
-  replacePersonCover: (on) => replacePersonCover(on, the.maya, somePicked(1)[0]),
-  removePhoto: (on) => removePhoto(on, the.photo),
-  startArchive: (on) => startArchive(on, the.maya),
-  saveArchiveWords: (on) => saveArchiveWords(on, the.draft, someWords(), "dates"),
-  changeKeyDates: (on) => changeKeyDates(on, the.draft, { add: { label: "Met", date: "2001" } }),
-  includePhotos: (on) => includePhotos(on, the.draft, the.maya, [the.photo]),
-  finishArchive: (on) => finishArchive(on, the.draft, someWords()),
-  discardDraft: (on) => deleteArchive(on, the.draft),
-  deleteArchive: (on) => deleteArchive(on, the.archive),
-  addArchiveNote: (on) => addArchiveNote(on, the.archive, A_NOTE),
-  editArchiveNote: (on) => editArchiveNote(on, the.note, A_NOTE),
-  deleteArchiveNote: (on) => deleteArchiveNote(on, the.note),
-  savePreferences: (on) => savePreferences(on, { quietEnd: "13:00" }),
-  setLock: (on) => setLock(on, true),
-  setCrashReports: (on) => setCrashReports(on, true),
-  deleteAllData,
-  saveBackup: backUp,
-  restoreBackup: restore,
+  ...peopleCases,
+  ...contactsCases,
+  ...reportsCases,
+  ...trackersCases,
+  ...photosCases,
+  ...archivesCases,
+  ...settingsCases,
+  ...backupCases,
 };
 
 /** What an action leaves in the database, and what the phone holds after the next launch. */
 async function outcomeOf(action, failingStep) {
   const services = await openCopy();
   const stopCounting = failStep(services, failingStep);
-  const [{ status }] = await Promise.allSettled([action(services)]);
+  const [{ status }] = await Promise.allSettled([action(services, the)]);
   const steps = stopCounting();
 
   const { files: _files, ...records } = await dumpJournal(services, ["notification_id"]);
@@ -142,6 +76,20 @@ test.each(Object.entries(ACTIONS))(
     }
   },
 );
+
+test.each(Object.entries(ACTIONS))("%s changes what is stored", async (_name, action) => {
+  const services = await openCopy();
+  const stored = async () => [
+    await dumpJournal(services),
+    { ...(await services.db.read(readDeviceState)), changedSinceBackupAt: null },
+    new Map(services.backupFolders.files),
+  ];
+  const before = await stored();
+
+  await action(services, the);
+
+  expect(await stored()).not.toEqual(before);
+});
 
 test("whichever step of a backup fails, journal.json exists only if it is reported as saved", async () => {
   const { steps } = await outcomeOf(backUp);

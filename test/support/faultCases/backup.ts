@@ -1,0 +1,6 @@
+import { backUp, restore } from "../journal";
+
+export const backupCases = {
+  saveBackup: backUp,
+  restoreBackup: restore,
+};

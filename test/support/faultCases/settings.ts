@@ -1,0 +1,11 @@
+import { deleteAllData } from "@/actions/settings/deleteAllData";
+import { savePreferences } from "@/actions/settings/savePreferences";
+import { setCrashReports } from "@/actions/settings/setCrashReports";
+import { setLock } from "@/actions/settings/setLock";
+
+export const settingsCases = {
+  savePreferences: (on) => savePreferences(on, { quietEnd: "13:00" }),
+  setLock: (on) => setLock(on, true),
+  setCrashReports: (on) => setCrashReports(on, true),
+  deleteAllData,
+};
