@@ -19,7 +19,7 @@ const LAYERS = {
   "App.tsx": SCREEN_LAYERS,
   app: SCREEN_LAYERS,
   components: ["hooks", "actions", "state", "ui", "theme", "domain"],
-  hooks: ["actions", "db", "state", "services", "domain"],
+  hooks: ["actions", "db", "state", "services", "ui", "domain"],
   state: ["services", "domain"],
   actions: ["db", "services", "domain"],
   platform: ["services", "db", "domain"],

@@ -1,4 +1,5 @@
 import { router, useFocusEffect, useLocalSearchParams, useNavigation } from "expo-router";
+import { type NavigationAction, StackActions } from "expo-router/react-navigation";
 import { useCallback } from "react";
 import { BackHandler, Platform } from "react-native";
 
@@ -14,6 +15,23 @@ export function useCloseScreen(): () => void {
   return () => {
     if (navigation.isFocused()) goBack();
   };
+}
+
+/** After a deletion: closes this screen, and those beneath it that show the same record. */
+export function useCloseScreensOf(id: string): () => void {
+  const navigation = useNavigation();
+  return () => {
+    const routes = navigation.getState()?.routes ?? [];
+    const staying = routes.findLastIndex(
+      ({ params }) => (params as { id?: string } | undefined)?.id !== id,
+    );
+    const { type, payload } = StackActions.pop(routes.length - 1 - staying);
+    navigation.dispatch({ type, payload: { ...payload, followsDeletion: true } });
+  };
+}
+
+export function followsDeletion({ payload }: NavigationAction): boolean {
+  return payload !== undefined && "followsDeletion" in payload;
 }
 
 /** Has Android's Back do this in place of leaving the screen. */

@@ -3,6 +3,7 @@ import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
 import type { Question } from "@/services/device";
 import { useServices } from "@/state/ServicesProvider";
+import { followsDeletion } from "./navigation";
 
 const DISCARD: Question = {
   title: "Discard your changes?",
@@ -18,7 +19,7 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): (navigate: () => vo
   const mayLeave = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    if (mayLeave.current) return navigation.dispatch(data.action);
+    if (mayLeave.current || followsDeletion(data.action)) return navigation.dispatch(data.action);
     void device.confirm(DISCARD).then((agreed) => agreed && navigation.dispatch(data.action));
   });
 

@@ -1,7 +1,8 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
-import { useRef } from "react";
+import { useNavigation } from "expo-router";
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from "react-hook-form";
 import type { z } from "zod";
+import { revealFirstError } from "@/ui/errorReveal";
 import { goBack } from "./navigation";
 import type { Outcome } from "./useAction";
 import { useDiscardGuard } from "./useDiscardGuard";
@@ -39,16 +40,18 @@ export function useEditorForm<Input extends FieldValues, Output, Saved>({
     mode: "onChange",
   });
   const leave = useDiscardGuard(form.formState.isDirty || hasOtherChanges);
-  // The screen can still be tapped while it slides away.
-  const isSaved = useRef(false);
+  const navigation = useNavigation();
 
   async function saveAndLeave(values: Output): Promise<void> {
-    if (isSaved.current) return;
+    // A saved form can still be tapped while it slides away.
+    if (!navigation.isFocused()) return;
     const outcome = await save(values);
-    if (!outcome.ok) return;
-    isSaved.current = true;
-    leave(() => onSaved(outcome.value));
+    if (outcome.ok) leave(() => onSaved(outcome.value));
   }
 
-  return { control: form.control, submit: () => form.handleSubmit(saveAndLeave)(), leave };
+  return {
+    control: form.control,
+    submit: () => form.handleSubmit(saveAndLeave, revealFirstError)(),
+    leave,
+  };
 }

@@ -1,16 +1,21 @@
 import { create } from "zustand";
 
+export interface Offer {
+  label: string;
+  onPress: () => unknown;
+}
+
 export interface Toast {
   message: string;
-  offer?: { label: string; onPress: () => unknown } | undefined;
+  offers: Offer[];
   /** The action whose failure this tells of. */
   failureOf?: unknown;
 }
 
 export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
-export function showToast(message: string, offer?: Toast["offer"]): void {
-  useToast.setState({ toast: { message, offer } });
+export function showToast(message: string, ...offers: Offer[]): void {
+  useToast.setState({ toast: { message, offers } });
 }
 
 export function hideToast(): void {
@@ -18,7 +23,7 @@ export function hideToast(): void {
 }
 
 export function showFailure(message: string, action: unknown): void {
-  useToast.setState({ toast: { message, failureOf: action } });
+  useToast.setState({ toast: { message, offers: [], failureOf: action } });
 }
 
 /** Once an action has succeeded, the message that it failed is no longer true. */

@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+import { type ReactNode, use, useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
 import { radius, space } from "@/theme/metrics";
 import { themedStyles } from "@/theme/themed";
+import { ShownErrors } from "./errorReveal";
 import { Icon, type IconName } from "./Icon";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
@@ -35,10 +36,19 @@ export function FieldError({ message }: { message: string }): ReactNode {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
+
+  const shownErrors = use(ShownErrors);
+  function register(view: View): () => void {
+    shownErrors?.add(view);
+    return () => void shownErrors?.delete(view);
+  }
+
   return (
-    <Text variant="caption" color="danger" role="alert">
-      {message}
-    </Text>
+    <View ref={register} collapsable={false}>
+      <Text variant="caption" color="danger" role="alert">
+        {message}
+      </Text>
+    </View>
   );
 }
 

@@ -1,8 +1,12 @@
-import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { type ReactNode, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "@/theme/metrics";
+import { ShownErrors, useErrorReveal } from "./errorReveal";
 import { Footer } from "./Footer";
 
 interface Props {
@@ -15,17 +19,20 @@ interface Props {
 export function ScrollBody({ children, footer }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const content = useRef<View>(null);
+  const errors = useErrorReveal(scroller, content);
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scroller}
         bottomOffset={footerHeight + space.wide}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: space.screen + (footer ? 0 : bottom) },
-        ]}
+        contentContainerStyle={{ paddingBottom: space.screen + (footer ? 0 : bottom) }}
       >
-        {children}
+        <View ref={content} collapsable={false} style={styles.content}>
+          <ShownErrors value={errors}>{children}</ShownErrors>
+        </View>
       </KeyboardAwareScrollView>
       {footer && <Footer onHeight={setFooterHeight}>{footer}</Footer>}
     </>

@@ -49,6 +49,24 @@ export async function tap(name, role = "button") {
   await settle();
 }
 
+let touchTime = 0;
+
+/** A finger's tap on a control, at the same spot as the last one and this long after it. */
+export async function touch(name, role = "button", { after = 1000 } = {}) {
+  touchTime += after;
+  fireEvent.press(screen.getAllByRole(role, { name })[0], {
+    timeStamp: touchTime,
+    nativeEvent: { pageX: 200, pageY: 400 },
+  });
+  await settle();
+}
+
+/** Two quick taps. The second lands on `under`, a [name, role] that has slid under the finger. */
+export async function doubleTap(name, role = "button", under = [name, role]) {
+  await touch(name, role);
+  await touch(under[0], under[1], { after: 200 });
+}
+
 export async function type(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await settle();

@@ -23,7 +23,7 @@ export function DayField({ value, text, allowsFuture, onChange, ...field }: Prop
       // Noon, because Hermes gives past years today's UTC offset, which can move a midnight.
       value={noonOn(value ?? today)}
       maximum={allowsFuture ? undefined : instantOn(today, 23, 59)}
-      onChange={(picked) => dayOf(picked) !== value && onChange(dayOf(picked))}
+      onChange={(picked) => onChange(dayOf(picked))}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
-import { hideToast, type Toast, useToast } from "@/state/toast";
+import { hideToast, type Offer, type Toast, useToast } from "@/state/toast";
 import { radius, space, tabBarHeight } from "@/theme/metrics";
 import { themedStyles } from "@/theme/themed";
 import { TextButton } from "@/ui/Button";
@@ -13,8 +13,8 @@ const BASE_MS = 3000;
 const MS_PER_CHARACTER = 50;
 const OFFER_MS = 4000;
 
-function durationOf({ message, offer }: Toast): number {
-  return BASE_MS + message.length * MS_PER_CHARACTER + (offer ? OFFER_MS : 0);
+function durationOf({ message, offers }: Toast): number {
+  return BASE_MS + message.length * MS_PER_CHARACTER + (offers.length > 0 ? OFFER_MS : 0);
 }
 
 export function ToastHost(): ReactNode {
@@ -30,11 +30,11 @@ export function ToastHost(): ReactNode {
   }, [toast]);
 
   if (!toast) return null;
-  const { message, offer } = toast;
+  const { message, offers } = toast;
 
-  function acceptOffer(): unknown {
+  function accept(offer: Offer): unknown {
     hideToast();
-    return offer?.onPress();
+    return offer.onPress();
   }
 
   return (
@@ -43,14 +43,21 @@ export function ToastHost(): ReactNode {
       style={[
         styles.anchor,
         { bottom: offset + tabBarHeight + space.gap },
-        !offer && styles.untouchable,
+        offers.length === 0 && styles.untouchable,
       ]}
     >
-      <Row style={styles.toast}>
+      <Row gap="none" wrap style={styles.toast}>
         <Text role="alert" color="onAction" style={styles.message}>
           {message}
         </Text>
-        {offer && <TextButton label={offer.label} color="onAction" onPress={acceptOffer} />}
+        {offers.map((offer) => (
+          <TextButton
+            key={offer.label}
+            label={offer.label}
+            color="onAction"
+            onPress={() => accept(offer)}
+          />
+        ))}
       </Row>
     </KeyboardStickyView>
   );
@@ -61,10 +68,12 @@ const useStyles = themedStyles((colors) => ({
   untouchable: { pointerEvents: "none" },
   toast: {
     minHeight: 56,
+    justifyContent: "flex-end",
+    columnGap: space.card,
     paddingHorizontal: space.screen,
     borderRadius: radius.card + 2,
     backgroundColor: colors.action,
     boxShadow: `0 6px 18px ${colors.shadow}`,
   },
-  message: { flex: 1, paddingVertical: space.gap },
+  message: { flexGrow: 1, flexBasis: 140, paddingVertical: space.gap },
 }));
