@@ -6,10 +6,14 @@ const NEWS_FOR_DAYS = 28;
 const MIN_GAP_DAYS = 60;
 const MIN_GAP_INTERVALS = 2;
 
+/** Whether a contact that ends a gap of so many days counts as finding each other again. */
+export function isLongGap(days: number, reminderDays: number): boolean {
+  return days >= MIN_GAP_DAYS && days >= MIN_GAP_INTERVALS * reminderDays;
+}
+
 export const backInTouch: NoteRule = ({ name, log, reminderDays }, today) => {
-  const longEnough = Math.max(MIN_GAP_DAYS, MIN_GAP_INTERVALS * reminderDays);
   const gap = gapsOf(log).find(
-    ({ days, endedOn }) => days >= longEnough && today - endedOn < NEWS_FOR_DAYS,
+    ({ days, endedOn }) => isLongGap(days, reminderDays) && today - endedOn < NEWS_FOR_DAYS,
   );
   if (!gap) return null;
 
