@@ -29,6 +29,7 @@ export async function createBrowserServices(): Promise<Omit<Services, "clock" | 
       ...createQuietDevice(),
       confirm: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
       openSettings: async () => window.alert("On a phone, this opens the system’s settings."),
+      openUrl: async (url) => window.alert(`On a phone, this opens ${url}`),
     },
     DatePicker: InputDatePicker,
   };

@@ -5,6 +5,9 @@ export function createQuietDevice(): Device {
   return {
     confirm: async () => true,
     openSettings: async () => {},
+    openUrl: async () => {},
+    keepAwake: async () => {},
+    allowSleep: async () => {},
     lightHaptic: () => {},
     hideInSwitcher: async () => {},
     onUncaughtError: () => () => {},

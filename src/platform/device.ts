@@ -1,5 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
-import { openSettings } from "expo-linking";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import { openSettings, openURL } from "expo-linking";
 import { allowScreenCaptureAsync, preventScreenCaptureAsync } from "expo-screen-capture";
 import { Alert, AppState, Platform } from "react-native";
 import type { Device, Question } from "@/services/device";
@@ -8,6 +9,9 @@ import { onUncaughtError } from "./uncaughtErrors";
 export const phoneDevice: Device = {
   confirm,
   openSettings,
+  openUrl: async (url) => void (await openURL(url)),
+  keepAwake: activateKeepAwakeAsync,
+  allowSleep: deactivateKeepAwake,
   lightHaptic: () => void impactAsync(ImpactFeedbackStyle.Light),
   hideInSwitcher,
   onUncaughtError,
