@@ -15,9 +15,19 @@ export const coverAndReminder = {
 };
 
 export function listPeople(tx: Tx): Promise<ListedPerson[]> {
-  const { id, name, stage, score, lastContactDay } = people;
+  const { id, name, type, createdAt, birthday, stage, score, lastContactDay } = people;
   return tx
-    .select({ id, name, stage, score, lastContactDay, ...coverAndReminder })
+    .select({
+      id,
+      name,
+      type,
+      createdAt,
+      birthday,
+      stage,
+      score,
+      lastContactDay,
+      ...coverAndReminder,
+    })
     .from(people)
     .innerJoin(reminders, eq(reminders.personId, people.id))
     .leftJoin(photos, eq(photos.id, people.coverPhotoId));

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { type Birthday, birthdayToDay, isBirthday } from "./birthdays";
 import type { Day } from "./days";
+import { phoneSchema } from "./phoneNumbers";
 import { longText, readWholeNumber, requiredLine } from "./text";
 
 export const RELATIONSHIPS = [
@@ -52,11 +53,15 @@ export interface PersonDetails {
   stage: Stage;
   reminderDays: number;
   birthday: Birthday | null;
+  phone: string;
   notes: string;
 }
 
 /** The details before they are checked. A form holds the interval as typed. */
-export type PersonInput = Omit<PersonDetails, "reminderDays"> & { reminderDays: number | string };
+export interface PersonInput extends Omit<PersonDetails, "reminderDays" | "phone"> {
+  reminderDays: number | string;
+  phone?: string | undefined;
+}
 
 export interface Person extends PersonDetails {
   id: string;
@@ -64,6 +69,7 @@ export interface Person extends PersonDetails {
   firstContactDay: Day | null;
   lastContactDay: Day | null;
   score: number;
+  isTakingSpace: boolean;
   createdAt: Date;
 }
 
@@ -81,6 +87,7 @@ export const personFields = z.object({
   stage: z.enum(STAGES),
   reminderDays: reminderDaysSchema,
   birthday: z.string().refine(isBirthday, "Choose a real date for the birthday.").nullable(),
+  phone: phoneSchema.default(""),
   notes: longText(PERSON_NOTES_LIMIT),
 });
 
@@ -91,11 +98,4 @@ export function personSchema(today: Day): z.ZodType<PersonDetails, PersonInput> 
       "A birthday can’t be in the future.",
     ),
   });
-}
-
-/** The first letters of the first and last word, or the first character of a name with none. */
-export function initialsOf(name: string): string {
-  const letters = name.split(" ").flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
-  const [first = Array.from(name)[0] ?? "", ...others] = letters;
-  return (first + (others.at(-1) ?? "")).toUpperCase();
 }

@@ -14,7 +14,17 @@ export interface PersonProfile extends Person {
 
 export type ListedPerson = Pick<
   PersonProfile,
-  "id" | "name" | "stage" | "score" | "lastContactDay" | "rest" | "coverPath" | "reminder"
+  | "id"
+  | "name"
+  | "type"
+  | "createdAt"
+  | "birthday"
+  | "stage"
+  | "score"
+  | "lastContactDay"
+  | "rest"
+  | "coverPath"
+  | "reminder"
 >;
 
 export type StageFilter = Stage | "all";

@@ -16,7 +16,7 @@ export function CoverField({ cover, person }: Props): ReactNode {
   return (
     <Row wrap>
       <Avatar
-        person={{ name: person?.name ?? "", coverPath }}
+        person={{ id: person?.id ?? "", name: person?.name ?? "", coverPath }}
         previewUri={cover.picked?.uri}
         size={64}
       />

@@ -9,7 +9,6 @@ export const PEOPLE_RECORDS = {
   people: z.object({
     id,
     ...personFields.shape,
-    phone: z.string().default(""),
     coverPhotoId: id.nullable(),
     suggestionDeclinedAt: instant.nullable(),
     isTakingSpace: z.boolean().default(false),
