@@ -1,20 +1,47 @@
-import { count, desc, eq, sql } from "drizzle-orm";
-import type { Contact, ContactDetails, KindCount } from "@/domain/contacts";
-import { type Day, lastCountedDay, type Placed } from "@/domain/days";
+import { and, count, desc, eq, getTableColumns, lte, ne, type SQL, sql } from "drizzle-orm";
+import type { Contact, KindCount, RecentContacts, TimelineContact } from "@/domain/contacts";
+import { type Day, lastCountedDay } from "@/domain/days";
 import type { Tx } from "./database";
+import { insertRows } from "./insertRows";
+import { isAmong } from "./isAmong";
 import type { Page } from "./page";
 import { interactions, people } from "./schema";
 import { concerns, type Whom } from "./whom";
 
-/** A person's contacts, newest first. */
-export function listContactPage(tx: Tx, personId: string, page: Page): Promise<Contact[]> {
+const SHOWN_AFTER_LAST_TIME = 3;
+
+const companionNames = sql`(
+  select json_group_array(companion.name) from interactions as theirs
+  join people as companion on companion.id = theirs.person_id
+  where theirs.gathering_id = interactions.gathering_id and theirs.id <> interactions.id
+)`.mapWith((names: string) => JSON.parse(names) as string[]);
+
+function listNewestFirst(tx: Tx, which: SQL | undefined, page: Page): Promise<TimelineContact[]> {
   return tx
-    .select()
+    .select({ ...getTableColumns(interactions), companionNames })
     .from(interactions)
-    .where(eq(interactions.personId, personId))
+    .where(which)
     .orderBy(desc(interactions.day), desc(interactions.at), desc(interactions.sequence))
     .limit(page.limit)
     .offset(page.offset);
+}
+
+/** A person's contacts, newest first. */
+export function listContactPage(tx: Tx, personId: string, page: Page): Promise<TimelineContact[]> {
+  return listNewestFirst(tx, eq(interactions.personId, personId), page);
+}
+
+export async function readRecentContacts(
+  tx: Tx,
+  personId: string,
+  today: Day,
+): Promise<RecentContacts> {
+  const theirs = eq(interactions.personId, personId);
+  const counted = and(theirs, lte(interactions.day, lastCountedDay(today)));
+  const [lastTime] = await listNewestFirst(tx, counted, { offset: 0, limit: 1 });
+  const rest = and(theirs, lastTime && ne(interactions.id, lastTime.id));
+  const others = await listNewestFirst(tx, rest, { offset: 0, limit: SHOWN_AFTER_LAST_TIME });
+  return { lastTime, others, total: await tx.$count(interactions, theirs) };
 }
 
 export function findContact(tx: Tx, id: string): Promise<Contact | undefined> {
@@ -31,20 +58,23 @@ export function countContactKinds(tx: Tx, personId: string): Promise<KindCount[]
     .orderBy(desc(count()), interactions.kind);
 }
 
-export async function insertContact(tx: Tx, contact: Contact): Promise<void> {
-  await tx.insert(interactions).values(contact);
+export function insertContacts(tx: Tx, contacts: Contact[]): Promise<void> {
+  return insertRows(tx, interactions, contacts);
 }
 
-export async function updateContact(
-  tx: Tx,
-  id: string,
-  details: ContactDetails & Placed,
-): Promise<void> {
-  await tx.update(interactions).set(details).where(eq(interactions.id, id));
+/** One statement, however many contacts. */
+export async function updateContacts(tx: Tx, contacts: Contact[]): Promise<void> {
+  const rows = contacts.map((contact) => ({ ...contact, at: contact.at.getTime() }));
+  await tx.run(sql`
+    update interactions set
+      day = value ->> 'day', at = value ->> 'at', kind = value ->> 'kind', note = value ->> 'note',
+      warmth = value ->> 'warmth', gathering_id = value ->> 'gatheringId'
+    from json_each(${JSON.stringify(rows)}) where interactions.id = value ->> 'id'
+  `);
 }
 
-export async function deleteContactRow(tx: Tx, id: string): Promise<void> {
-  await tx.delete(interactions).where(eq(interactions.id, id));
+export async function deleteContactRows(tx: Tx, ids: string[]): Promise<void> {
+  await tx.delete(interactions).where(isAmong(interactions.id, ids));
 }
 
 /** Sets the first and last contact of one person, or of everyone, from the contacts that count. */

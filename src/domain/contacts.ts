@@ -48,6 +48,21 @@ export interface Contact extends ContactDetails {
   id: string;
   personId: string;
   at: Date;
+  /** Shared by the contacts that were logged together, one for each person. */
+  gatheringId: string | null;
+}
+
+/** A contact with the names of whoever else was there. */
+export interface TimelineContact extends Contact {
+  companionNames: string[];
+}
+
+/** The top of a timeline, as a person's page shows it. */
+export interface RecentContacts {
+  /** The latest contact that counts. One that lies ahead of the clock does not. */
+  lastTime: TimelineContact | undefined;
+  others: TimelineContact[];
+  total: number;
 }
 
 /** A contact as the rules see it. */
@@ -73,9 +88,8 @@ export const contactFields = z.object({
   note: longText(CONTACT_NOTE_LIMIT),
 });
 
-export function contactSchema(
-  today: Day,
-  savedDay: Day | null = null,
-): z.ZodType<ContactDetails, ContactDetails> {
+type ContactSchema = z.ZodObject<typeof contactFields.shape & { day: z.ZodType<Day, Day> }>;
+
+export function contactSchema(today: Day, savedDay: Day | null = null): ContactSchema {
   return contactFields.extend({ day: pastDaySchema(today, savedDay) });
 }

@@ -1,4 +1,4 @@
-import { deleteContactRow, findContact } from "@/db/contacts";
+import { deleteContactRows, findContact } from "@/db/contacts";
 import { existing } from "@/domain/failures";
 import type { Services } from "@/services/services";
 import { commit } from "../commit";
@@ -7,7 +7,7 @@ import { followContactChange } from "../steps/followContactChange";
 export function deleteContact(services: Services, contactId: string): Promise<void> {
   return commit(services, async (change) => {
     const contact = existing(await findContact(change.tx, contactId), "contact");
-    await deleteContactRow(change.tx, contactId);
+    await deleteContactRows(change.tx, [contactId]);
     await followContactChange(change, contact.day, contact.personId);
   });
 }

@@ -1,4 +1,4 @@
-import { findContact, updateContact } from "@/db/contacts";
+import { findContact, updateContacts } from "@/db/contacts";
 import { type ContactDetails, contactSchema } from "@/domain/contacts";
 import { instantForPickedDay } from "@/domain/days";
 import { checked, existing } from "@/domain/failures";
@@ -16,7 +16,7 @@ export function editContact(
     const saved = existing(await findContact(tx, contactId), "contact");
     const details = checked(contactSchema(today, saved.day), input);
     const at = details.day === saved.day ? saved.at : instantForPickedDay(details.day, now);
-    await updateContact(tx, contactId, { ...details, at });
+    await updateContacts(tx, [{ ...saved, ...details, at }]);
     await followContactChange(change, Math.min(saved.day, details.day), saved.personId);
   });
 }
