@@ -1,4 +1,4 @@
-import { eq, or, type SQL } from "drizzle-orm";
+import { and, eq, isNotNull, or, type SQL, sql } from "drizzle-orm";
 import type { Photo, PhotoDetails, PhotoOwner } from "@/domain/photos";
 import type { Tx } from "./database";
 import { insertRows } from "./insertRows";
@@ -11,10 +11,10 @@ function selectPhotos(tx: Tx, where: SQL | undefined): Promise<Photo[]> {
     .select({ id, ownerType, ownerId, fileUri, width, height, caption, takenAt })
     .from(photos)
     .where(where)
-    .orderBy(photos.sequence);
+    .orderBy(sql`${photos.position} nulls last`, photos.sequence);
 }
 
-/** A person's or an archive's photos, in the order that they were added. */
+/** A person's or an archive's photos: in the user's order, and then as they were added. */
 export function listPhotos(tx: Tx, ownerId: string): Promise<Photo[]> {
   return selectPhotos(tx, or(eq(photos.personId, ownerId), eq(photos.archiveId, ownerId)));
 }
@@ -39,6 +39,29 @@ export function insertPhotos(tx: Tx, rows: (typeof photos.$inferInsert)[]): Prom
 
 export async function updatePhoto(tx: Tx, id: string, details: PhotoDetails): Promise<void> {
   await tx.update(photos).set(details).where(eq(photos.id, id));
+}
+
+/** Gives each archive's copy of a file the caption and the date that it lacks. */
+export async function fillInArchiveCopies(
+  tx: Tx,
+  fileUri: string,
+  { caption, takenAt }: PhotoDetails,
+): Promise<void> {
+  await tx
+    .update(photos)
+    .set({
+      caption: sql`coalesce(nullif(${photos.caption}, ''), ${caption})`,
+      takenAt: sql`coalesce(${photos.takenAt}, ${takenAt})`,
+    })
+    .where(and(eq(photos.fileUri, fileUri), isNotNull(photos.archiveId)));
+}
+
+/** Numbers an archive's photos as listed. One that is not listed goes to the end. */
+export async function updatePositions(tx: Tx, archiveId: string, ids: string[]): Promise<void> {
+  const position = sql`(
+    select key from json_each(${JSON.stringify(ids)}) where value = photos.id
+  )`;
+  await tx.update(photos).set({ position }).where(eq(photos.archiveId, archiveId));
 }
 
 export async function deletePhotoRow(tx: Tx, id: string): Promise<void> {
