@@ -1,7 +1,13 @@
+const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+
 const shared = {
   testEnvironment: "<rootDir>/test/support/environment.js",
   setupFiles: ["<rootDir>/test/support/locale.ts"],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  // @noble/hashes comes only as ES modules, so it joins the packages that are compiled.
+  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+    pattern.replace("|expo|", "|expo|@noble|"),
+  ),
 };
 
 function onPhone(platform) {
