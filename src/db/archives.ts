@@ -1,7 +1,10 @@
-import { desc, eq, sql } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, isNull, sql } from "drizzle-orm";
 import type { Archive, ListedArchive } from "@/domain/archives";
+import { freezeTrackers, type TrackerSnapshot } from "@/domain/archiveSnapshots";
 import type { Tx } from "./database";
 import { archives } from "./schema";
+import { listItemsFor } from "./trackerItems";
+import { listTrackers } from "./trackers";
 import { concerns } from "./whom";
 
 type NewArchive = typeof archives.$inferInsert;
@@ -9,11 +12,11 @@ type NewArchive = typeof archives.$inferInsert;
 const cover = sql`(
   select json_object('id', id, 'fileUri', file_uri) from photos
   where archive_id = archives.id and id = coalesce(archives.cover_photo_id, id)
-  order by sequence limit 1
+  order by position nulls last, sequence limit 1
 )`.mapWith((json: string) => JSON.parse(json) as Archive["cover"]);
 
-const { id, personId, personName, reason, title, finishedAt } = archives;
-const listed = { id, personId, personName, reason, title, finishedAt, cover };
+const { id, personId, personName, reason, title, isCovered, isBegun, finishedAt } = archives;
+const listed = { id, personId, personName, reason, title, isCovered, isBegun, finishedAt, cover };
 
 /** One person's archives, or all of them: drafts first, then the newest first. */
 export function listArchives(tx: Tx, ofPerson?: string): Promise<ListedArchive[]> {
@@ -25,12 +28,15 @@ export function listArchives(tx: Tx, ofPerson?: string): Promise<ListedArchive[]
 }
 
 export function findArchive(tx: Tx, archiveId: string): Promise<Archive | undefined> {
-  const { letter, keyDates, trackerSnapshot, timeTogether, draftStep, pendingWords } = archives;
   return tx
-    .select({ ...listed, letter, keyDates, trackerSnapshot, timeTogether, draftStep, pendingWords })
+    .select({ ...getTableColumns(archives), cover })
     .from(archives)
     .where(eq(id, archiveId))
     .get();
+}
+
+export async function isArchiveBegun(tx: Tx, archiveId: string): Promise<boolean> {
+  return (await tx.$count(archives, and(eq(id, archiveId), eq(isBegun, true)))) > 0;
 }
 
 export async function insertArchive(tx: Tx, archive: NewArchive): Promise<void> {
@@ -47,4 +53,21 @@ export async function updateArchive(
 
 export async function deleteArchiveRow(tx: Tx, archiveId: string): Promise<void> {
   await tx.delete(archives).where(eq(id, archiveId));
+}
+
+/** Makes the archive's copy of a photo its cover, unless the user has chosen one. */
+export async function adoptCover(tx: Tx, archiveId: string, originalId: string): Promise<void> {
+  const copy = sql`(
+    select copy.id from photos as copy join photos as original using (file_uri)
+    where original.id = ${originalId} and copy.archive_id = ${archiveId}
+  )`;
+  await tx
+    .update(archives)
+    .set({ coverPhotoId: copy })
+    .where(and(eq(id, archiveId), isNull(archives.coverPhotoId)));
+}
+
+/** A person's trackers as an archive would keep them today. */
+export async function readTrackerSnapshot(tx: Tx, ofPerson: string): Promise<TrackerSnapshot> {
+  return freezeTrackers(await listTrackers(tx, ofPerson), await listItemsFor(tx, ofPerson));
 }

@@ -1,3 +1,4 @@
+import type { Closing } from "./closings";
 import type { KindCount } from "./contacts";
 import { type DateText, dayToText } from "./days";
 import type { Person } from "./people";
@@ -10,6 +11,23 @@ export interface FrozenItem {
   text: string;
   doneOn: DateText | null;
   outcome: string;
+  privateNote?: string | undefined;
+  /** Set if it had been let go in its tracker. */
+  letGo?: { on: DateText; why: string } | undefined;
+  /** The one part that can change later. It belongs to this archive alone. */
+  closing?: Closing | undefined;
+}
+
+/** Where an item stands in a snapshot, which never changes its order. */
+export interface ItemPlace {
+  tracker: number;
+  item: number;
+}
+
+export interface KeptItem extends FrozenItem {
+  place: ItemPlace;
+  trackerTitle: string;
+  kind: TrackerKind;
 }
 
 export interface TimeTogether {
@@ -23,14 +41,19 @@ export function freezeTrackers(trackers: Tracker[], items: TrackerItem[]): Track
   return trackers.map(({ id, title, kind }) => ({
     title,
     kind,
-    items: items
-      .filter((item) => item.trackerId === id)
-      .map(({ text, doneOn, outcome }) => ({
-        text,
-        doneOn: doneOn === null ? null : dayToText(doneOn),
-        outcome,
-      })),
+    items: items.filter((item) => item.trackerId === id).map(freezeItem),
   }));
+}
+
+function freezeItem(item: TrackerItem): FrozenItem {
+  const { text, doneOn, outcome, privateNote, letGoOn, letGoReason } = item;
+  return {
+    text,
+    doneOn: doneOn === null ? null : dayToText(doneOn),
+    outcome,
+    privateNote,
+    letGo: letGoOn === null ? undefined : { on: dayToText(letGoOn), why: letGoReason },
+  };
 }
 
 export function freezeTimeTogether(
@@ -45,25 +68,66 @@ export function freezeTimeTogether(
   };
 }
 
-const GROUPS = [
-  { heading: "What was said", kind: "words", isDone: true },
-  { heading: "What was shared", kind: "experiences", isDone: true },
-  { heading: "Left to say", kind: "words", isDone: false },
-  { heading: "Left to share", kind: "experiences", isDone: false },
-] as const;
+export function keptItems(snapshot: TrackerSnapshot): KeptItem[] {
+  return snapshot.flatMap(({ title, kind, items }, tracker) =>
+    items.map((frozen, item) => ({
+      ...frozen,
+      kind,
+      trackerTitle: title,
+      place: { tracker, item },
+    })),
+  );
+}
+
+export function itemAt(snapshot: TrackerSnapshot, wanted: ItemPlace): KeptItem | undefined {
+  return keptItems(snapshot).find(({ place }) => isSamePlace(place, wanted));
+}
+
+function isSamePlace(a: ItemPlace, b: ItemPlace): boolean {
+  return a.tracker === b.tracker && a.item === b.item;
+}
+
+/** True of an item that was open at the farewell, whether or not it has a closing by now. */
+export function wasLeftOpen({ doneOn, letGo }: FrozenItem): boolean {
+  return doneOn === null && !letGo;
+}
+
+export function unsaidItems(snapshot: TrackerSnapshot): KeptItem[] {
+  return keptItems(snapshot).filter(
+    (item) => item.kind === "words" && wasLeftOpen(item) && !item.closing,
+  );
+}
+
+/** Closes one item, or without a closing opens it again. */
+export function withClosing(
+  snapshot: TrackerSnapshot,
+  place: ItemPlace,
+  closing: Closing | undefined,
+): TrackerSnapshot {
+  return snapshot.map((frozen, tracker) => ({
+    ...frozen,
+    items: frozen.items.map((one, item) =>
+      isSamePlace({ tracker, item }, place) ? { ...one, closing } : one,
+    ),
+  }));
+}
+
+const GROUPS: Record<string, (item: KeptItem) => boolean> = {
+  "What was said": ({ kind, doneOn }) => kind === "words" && doneOn !== null,
+  "What was shared": ({ kind, doneOn }) => kind === "experiences" && doneOn !== null,
+  "What was let go": ({ letGo, doneOn }) => letGo !== undefined && doneOn === null,
+  "Still with you": wasLeftOpen,
+};
 
 export interface SnapshotGroup {
   heading: string;
-  items: (FrozenItem & { trackerTitle: string })[];
+  items: KeptItem[];
 }
 
 /** The snapshot as the keepsake tells it. An empty group is left out. */
 export function groupSnapshot(snapshot: TrackerSnapshot): SnapshotGroup[] {
-  return GROUPS.map(({ heading, kind, isDone }) => ({
-    heading,
-    items: snapshot
-      .filter((tracker) => tracker.kind === kind)
-      .flatMap(({ title, items }) => items.map((item) => ({ ...item, trackerTitle: title })))
-      .filter(({ doneOn }) => (doneOn !== null) === isDone),
-  })).filter(({ items }) => items.length > 0);
+  const all = keptItems(snapshot);
+  return Object.entries(GROUPS)
+    .map(([heading, belongs]) => ({ heading, items: all.filter(belongs) }))
+    .filter(({ items }) => items.length > 0);
 }

@@ -9,7 +9,7 @@ import { longText, optionalLine, requiredLine } from "./text";
 export const FAREWELL_REASONS = ["died", "grew-apart", "moved", "had-to-leave", "other"] as const;
 export type FarewellReason = (typeof FAREWELL_REASONS)[number];
 
-export const DRAFT_STEPS = ["title", "letter", "dates", "photos", "review"] as const;
+export const DRAFT_STEPS = ["title", "letter", "dates", "moments", "photos", "review"] as const;
 export type DraftStep = (typeof DRAFT_STEPS)[number];
 
 export const ARCHIVE_TITLE_LIMIT = 80;
@@ -29,6 +29,10 @@ export interface ListedArchive extends Omit<ArchiveWords, "letter"> {
   personId: string | null;
   /** The chosen cover, or else the first photo. */
   cover: PhotoFile | null;
+  /** A covered archive shows no name, title or photo until it is opened. */
+  isCovered: boolean;
+  /** False for a draft in which nothing has been written or chosen yet. */
+  isBegun: boolean;
   /** Null while it is a draft. */
   finishedAt: Date | null;
 }
@@ -38,7 +42,9 @@ export interface Archive extends ListedArchive, ArchiveWords {
   trackerSnapshot: TrackerSnapshot;
   timeTogether: TimeTogether | null;
   draftStep: DraftStep;
-  /** An edit of a finished archive that breaks a limit. It waits here until it is mended. */
+  /** What the user has said about a photo or a contact's note, by its id, and about covering. */
+  draftChoices: Record<string, boolean>;
+  /** An edit of a finished archive. It waits here until the user is done with it. */
   pendingWords: ArchiveWords | null;
 }
 
@@ -76,24 +82,17 @@ export function stepWithFault({ title, personName, letter }: WordFaults): DraftS
   return letter ? "letter" : null;
 }
 
-/** The words as they were last typed. */
-export function latestWords({
-  title,
-  personName,
-  reason,
-  letter,
-  pendingWords,
-}: Archive): ArchiveWords {
-  return pendingWords ?? { title, personName, reason, letter };
+export function wordsOf({ title, personName, reason, letter }: ArchiveWords): ArchiveWords {
+  return { title, personName, reason, letter };
 }
 
-/** True of a draft that was opened and left with nothing typed, chosen or added. */
-export function isUntouchedDraft(archive: Archive): boolean {
-  const { finishedAt, draftStep, title, letter, reason, keyDates, cover, personId, personName } =
-    archive;
-  const typed = title + letter + (personId === null ? personName : "");
-  const hasContent = typed.trim() !== "" || keyDates.length > 0 || cover !== null;
-  return finishedAt === null && draftStep === "title" && reason === "other" && !hasContent;
+/** The words as they were last typed. */
+export function latestWords(archive: Archive): ArchiveWords {
+  return archive.pendingWords ?? wordsOf(archive);
+}
+
+export function areSameWords(a: ArchiveWords, b: ArchiveWords): boolean {
+  return JSON.stringify(wordsOf(a)) === JSON.stringify(wordsOf(b));
 }
 
 /** Adds paragraphs to the end of a letter. */

@@ -10,6 +10,8 @@ export interface KeyDate {
   label: string;
   /** `1978-06-10`, only a year (`1978`), or a birthday that has none (`--06-10`). */
   date: string;
+  /** True once the user has asked to be reminded of the day each year. */
+  isRemembered?: boolean | undefined;
 }
 
 export const keyDateSchema: z.ZodType<KeyDate, KeyDate> = z.object({
@@ -21,6 +23,7 @@ export const keyDateSchema: z.ZodType<KeyDate, KeyDate> = z.object({
       (date) => isYearOnly(date) || isBirthday(date),
       "Choose a date, or enter a year with four digits.",
     ),
+  isRemembered: z.boolean().optional(),
 });
 
 export function isYearOnly(date: string): boolean {
@@ -36,13 +39,18 @@ export interface KeyDateChange {
   add?: KeyDate | undefined;
 }
 
-/** Oldest first, and none twice. As text, a bare year sorts just before that year's dates. */
+/** In order, and none twice. */
 export function withKeyDateChange(
   keyDates: readonly KeyDate[],
   { remove, add }: KeyDateChange,
 ): KeyDate[] {
   const kept = keyDates.filter((one) => !isSame(one, remove) && !isSame(one, add));
-  return kept.concat(add ?? []).sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
+  return kept.concat(add ?? []).sort(byDate);
+}
+
+/** Oldest first. As text, a bare year sorts just before that year's dates. */
+export function byDate(a: { date: string }, b: { date: string }): number {
+  return Number(a.date > b.date) - Number(a.date < b.date);
 }
 
 /** The dates that the journal knows about a person and the archive does not have yet. */

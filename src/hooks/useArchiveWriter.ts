@@ -1,7 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useNavigation } from "expo-router";
 import { useEffect, useState } from "react";
-import { dropUntouchedDraft } from "@/actions/archives/dropUntouchedDraft";
+import { closeWriter } from "@/actions/archives/closeWriter";
 import { saveArchiveWords } from "@/actions/archives/saveArchiveWords";
 import { type Archive, type ArchiveWords, type DraftStep, latestWords } from "@/domain/archives";
 import { explainFailure } from "@/domain/failures";
@@ -26,7 +26,7 @@ export function useArchiveWriter(archive: Archive, firstStep: DraftStep): Archiv
   const services = useServices();
   const queryClient = useQueryClient();
   const navigation = useNavigation();
-  const dropIfUntouched = useAction(dropUntouchedDraft);
+  const dropIfUntouched = useAction(closeWriter);
   const [words, setWords] = useState(() => latestWords(archive));
   const [step, setStep] = useState(firstStep);
   const [failure, setFailure] = useState<string | null>(null);

@@ -1,29 +1,23 @@
-import { insertPhotos, listPhotos } from "@/db/photos";
+import { listPhotos } from "@/db/photos";
+import { photosNotHeld } from "@/domain/archiveDefaults";
 import type { Photo } from "@/domain/photos";
 import type { Services } from "@/services/services";
 import { commit } from "../commit";
+import { copyPhotos } from "../steps/copyIntoArchive";
+import { noteChoice } from "../steps/settleDrafts";
 
-/** Gives an archive its own rows for some of a person's photos. The files are shared. */
+/** Puts some of a person's photos into an archive, and returns all that it then holds. */
 export function includePhotos(
   services: Services,
   archiveId: string,
   personId: string,
   photoIds: Photo["id"][],
-): Promise<void> {
-  return commit(services, async ({ tx, now, newId }) => {
-    const included = new Set((await listPhotos(tx, archiveId)).map((photo) => photo.fileUri));
-    const wanted = (await listPhotos(tx, personId)).filter(
-      ({ id, fileUri }) => photoIds.includes(id) && !included.has(fileUri),
-    );
-    await insertPhotos(
-      tx,
-      wanted.map((photo) => ({
-        ...photo,
-        id: newId(),
-        ownerType: "archive",
-        ownerId: archiveId,
-        createdAt: now,
-      })),
-    );
+): Promise<Photo[]> {
+  return commit(services, async (change) => {
+    const { tx } = change;
+    await noteChoice(change, archiveId, photoIds, true);
+    const wanted = (await listPhotos(tx, personId)).filter(({ id }) => photoIds.includes(id));
+    await copyPhotos(change, archiveId, photosNotHeld(wanted, await listPhotos(tx, archiveId)));
+    return listPhotos(tx, archiveId);
   });
 }

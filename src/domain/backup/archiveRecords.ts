@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { archiveNoteSchema, archiveWordsSchema, DRAFT_STEPS, FAREWELL_REASONS } from "../archives";
+import { CLOSING_KINDS } from "../closings";
 import { CONTACT_KINDS, CONTACT_NOTE_LIMIT } from "../contacts";
 import { dateTextSchema as date } from "../days";
 import { keyDateSchema } from "../keyDates";
@@ -14,7 +15,14 @@ const typedWords = z.object({
   letter: z.string(),
 });
 
-const frozenItem = z.object({ text: z.string(), doneOn: date.nullable(), outcome: z.string() });
+const frozenItem = z.object({
+  text: z.string(),
+  doneOn: date.nullable(),
+  outcome: z.string(),
+  privateNote: z.string().optional(),
+  letGo: z.object({ on: date, why: z.string() }).optional(),
+  closing: z.object({ kind: z.enum(CLOSING_KINDS), on: date }).optional(),
+});
 
 const archive = z
   .object({

@@ -1,0 +1,60 @@
+import type { ArchiveMoment } from "./archiveMoments";
+import type { Archive, FarewellReason } from "./archives";
+import type { Contact } from "./contacts";
+import { type Day, lastCountedDay } from "./days";
+import type { Photo } from "./photos";
+
+// A draft holds only what the user chose. The defaults are copied in when it is finished, so that
+// until then they follow the reason and whatever is added to the person.
+
+const DEFAULT_MOMENTS = 20;
+const CLOSE = 5;
+
+export type ContactNote = Pick<Contact, "id" | "day" | "kind" | "warmth" | "note">;
+
+/** What an archive holds, beside what its person has. */
+export interface Holdings {
+  photos: Photo[];
+  moments: ArchiveMoment[];
+  theirPhotos: Photo[];
+  /** Newest first. */
+  theirNotes: ContactNote[];
+}
+
+export interface Defaults {
+  photos: Photo[];
+  notes: ContactNote[];
+}
+
+/** What finishing would add: the defaults that the user has said nothing about. */
+export function defaultsToTake(
+  { reason, draftChoices, finishedAt }: Pick<Archive, "reason" | "draftChoices" | "finishedAt">,
+  holdings: Holdings,
+  today: Day,
+): Defaults {
+  if (finishedAt !== null || reason === "had-to-leave") return { photos: [], notes: [] };
+  const isUndecided = ({ id }: { id: string }): boolean => draftChoices[id] === undefined;
+  const closest = holdings.theirNotes
+    .filter(({ warmth, day }) => warmth === CLOSE && day <= lastCountedDay(today))
+    .slice(0, DEFAULT_MOMENTS);
+  return {
+    photos: photosNotHeld(holdings.theirPhotos, holdings.photos).filter(isUndecided),
+    notes: notesNotHeld(closest, holdings.moments).filter(isUndecided),
+  };
+}
+
+export function photosNotHeld(theirs: Photo[], held: Photo[]): Photo[] {
+  const files = new Set(held.map(({ fileUri }) => fileUri));
+  return theirs.filter(({ fileUri }) => !files.has(fileUri));
+}
+
+export function notesNotHeld(theirs: ContactNote[], held: ArchiveMoment[]): ContactNote[] {
+  const sources = new Set(held.map(({ sourceId }) => sourceId));
+  return theirs.filter(({ id }) => !sources.has(id));
+}
+
+/** Whether the archive is covered once it has this reason. The user's own choice comes first. */
+export function isCoveredFor(archive: Archive, reason: FarewellReason): boolean {
+  if (reason === archive.reason) return archive.isCovered;
+  return archive.draftChoices.covered ?? reason === "had-to-leave";
+}

@@ -1,0 +1,35 @@
+import type { FarewellReason } from "./archives";
+import type { FrozenItem, TimeTogether } from "./archiveSnapshots";
+import type { ClosingKind } from "./closings";
+import { type DateText, dayFromText } from "./days";
+import { counted, formatFullDate, formatSpan } from "./wording";
+
+const fullDate = (date: DateText): string => formatFullDate(dayFromText(date));
+
+/** A closing as it is offered. */
+export function closingLabel(kind: ClosingKind, reason: FarewellReason): string {
+  const done = reason === "died" ? "Done in their memory" : "Done";
+  return { said: "Said in my letter", done, "let-go": "Let it go" }[kind];
+}
+
+/** "Said in my letter · April 11, 2027". It is empty for an item that is still open. */
+export function endingOf(item: FrozenItem, reason: FarewellReason): string {
+  return partsOfEnding(item, reason).filter(Boolean).join(" · ");
+}
+
+function partsOfEnding(item: FrozenItem, reason: FarewellReason): string[] {
+  const { doneOn, outcome, letGo, closing } = item;
+  if (doneOn !== null) return [fullDate(doneOn), outcome];
+  if (letGo) return ["Let go", fullDate(letGo.on), letGo.why];
+  if (!closing) return [];
+  const label = closing.kind === "let-go" ? "Let go" : closingLabel(closing.kind, reason);
+  return [label, fullDate(closing.on)];
+}
+
+/** "13 contacts over 3 months in this journal" */
+export function timeTogetherLine({ firstOn, lastOn, kinds }: TimeTogether): string {
+  const total = kinds.reduce((sum, { count }) => sum + count, 0);
+  const days = dayFromText(lastOn) - dayFromText(firstOn) + 1;
+  const span = days > 1 ? ` over ${formatSpan(days)}` : "";
+  return `${counted(total, "contact")}${span} in this journal`;
+}
