@@ -1,8 +1,9 @@
+import type { Bytes } from "@/domain/bytes";
 import { Refusal } from "@/domain/failures";
 import { embedFonts } from "@/platform/embedFonts";
 import { encodeJpeg } from "@/platform/encodeJpeg";
 import type { PhotoStore } from "@/services/photoStore";
-import type { Printer, PrintJob } from "@/services/printer";
+import type { Printer } from "@/services/printer";
 
 /** Opens the page that a phone would print in a new tab, for the browser to print. */
 export function createBrowserPrinter(photos: PhotoStore): Printer {
@@ -11,15 +12,16 @@ export function createBrowserPrinter(photos: PhotoStore): Printer {
     embedFonts: () => embedFonts(asDataUri),
     embedPhoto: async (path, maxEdge) =>
       asDataUri((await encodeJpeg(photos.uriOf(path), { maxEdge })).uri),
-    pickFolder: async () => ({ savePdf: openForPrinting }),
+    print: openForPrinting,
     clearCache: async () => {},
   };
 }
 
-async function openForPrinting({ html }: PrintJob): Promise<void> {
+async function openForPrinting(html: string): Promise<Bytes> {
   const tab = window.open(URL.createObjectURL(new Blob([html], { type: "text/html" })));
   if (!tab) throw new Refusal("Allow pop-ups for the preview, so that it can open the page.");
   tab.addEventListener("load", () => tab.print());
+  return new TextEncoder().encode(html);
 }
 
 async function asDataUri(uri: string): Promise<string> {

@@ -2,12 +2,13 @@ import { Directory, File, Paths } from "expo-file-system";
 import { getLocales } from "expo-localization";
 import { printToFileAsync } from "expo-print";
 import { createQueue } from "@/db/queue";
+import type { Bytes } from "@/domain/bytes";
 import { Refusal } from "@/domain/failures";
-import type { Printer, PrintJob } from "@/services/printer";
+import type { Paper } from "@/domain/paper";
+import type { Printer } from "@/services/printer";
 import { deleteIfPresent } from "./deleteIfPresent";
 import { embedFonts } from "./embedFonts";
 import { encodeJpeg } from "./encodeJpeg";
-import { pickFolder } from "./pickFolder";
 
 const PHOTO_QUALITY = 0.7;
 const TIME_LIMIT_MS = 120_000;
@@ -25,17 +26,12 @@ export function createPrinter(journalFolder: Directory): Printer {
       return readOnce(uri, (file) => asDataUri(file, "image/jpeg"));
     },
 
-    async pickFolder() {
-      const folder = await pickFolder();
-      return folder && { savePdf: (job) => inTurn(() => savePdf(folder, job)) };
-    },
-
+    print: (html, paper) => inTurn(() => print(html, paper)),
     clearCache: async () => deleteIfPresent(new Directory(Paths.cache, "Print")),
   };
 }
 
-async function savePdf(folder: Directory, { fileName, html, paper }: PrintJob): Promise<void> {
-  const { width, height, margin } = paper;
+async function print(html: string, { width, height, margin }: Paper): Promise<Bytes> {
   const options = {
     html,
     width,
@@ -46,16 +42,7 @@ async function savePdf(folder: Directory, { fileName, html, paper }: PrintJob): 
     textZoom: 100,
   };
   const { uri } = await withinTimeLimit(printToFileAsync(options));
-  const bytes = await readOnce(uri, (file) => file.bytes());
-
-  // In a folder picked on Android, only `createFile` and `write` work.
-  const saved = folder.createFile(fileName, "application/pdf");
-  try {
-    saved.write(bytes);
-  } catch (error) {
-    deleteIfPresent(saved);
-    throw error;
-  }
+  return readOnce(uri, (file) => file.bytes());
 }
 
 // expo-print never answers if the system ends its renderer.

@@ -1,3 +1,4 @@
+import type { Bytes } from "@/domain/bytes";
 import type { EmbeddedFonts, Paper } from "@/domain/paper";
 
 /** Makes PDFs from HTML. The page can load no file, so all that it shows is embedded in it. */
@@ -7,18 +8,8 @@ export interface Printer {
   embedFonts: () => Promise<EmbeddedFonts>;
   /** One of the journal's photos as a `data:` address, at most this many pixels long. */
   embedPhoto: (path: string, maxEdge: number) => Promise<string>;
-  /** Null if the user cancels. */
-  pickFolder: () => Promise<PdfFolder | null>;
+  /** Returns the PDF. */
+  print: (html: string, paper: Paper) => Promise<Bytes>;
   /** Deletes what an interrupted job left behind. */
   clearCache: () => Promise<void>;
-}
-
-export interface PdfFolder {
-  savePdf: (job: PrintJob) => Promise<void>;
-}
-
-export interface PrintJob {
-  fileName: string;
-  html: string;
-  paper: Paper;
 }
