@@ -1,6 +1,7 @@
 import { z } from "zod";
-import { type DateText, dateTextSchema, isDateText } from "./days";
+import { type DateText, dateTextSchema, dayFromText, isDateText } from "./days";
 import { optionalLine } from "./text";
+import { formatFullDate } from "./wording";
 
 export const PHOTO_OWNER_TYPES = ["person", "archive"] as const;
 export const PHOTO_FOLDER = "photos";
@@ -45,4 +46,14 @@ export const photoSchema = z.object({
 export function readExifDate(value: unknown): DateText | null {
   const date = typeof value === "string" ? value.slice(0, 10).replaceAll(":", "-") : "";
   return isDateText(date) ? date : null;
+}
+
+/** What a photo is called where it must have a name. The index counts from 0. */
+export function photoLabel({ caption }: PhotoDetails, index: number): string {
+  return caption || `Photo ${index + 1}`;
+}
+
+/** Empty for a photo with no date. */
+export function formatTakenAt({ takenAt }: PhotoDetails): string {
+  return takenAt === null ? "" : formatFullDate(dayFromText(takenAt));
 }

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { addPhotos } from "@/actions/photos/addPhotos";
 import { pickPhotos } from "@/actions/photos/pickPhotos";
 import { findPhoto, listPhotos } from "@/db/photos";
@@ -10,6 +10,7 @@ import { onSystemScreen } from "@/state/lock";
 import { useServices } from "@/state/ServicesProvider";
 import { useAction } from "./useAction";
 import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
+import { useStayAwake } from "./useStayAwake";
 
 export function usePhotos(ownerId: string): JournalQuery<Photo[]> {
   return useJournalQuery(["photos", ownerId], (tx) => listPhotos(tx, ownerId));
@@ -19,9 +20,21 @@ export function usePhoto(id: string): JournalQuery<Photo> {
   return useJournalQuery(["photo", id], (tx) => findPhoto(tx, id));
 }
 
+/** All the photos of this one's owner. They stay when it is removed itself. */
+export function usePhotosBeside(id: string): JournalQuery<Photo[]> {
+  const ownerId = useRef<string>(undefined);
+  return useJournalQuery(["photos-beside", id], async (tx) => {
+    ownerId.current = (await findPhoto(tx, id))?.ownerId ?? ownerId.current;
+    return ownerId.current === undefined ? undefined : listPhotos(tx, ownerId.current);
+  });
+}
+
 export function useCanPlay(ownerId: string): boolean {
   const store = useServices().photos;
-  return usePhotos(ownerId).data?.some(({ fileUri }) => store.exists(fileUri)) ?? false;
+  const query = useJournalQuery(["can-play", ownerId], async (tx) =>
+    (await listPhotos(tx, ownerId)).some(({ fileUri }) => store.exists(fileUri)),
+  );
+  return query.data ?? false;
 }
 
 export function useSlides(ownerId: string): JournalQuery<{ photos: Photo[]; seconds: number }> {
@@ -47,15 +60,22 @@ export function usePickPhotos(): (howMany: "one" | "several") => Promise<PickedP
 export function useAddPhotos(owner: PhotoOwner): {
   add: () => Promise<void>;
   progress: Progress | null;
+  /** How many photos have been picked since this screen opened. */
+  justAdded: number;
 } {
   const pick = usePickPhotos();
   const save = useAction(addPhotos);
   const [progress, setProgress] = useState<Progress | null>(null);
+  const [justAdded, setJustAdded] = useState(0);
+  useStayAwake(progress !== null);
 
   async function add(): Promise<void> {
-    await save(owner, await pick("several"), { onProgress: setProgress });
+    const picked = await pick("several");
+    if (picked.length === 0) return;
+    await save(owner, picked, { onProgress: setProgress });
+    setJustAdded((count) => count + picked.length);
     setProgress(null);
   }
 
-  return { add, progress };
+  return { add, progress, justAdded };
 }

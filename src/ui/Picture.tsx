@@ -28,6 +28,7 @@ export function Picture({
       contentFit={fit}
       cachePolicy="memory"
       enforceEarlyResizing={size === "thumbnail"}
+      draggable={false}
       style={StyleSheet.absoluteFill}
     />
   );

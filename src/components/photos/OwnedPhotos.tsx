@@ -18,13 +18,14 @@ interface Props extends PhotoOwner {
 /** A person's or an archive's photos, with the tile that adds more. */
 export function OwnedPhotos({ coverId, ...owner }: Props): ReactNode {
   const styles = useStyles();
-  const { add, progress } = useAddPhotos(owner);
+  const { add, progress, justAdded } = useAddPhotos(owner);
   return (
     <>
       <Loaded query={usePhotos(owner.ownerId)}>
         {(photos) => (
           <PhotoGrid
             photos={photos}
+            justAdded={justAdded}
             tileProps={({ id }) => ({ children: id === coverId && <Chip label="Cover" strong /> })}
           >
             <Touchable

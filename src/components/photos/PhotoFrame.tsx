@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { useNavigation } from "expo-router";
+import { type ReactNode, useEffect, useState } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { removePhoto } from "@/actions/photos/removePhoto";
 import type { PhotoFile } from "@/domain/photos";
@@ -8,41 +9,44 @@ import { useServices } from "@/state/ServicesProvider";
 import { space } from "@/theme/metrics";
 import { themedStyles } from "@/theme/themed";
 import { Icon } from "@/ui/Icon";
-import { Picture } from "@/ui/Picture";
+import { Picture, type PictureProps } from "@/ui/Picture";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 
-interface Props {
+interface Props extends Pick<PictureProps, "fit" | "size"> {
   photo: PhotoFile;
-  fit?: "contain";
   style: StyleProp<ViewStyle>;
   /** Lies over the picture. */
   children?: ReactNode;
 }
 
 /** A photo, or the placeholder if its file is gone. */
-export function PhotoFrame({ photo, fit, style, children }: Props): ReactNode {
-  const { photos } = useServices();
+export function PhotoFrame({ photo, fit, size = "full", style, children }: Props): ReactNode {
+  const uri = useServices().photos.uriOf(photo.fileUri);
+  const [failedUri, setFailedUri] = useState<string | null>(null);
   return (
     <View style={[useStyles().frame, style]}>
-      {photos.exists(photo.fileUri) ? (
+      {uri === failedUri ? (
+        <MissingPhoto id={photo.id} onRetry={() => setFailedUri(null)} />
+      ) : (
         <>
-          <Picture uri={photos.uriOf(photo.fileUri)} fit={fit} />
+          <Picture uri={uri} fit={fit} size={size} onError={() => setFailedUri(uri)} />
           {children}
         </>
-      ) : (
-        <MissingPhoto id={photo.id} />
       )}
     </View>
   );
 }
 
-function MissingPhoto({ id }: { id: string }): ReactNode {
+function MissingPhoto({ id, onRetry }: { id: string; onRetry: () => void }): ReactNode {
+  const navigation = useNavigation();
+  // A restore may have brought the file back since this screen was last in front.
+  useEffect(() => navigation.addListener("focus", onRetry), [navigation, onRetry]);
   const remove = useAction(removePhoto);
   const askAndRemove = useConfirmedDelete({
     verb: "Remove",
     noun: "photo",
-    consequence: "Its file is no longer on this phone. Its caption and date will go too.",
+    consequence: "Its file is missing or cannot be read. Its caption and date will go too.",
     action: () => remove(id),
   });
 
@@ -61,5 +65,10 @@ function MissingPhoto({ id }: { id: string }): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   frame: { overflow: "hidden", backgroundColor: colors.well },
-  missing: { ...StyleSheet.absoluteFill, alignItems: "center", padding: space.tiny },
+  missing: {
+    ...StyleSheet.absoluteFill,
+    alignItems: "center",
+    padding: space.tiny,
+    backgroundColor: colors.raised,
+  },
 }));

@@ -1,56 +1,74 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import type { Photo } from "@/domain/photos";
+import { StyleSheet, View, type ViewStyle } from "react-native";
+import { foldPhotos, GRID_COLUMNS, inEvenRows, inRowsOfFour } from "@/domain/photoGrid";
+import { type Photo, photoLabel } from "@/domain/photos";
 import { radius, space } from "@/theme/metrics";
 import { TextButton } from "@/ui/Button";
 import { Touchable, type TouchableProps } from "@/ui/Touchable";
 import { PhotoFrame } from "./PhotoFrame";
 
-const SHOWN_AT_FIRST = 7;
-const SHOWN_PER_STEP = 40;
+const CELLS_AT_FIRST = 2 * GRID_COLUMNS;
+const CELLS_PER_STEP = 10 * GRID_COLUMNS;
 
 interface Props {
   photos: Photo[];
   /** Changes what a tile does and shows. By default it opens the photo. */
   tileProps?: ((photo: Photo) => Partial<TouchableProps>) | undefined;
-  /** One more tile, after the photos. */
+  /** How many of the last photos are new. They are never folded away. */
+  justAdded?: number;
+  /** The tile that adds more. Without one, the photos widen to fill every row. */
   children?: ReactNode;
 }
 
-export function PhotoGrid({ photos, tileProps, children }: Props): ReactNode {
-  const [limit, setLimit] = useState(SHOWN_AT_FIRST);
-  const hidden = photos.length - limit;
+export function PhotoGrid({ photos, tileProps, justAdded = 0, children }: Props): ReactNode {
+  const [cells, setCells] = useState(children ? CELLS_AT_FIRST - 1 : CELLS_AT_FIRST);
+  const shown = foldPhotos(photos, cells, justAdded);
+  const more = foldPhotos(photos, cells + CELLS_PER_STEP, justAdded).length - shown.length;
+  const rows = children ? inRowsOfFour([...shown, null]) : inEvenRows(shown);
+
+  const tileOf = (photo: Photo): ReactNode => (
+    <PhotoFrame photo={photo} size="thumbnail" style={styles.tile}>
+      <Touchable
+        aria-label={photoLabel(photo, photos.indexOf(photo))}
+        onPress={() => router.navigate(`/photos/${photo.id}`)}
+        style={styles.overlay}
+        {...tileProps?.(photo)}
+      />
+    </PhotoFrame>
+  );
+
   return (
     <View>
       <View style={styles.grid}>
-        {photos.slice(0, limit).map((photo, index) => (
-          <View key={photo.id} style={styles.cell}>
-            <PhotoFrame photo={photo} style={styles.tile}>
-              <Touchable
-                aria-label={photo.caption || `Photo ${index + 1}`}
-                onPress={() => router.navigate(`/photos/${photo.id}`)}
-                style={styles.overlay}
-                {...tileProps?.(photo)}
-              />
-            </PhotoFrame>
+        {rows.map((row, index) => (
+          <View key={index} testID="photo-row" style={styles.row}>
+            {row.map((photo) => (
+              <View
+                key={photo?.id ?? "add"}
+                style={cellAmong(children ? GRID_COLUMNS : row.length)}
+              >
+                {photo ? tileOf(photo) : children}
+              </View>
+            ))}
           </View>
         ))}
-        {children && <View style={styles.cell}>{children}</View>}
       </View>
-      {hidden > 0 && (
-        <TextButton
-          label={`Show ${Math.min(hidden, SHOWN_PER_STEP)} more`}
-          onPress={() => setLimit(limit + SHOWN_PER_STEP)}
-        />
+      {more > 0 && (
+        <TextButton label={`Show ${more} more`} onPress={() => setCells(cells + CELLS_PER_STEP)} />
       )}
     </View>
   );
 }
 
+// A lone photo takes half the width, or it would rival the cover.
+function cellAmong(columns: number): ViewStyle {
+  return { width: `${100 / Math.max(columns, 2)}%`, aspectRatio: 1, padding: space.tiny };
+}
+
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", margin: -space.tiny },
-  cell: { width: "25%", aspectRatio: 1, padding: space.tiny },
+  grid: { margin: -space.tiny },
+  row: { flexDirection: "row" },
   tile: { flex: 1, borderRadius: radius.field },
   overlay: {
     ...StyleSheet.absoluteFill,

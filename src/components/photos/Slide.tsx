@@ -55,7 +55,7 @@ export function Slide({ uri, turn, isPlaying, durationMs, pansLeft }: Props): Re
 
   return (
     <Animated.View testID={`${turn}-slide`} style={[styles.slide, motion]}>
-      <Picture uri={uri} fit="contain" />
+      <Picture uri={uri} fit="contain" size="full" />
     </Animated.View>
   );
 }

@@ -19,7 +19,7 @@ import { Button, TextButton } from "@/ui/Button";
 import { FormText } from "@/ui/FormText";
 import { ScrollBody } from "@/ui/ScrollBody";
 
-export default function PhotoPage(): ReactNode {
+export default function EditPhoto(): ReactNode {
   return (
     <LoadedPage query={usePhoto(useRouteId())} noun="photo">
       {(photo) => <PhotoForm photo={photo} />}
@@ -42,7 +42,7 @@ function PhotoForm({ photo }: { photo: Photo }): ReactNode {
   }
 
   return (
-    <Page title="Photo">
+    <Page title="Edit photo">
       <ScrollBody footer={<Button label="Save" onPress={form.submit} />}>
         <PhotoFrame
           photo={photo}
