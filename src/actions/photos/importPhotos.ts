@@ -6,6 +6,7 @@ import { counted } from "@/domain/wording";
 import type { Services } from "@/services/services";
 import { commit } from "../commit";
 import { retriedLater } from "../retriedLater";
+import { beginDraft } from "../steps/settleDrafts";
 import { withPhotoFiles } from "./photoFiles";
 
 export interface ImportOptions {
@@ -49,9 +50,10 @@ async function importPhoto(
   try {
     const size = await services.photos.importImage(uri, fileUri);
     const row = { ...owner, ...size, id, fileUri, takenAt, createdAt: services.clock.now() };
-    await commit(services, async ({ tx }) => {
-      await insertPhotos(tx, [row]);
-      if (asCover) await updateCover(tx, owner, id);
+    await commit(services, async (change) => {
+      await insertPhotos(change.tx, [row]);
+      if (asCover) await updateCover(change.tx, owner, id);
+      if (owner.ownerType === "archive") await beginDraft(change, owner.ownerId);
     });
     return id;
   } catch (error) {
