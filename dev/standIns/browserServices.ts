@@ -1,10 +1,12 @@
 import { openDatabase } from "@/db/database";
 import { migrations } from "@/db/migrations";
+import { createCipher } from "@/platform/cipher";
 import { openSqliteDriver } from "@/platform/sqliteDriver";
 import { createErrorReporter } from "@/services/errorReporter";
 import type { Services } from "@/services/services";
 import { randomUUID } from "expo-crypto";
 import { browserPhotoLibrary, openBrowserPhotoStore } from "./browserPhotos";
+import { createBrowserPrinter } from "./browserPrinter";
 import { InputDatePicker } from "./InputDatePicker";
 import { createMemoryBackups } from "./memoryBackups";
 import { createMemoryCrashQueue } from "./memoryCrashQueue";
@@ -21,6 +23,9 @@ export async function createBrowserServices(): Promise<Omit<Services, "clock" | 
     backupFolders: createMemoryBackups(photos),
     crashQueue,
     errors: createErrorReporter(crashQueue),
+    // A browser's keys hold no native memory to release.
+    cipher: createCipher(() => {}),
+    printer: createBrowserPrinter(photos),
     authenticator: {
       isAvailable: async () => true,
       authenticate: async (reason) => window.confirm(reason),

@@ -6,7 +6,9 @@ import { InputDatePicker } from "./InputDatePicker";
 import { createMemoryBackups, type MemoryBackups } from "./memoryBackups";
 import { createMemoryCrashQueue } from "./memoryCrashQueue";
 import { createEmptyLibrary, createMemoryPhotoStore, type MemoryPhotoStore } from "./memoryPhotos";
+import { createMemoryPrinter, type MemoryPrinter } from "./memoryPrinter";
 import { createMemoryScheduler, type MemoryScheduler } from "./memoryScheduler";
+import { createNodeCipher } from "./nodeCipher";
 import { createQuietDevice } from "./quietDevice";
 import { readMigrations } from "./readMigrations";
 import { type MemoryDriver, openMemoryDriver } from "./sqlJsDriver";
@@ -18,6 +20,7 @@ export interface NodeServices extends Services {
   reminders: MemoryScheduler;
   photos: MemoryPhotoStore;
   backupFolders: MemoryBackups;
+  printer: MemoryPrinter;
 }
 
 /** A journal on real SQLite, empty or opened from its bytes, with a stand-in for everything else. */
@@ -38,6 +41,8 @@ export async function createNodeServices(
     photos,
     photoLibrary: createEmptyLibrary(),
     backupFolders: createMemoryBackups(photos),
+    cipher: createNodeCipher(),
+    printer: createMemoryPrinter(photos),
     authenticator: { isAvailable: async () => true, authenticate: async () => true },
     crashQueue,
     errors: createErrorReporter(crashQueue),

@@ -6,12 +6,14 @@ import { createErrorReporter } from "@/services/errorReporter";
 import type { Services } from "@/services/services";
 import { phoneAuthenticator } from "./authenticator";
 import { createBackupFolders } from "./backupFolders";
+import { createCipher } from "./cipher";
 import { createCrashQueue } from "./crashQueue";
 import { phoneDevice } from "./device";
 import { createReminderScheduler } from "./notifications";
 import { PhoneDatePicker } from "./PhoneDatePicker";
 import { phonePhotoLibrary } from "./photoLibrary";
 import { createPhotoStore } from "./photoStore";
+import { createPrinter } from "./printer";
 import { openSqliteDriver } from "./sqliteDriver";
 
 /** The real services. plugins/withPrivateData.js keeps the default folder out of cloud backups. */
@@ -27,6 +29,8 @@ export async function createPhoneServices(folderName = "journal"): Promise<Servi
     photos: createPhotoStore(folder),
     photoLibrary: phonePhotoLibrary,
     backupFolders: createBackupFolders(folder),
+    cipher: createCipher(),
+    printer: createPrinter(folder),
     authenticator: phoneAuthenticator,
     crashQueue,
     errors: createErrorReporter(crashQueue),

@@ -1,6 +1,7 @@
 import type { Database } from "@/db/database";
 import type { Authenticator } from "./authenticator";
 import type { BackupFolders } from "./backupFolders";
+import type { Cipher } from "./cipher";
 import type { Clock } from "./clock";
 import type { CrashQueue } from "./crashQueue";
 import type { DatePicker } from "./datePicker";
@@ -8,6 +9,7 @@ import type { Device } from "./device";
 import type { ErrorReporter } from "./errorReporter";
 import type { PhotoLibrary } from "./photoLibrary";
 import type { PhotoStore } from "./photoStore";
+import type { Printer } from "./printer";
 import type { ReminderScheduler } from "./reminderScheduler";
 
 /** All that the app needs from outside itself. An entry point builds it and hands it in. */
@@ -19,6 +21,8 @@ export interface Services {
   photos: PhotoStore;
   photoLibrary: PhotoLibrary;
   backupFolders: BackupFolders;
+  cipher: Cipher;
+  printer: Printer;
   authenticator: Authenticator;
   crashQueue: CrashQueue;
   errors: ErrorReporter;
