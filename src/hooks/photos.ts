@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useRef, useState } from "react";
 import { addPhotos } from "@/actions/photos/addPhotos";
-import { pickPhotos } from "@/actions/photos/pickPhotos";
+import { pickPhotos, requestPhotoAccess } from "@/actions/photos/pickPhotos";
 import { findPhoto, listPhotos } from "@/db/photos";
 import { readSettings } from "@/db/settings";
 import type { Photo, PhotoOwner, PickedPhoto } from "@/domain/photos";
@@ -47,13 +47,18 @@ export function useSlides(ownerId: string): JournalQuery<{ photos: Photo[]; seco
 
 /** Opens the phone's library, or the page that explains why it cannot be opened. */
 export function usePickPhotos(): (howMany: "one" | "several") => Promise<PickedPhoto[]> {
+  const requestAccess = useAction(requestPhotoAccess);
   const pick = useAction(pickPhotos);
   return async (howMany) => {
-    const outcome = await onSystemScreen(() => pick(howMany));
-    if (!outcome.ok) return [];
-    if (outcome.value !== "denied") return outcome.value;
-    router.navigate("/photo-access");
-    return [];
+    // On Android the question and the picker are a trip to the background each.
+    const access = await onSystemScreen(() => requestAccess());
+    if (!access.ok) return [];
+    if (!access.value) {
+      router.navigate("/photo-access");
+      return [];
+    }
+    const picked = await onSystemScreen(() => pick(howMany));
+    return picked.ok ? picked.value : [];
   };
 }
 

@@ -2,12 +2,15 @@ import { Refusal } from "@/domain/failures";
 import type { PickedPhoto } from "@/domain/photos";
 import type { Services } from "@/services/services";
 
+export function requestPhotoAccess({ photoLibrary }: Services): Promise<boolean> {
+  return photoLibrary.requestAccess();
+}
+
 /** Opens the phone's library. */
 export async function pickPhotos(
   { photoLibrary }: Services,
   howMany: "one" | "several",
-): Promise<PickedPhoto[] | "denied"> {
-  if (!(await photoLibrary.requestAccess())) return "denied";
+): Promise<PickedPhoto[]> {
   try {
     return await photoLibrary.pick(howMany);
   } catch (cause) {
