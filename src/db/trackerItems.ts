@@ -1,51 +1,76 @@
-import { and, desc, eq, getTableColumns, gte, isNull, sql } from "drizzle-orm";
-import type { TrackerItem, TrackerKind } from "@/domain/trackers";
+import { and, desc, eq, getTableColumns, gte, type SQL, sql } from "drizzle-orm";
+import type { ItemState } from "@/domain/itemState";
+import type { ListedItem, TrackerItem, TrackerKind } from "@/domain/trackers";
 import type { Tx } from "./database";
 import { insertRows } from "./insertRows";
 import { isAmong } from "./isAmong";
+import { itemIs } from "./itemState";
 import { trackerItems, trackers } from "./schema";
 
-export function listItems(tx: Tx, trackerId: string): Promise<TrackerItem[]> {
+const NOTE_START_LENGTH = 200;
+
+export function listItems(tx: Tx, trackerId: string): Promise<ListedItem[]> {
+  const { id, text, plannedOn, doneOn, outcome, letGoOn, letGoReason } = trackerItems;
+  const noteStart = sql<string>`substr(private_note, 1, ${NOTE_START_LENGTH})`;
   return tx
-    .select()
+    .select({ id, text, plannedOn, doneOn, outcome, letGoOn, letGoReason, noteStart })
     .from(trackerItems)
     .where(eq(trackerItems.trackerId, trackerId))
     .orderBy(trackerItems.position);
 }
 
-type ItemOfKind = TrackerItem & { kind: TrackerKind };
+type ItemOfKind = TrackerItem & { kind: TrackerKind; isForNextTime: boolean };
 
-/** The items in all of a person's trackers. */
-export function listItemsFor(tx: Tx, personId: string): Promise<ItemOfKind[]> {
+/** The items in all of a person's trackers, or only those in one state. */
+export function listItemsFor(tx: Tx, personId: string, state?: ItemState): Promise<ItemOfKind[]> {
+  const { kind, isForNextTime } = trackers;
   return tx
-    .select({ ...getTableColumns(trackerItems), kind: trackers.kind })
+    .select({ ...getTableColumns(trackerItems), kind, isForNextTime })
     .from(trackers)
     .innerJoin(trackerItems, eq(trackerItems.trackerId, trackers.id))
-    .where(eq(trackers.personId, personId))
-    .orderBy(desc(trackers.createdAt), trackers.id, trackerItems.position);
+    .where(and(eq(trackers.personId, personId), state && itemIs(state)))
+    .orderBy(desc(isForNextTime), desc(trackers.createdAt), trackers.id, trackerItems.position);
 }
 
-export async function listOpenItemsFor(tx: Tx, personId: string): Promise<ItemOfKind[]> {
-  return (await listItemsFor(tx, personId)).filter((item) => item.doneAt === null);
+export function listOpenItemsFor(tx: Tx, personId: string): Promise<ItemOfKind[]> {
+  return listItemsFor(tx, personId, "open");
 }
 
-export async function countOpenItems(tx: Tx): Promise<number> {
-  return await tx.$count(trackerItems, isNull(trackerItems.doneAt));
+/** How many items were ticked in these contacts, and still follow their day. */
+export async function countTickedIn(tx: Tx, contactIds: readonly string[]): Promise<number> {
+  return await tx.$count(trackerItems, isAmong(trackerItems.contactId, contactIds));
 }
 
 export function findItem(tx: Tx, id: string): Promise<TrackerItem | undefined> {
   return tx.select().from(trackerItems).where(eq(trackerItems.id, id)).get();
 }
 
-export async function updateItems(
-  tx: Tx,
-  ids: string[],
-  changes: Partial<TrackerItem>,
-): Promise<void> {
-  await tx.update(trackerItems).set(changes).where(isAmong(trackerItems.id, ids));
+type Changes = Partial<TrackerItem>;
+type Changed = Promise<Pick<TrackerItem, "id" | "trackerId" | "letGoReason">[]>;
+
+function updateWhere(tx: Tx, where: SQL | undefined, changes: Changes): Changed {
+  const { id, trackerId, letGoReason } = trackerItems;
+  return tx
+    .update(trackerItems)
+    .set(changes)
+    .where(where)
+    .returning({ id, trackerId, letGoReason });
 }
 
-export function appendItems(tx: Tx, items: TrackerItem[]): Promise<void> {
+/** Changes these items, or only those of them that are in one state. */
+export function updateItems(tx: Tx, ids: string[], changes: Changes, state?: ItemState): Changed {
+  return updateWhere(tx, and(isAmong(trackerItems.id, ids), state && itemIs(state)), changes);
+}
+
+export function updateOpenItems(tx: Tx, trackerId: string, changes: Changes): Changed {
+  return updateWhere(tx, and(eq(trackerItems.trackerId, trackerId), itemIs("open")), changes);
+}
+
+export function updateTickedIn(tx: Tx, contactIds: readonly string[], changes: Changes): Changed {
+  return updateWhere(tx, isAmong(trackerItems.contactId, contactIds), changes);
+}
+
+export function insertItems(tx: Tx, items: TrackerItem[]): Promise<void> {
   return insertRows(tx, trackerItems, items);
 }
 

@@ -1,40 +1,71 @@
-import { count, desc, eq, inArray, type SQL, sql } from "drizzle-orm";
-import type { Tracker, TrackerCount, TrackerKind, TrackerWithItems } from "@/domain/trackers";
+import { and, count, desc, eq, inArray, type SQL, sql } from "drizzle-orm";
+import type { ItemState } from "@/domain/itemState";
+import type {
+  Completion,
+  Tracker,
+  TrackerCount,
+  TrackerKind,
+  TrackerStatus,
+  TrackerWithItems,
+} from "@/domain/trackers";
 import type { Tx } from "./database";
+import { itemIs } from "./itemState";
 import type { Page } from "./page";
+import { atRest, notAtRest } from "./rest";
 import { people, trackers } from "./schema";
 import { listItems } from "./trackerItems";
 
 type NewTracker = typeof trackers.$inferInsert;
 
-/** Those in progress first, and the newest first. */
+const itsPerson = eq(people.id, trackers.personId);
+const itsItems = sql`from tracker_items where tracker_id = trackers.id`;
+const hasOpenItem = sql`exists (select 1 ${itsItems} and ${itemIs("open")})`;
+const countOf = (state: ItemState): SQL<number> =>
+  sql`(select count(*) ${itsItems} and ${itemIs(state)})`;
+
+const status = sql<TrackerStatus>`(case
+  when trackers.completed_at is not null then 'complete'
+  when exists (select 1 ${itsItems}) and not ${hasOpenItem} then 'closed'
+  else 'inProgress'
+end)`;
+
+/** In progress, complete, closed, and then those of people at rest. In each, the newest first. */
 const ORDER = [
-  sql`${trackers.completedAt} desc nulls first`,
+  atRest,
+  sql`case ${status} when 'inProgress' then 1 when 'complete' then 2 else 3 end`,
+  desc(trackers.completedAt),
   desc(trackers.createdAt),
   trackers.id,
 ];
 
-const progress = {
-  total: sql<number>`(select count(*) from tracker_items where tracker_id = trackers.id)`,
-  done: sql<number>`(select count(done_at) from tracker_items where tracker_id = trackers.id)`,
-  lastDoneAt: sql`(select max(done_at) from tracker_items where tracker_id = trackers.id)`.mapWith(
-    trackers.completedAt,
-  ),
-  lastDoneOn: sql<
-    number | null
-  >`(select max(done_on) from tracker_items where tracker_id = trackers.id)`,
+const completionColumns = {
+  title: trackers.title,
+  kind: trackers.kind,
+  isForNextTime: trackers.isForNextTime,
+  isAtRest: sql`${atRest}`.mapWith(Boolean),
+  letGo: countOf("letGo"),
+};
+
+const trackerColumns = {
+  ...completionColumns,
+  id: trackers.id,
+  personId: trackers.personId,
+  personName: people.name,
+  status,
+  done: countOf("done"),
+  total: sql<number>`${countOf("done")} + ${countOf("open")}`,
+  lastDoneOn: sql<number | null>`(select max(done_on) ${itsItems})`,
   nextItem: sql`(
-    select json_object('id', id, 'text', text) from tracker_items
-    where tracker_id = trackers.id and done_at is null order by position limit 1
+    select json_object('id', id, 'text', text) ${itsItems} and ${itemIs("open")}
+    order by position limit 1
   )`.mapWith((json: string) => JSON.parse(json) as Tracker["nextItem"]),
 };
 
 function selectTrackers(tx: Tx, where: SQL | undefined): Promise<Tracker[]> {
-  const { id, title, kind, personId, completedAt } = trackers;
   return tx
-    .select({ id, title, kind, personId, completedAt, personName: people.name, ...progress })
+    .select(trackerColumns)
     .from(trackers)
-    .leftJoin(people, eq(people.id, personId))
+    .leftJoin(people, itsPerson)
     .where(where)
     .orderBy(...ORDER);
 }
@@ -48,6 +79,7 @@ export function listTrackerPage(tx: Tx, page: Page, kind?: TrackerKind): Promise
   const ids = tx
     .select({ id: trackers.id })
     .from(trackers)
+    .leftJoin(people, itsPerson)
     .where(kind && eq(trackers.kind, kind))
     .orderBy(...ORDER)
     .limit(page.limit)
@@ -55,18 +87,37 @@ export function listTrackerPage(tx: Tx, page: Page, kind?: TrackerKind): Promise
   return selectTrackers(tx, inArray(trackers.id, ids));
 }
 
-/** A kind with no trackers is left out. */
+/** The trackers of people at rest count in no figure. */
 export function countTrackers(tx: Tx): Promise<TrackerCount[]> {
-  const complete = count(trackers.completedAt);
   return tx
-    .select({ kind: trackers.kind, complete, inProgress: sql<number>`count(*) - ${complete}` })
+    .select({
+      kind: trackers.kind,
+      status,
+      trackers: count(),
+      openItems: sql<number>`sum(${countOf("open")})`,
+    })
     .from(trackers)
-    .groupBy(trackers.kind);
+    .leftJoin(people, itsPerson)
+    .where(notAtRest)
+    .groupBy(trackers.kind, status);
+}
+
+export async function hasTrackers(tx: Tx): Promise<boolean> {
+  return (await tx.select({ id: trackers.id }).from(trackers).limit(1)).length > 0;
 }
 
 export async function findTracker(tx: Tx, id: string): Promise<Tracker | undefined> {
   const [tracker] = await selectTrackers(tx, eq(trackers.id, id));
   return tracker;
+}
+
+export async function findNextTimeTrackerId(tx: Tx, personId: string): Promise<string | undefined> {
+  const tracker = await tx
+    .select({ id: trackers.id })
+    .from(trackers)
+    .where(and(eq(trackers.personId, personId), eq(trackers.isForNextTime, true)))
+    .get();
+  return tracker?.id;
 }
 
 export async function findTrackerWithItems(
@@ -75,6 +126,26 @@ export async function findTrackerWithItems(
 ): Promise<TrackerWithItems | undefined> {
   const tracker = await findTracker(tx, id);
   return tracker && { ...tracker, items: await listItems(tx, id) };
+}
+
+interface CompletionCheck extends Completion {
+  storedAt: Date | null;
+  /** When its items say that it became complete: at its latest tick, once none is open. */
+  dueAt: Date | null;
+}
+
+export function checkCompletion(tx: Tx, id: string): Promise<CompletionCheck | undefined> {
+  const dueAt = sql`case when not ${hasOpenItem} then (select max(done_at) ${itsItems}) end`;
+  return tx
+    .select({
+      ...completionColumns,
+      storedAt: trackers.completedAt,
+      dueAt: dueAt.mapWith(trackers.completedAt),
+    })
+    .from(trackers)
+    .leftJoin(people, itsPerson)
+    .where(eq(trackers.id, id))
+    .get();
 }
 
 export async function insertTracker(tx: Tx, tracker: NewTracker): Promise<void> {

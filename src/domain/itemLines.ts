@@ -1,28 +1,32 @@
 import { z } from "zod";
+import { type ListLine, withoutEmphasis, withoutMarks } from "./listMarks";
+import { withoutNumbering } from "./listNumbers";
 import { countCharacters, tidyLine, tidyText } from "./text";
-import { ITEM_TEXT_LIMIT } from "./trackers";
-import { counted } from "./wording";
+import { countItems, ITEM_TEXT_LIMIT, type Tracker, TRACKER_ITEMS_LIMIT } from "./trackers";
+import { counted, formatNumber } from "./wording";
 
-// A dash, star or number marks a list only before a space: "-5 degrees" and "3.5 km" are text.
-const SYMBOL_BULLET = /^[•‣◦⁃∙·▪●○■□☐☑☒✓✔\uF0B7]\uFE0F?\s*/;
-const TYPED_BULLET = /^(?:[-*+–—]|\(?\d{1,3}[.)])(?:\s+|$)/;
-const TICK_BOX = /^\[[ xX]?\](?:\s+|$)/;
+const PASTE_LIMIT = 100_000;
+const SAYS_SOMETHING = /[\p{L}\p{N}\p{Extended_Pictographic}\u{1F1E6}-\u{1F1FF}]/u;
 
-// Chat apps pad their bullets with word joiners and direction marks.
-const PADDING = /\u2060|^[\s\u200B-\u200F]+/g;
-
-function withoutBullet(line: string): string {
-  const text = tidyLine(line.replace(PADDING, ""));
-  return tidyLine(text.replace(SYMBOL_BULLET, "").replace(TYPED_BULLET, "").replace(TICK_BOX, ""));
+function readLines(typed: string): ListLine[] {
+  const lines = tidyText(typed)
+    .split("\n")
+    .map((text) => withoutMarks({ text, isDone: false }));
+  // Marks are taken off twice, because a box can also follow a number: "1. [x] Call".
+  return withoutNumbering(lines)
+    .map(withoutMarks)
+    .map(({ text, isDone }) => ({ text: tidyLine(withoutEmphasis(text.trim())), isDone }))
+    .filter(({ text }) => SAYS_SOMETHING.test(text));
 }
 
 /** Turns typed or pasted text into one item for each line. */
-export const itemLinesSchema: z.ZodType<string[], string> = z
+export const itemLinesSchema: z.ZodType<ListLine[], string> = z
   .string()
-  .transform((typed) => tidyText(typed).split("\n").map(withoutBullet).filter(Boolean))
+  .max(PASTE_LIMIT, "That is too much to add at once. Paste a shorter list.")
+  .transform(readLines)
   .superRefine((lines, context) => {
     if (lines.length === 0) context.addIssue("Write something to add.");
-    const tooLong = lines.find((line) => countCharacters(line) > ITEM_TEXT_LIMIT);
+    const tooLong = lines.find(({ text }) => countCharacters(text) > ITEM_TEXT_LIMIT)?.text;
     if (tooLong === undefined) return;
     const start = Array.from(tooLong).slice(0, 24).join("");
     const excess = counted(countCharacters(tooLong) - ITEM_TEXT_LIMIT, "character");
@@ -30,3 +34,12 @@ export const itemLinesSchema: z.ZodType<string[], string> = z
       `“${start}…” is ${excess} over the limit of ${ITEM_TEXT_LIMIT}. Shorten or split it.`,
     );
   });
+
+/** Says why, if this many more items do not fit into a tracker. */
+export function findLackOfRoom(tracker: Tracker, added: number): string | undefined {
+  const room = TRACKER_ITEMS_LIMIT - countItems(tracker);
+  if (added <= room) return undefined;
+  const limit = `A tracker holds ${counted(TRACKER_ITEMS_LIMIT, "item")}`;
+  if (room <= 0) return `${limit}, and “${tracker.title}” is full. Delete some to add more.`;
+  return `${limit}. There is room for ${formatNumber(room)} more, and this list has ${formatNumber(added)}.`;
+}

@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { type Day, pastDaySchema } from "./days";
-import { optionalLine, requiredLine } from "./text";
-import { formatShortDate } from "./wording";
+import { longText, optionalLine, requiredLine } from "./text";
 
 export const TRACKER_KINDS = ["words", "experiences"] as const;
 export type TrackerKind = (typeof TRACKER_KINDS)[number];
@@ -24,9 +23,12 @@ export const itemStarters: Record<TrackerKind, string[]> = {
 };
 
 export const TRACKER_TITLE_LIMIT = 80;
+export const TRACKER_ITEMS_LIMIT = 1000;
 export const ITEM_TEXT_LIMIT = 280;
 export const ITEM_OUTCOME_LIMIT = 280;
 export const PRIVATE_NOTE_LIMIT = 2000;
+const STORED_NOTE_LIMIT = 100_000;
+const DAYS_IN_CENTURY = 36_525;
 
 export interface TrackerDetails {
   title: string;
@@ -34,51 +36,87 @@ export interface TrackerDetails {
   personId: string | null;
 }
 
+/** A tracker is closed when every one of its items has been let go. */
+export type TrackerStatus = "inProgress" | "complete" | "closed";
+
+// This and `ListedItem` hold no `Date`. A row that is read again unchanged then stays the same
+// object in the query cache, and is not drawn again.
 export interface Tracker extends TrackerDetails {
   id: string;
   personName: string | null;
-  completedAt: Date | null;
-  lastDoneAt: Date | null;
+  isAtRest: boolean;
+  isForNextTime: boolean;
+  status: TrackerStatus;
   lastDoneOn: Day | null;
   done: number;
+  /** The items that are open or done. */
   total: number;
+  letGo: number;
   nextItem: Pick<TrackerItem, "id" | "text"> | null;
 }
 
 export interface TrackerCount {
   kind: TrackerKind;
-  inProgress: number;
-  complete: number;
+  status: TrackerStatus;
+  trackers: number;
+  openItems: number;
 }
 
 export interface TrackerWithItems extends Tracker {
-  items: TrackerItem[];
+  items: ListedItem[];
 }
 
 export interface ItemDetails {
   text: string;
+  /** The day that the user picked for it. */
+  plannedOn: Day | null;
   doneOn: Day | null;
   /** A line about how it went. */
   outcome: string;
+  letGoReason: string;
 }
 
-export interface TrackerItem extends ItemDetails {
+/** All that ticking, unticking and letting go change, and so all that their Undo puts back. */
+export interface Standing {
+  doneAt: Date | null;
+  doneOn: Day | null;
+  /** The contact in which it was ticked. */
+  contactId: string | null;
+  letGoOn: Day | null;
+}
+
+export const OPEN: Standing = { doneAt: null, doneOn: null, contactId: null, letGoOn: null };
+
+export interface TrackerItem extends ItemDetails, Standing {
   id: string;
   trackerId: string;
   /** Counts from 0, with no gaps. */
   position: number;
-  doneAt: Date | null;
-  /** The contact in which it was ticked. */
-  contactId: string | null;
+  privateNote: string;
   createdAt: Date;
 }
 
-/** A tracker that has just become complete. */
-export interface Completion {
-  title: string;
-  kind: TrackerKind;
-  inFarewell: boolean;
+export interface ListedItem extends ItemDetails {
+  id: string;
+  letGoOn: Day | null;
+  /** As much of the private note as a row has room for. */
+  noteStart: string;
 }
+
+/** An open item, for a list outside its tracker. */
+export interface WaitingItem extends Pick<TrackerItem, "id" | "text" | "plannedOn"> {
+  trackerTitle: string;
+  kind: TrackerKind;
+  personId: string | null;
+  personName: string | null;
+}
+
+export interface ComingItem extends WaitingItem {
+  plannedOn: Day;
+}
+
+/** A tracker that has just become complete. */
+export type Completion = Pick<Tracker, "title" | "kind" | "isAtRest" | "isForNextTime" | "letGo">;
 
 export const trackerSchema = z.object({
   title: requiredLine(TRACKER_TITLE_LIMIT, "Enter a title."),
@@ -91,36 +129,50 @@ export const itemFields = z.object({
   outcome: optionalLine(ITEM_OUTCOME_LIMIT),
 });
 
-export function itemSchema(
+export const letGoSchema = z.object({ letGoReason: optionalLine(ITEM_OUTCOME_LIMIT) });
+
+export const privateNoteSchema = longText(PRIVATE_NOTE_LIMIT);
+
+/** A note is saved as it is typed, also while it is over its limit. Backups take all of it. */
+export const storedNoteSchema = longText(STORED_NOTE_LIMIT);
+
+/** Today or later, or none. A saved day stays valid once it has passed. */
+export function plannedDaySchema(
   today: Day,
-  savedDoneOn: Day | null,
-): z.ZodType<ItemDetails, ItemDetails> {
-  return itemFields.extend({ doneOn: pastDaySchema(today, savedDoneOn).nullable() });
+  saved: Day | null = null,
+): z.ZodType<Day | null, Day | null> {
+  return z
+    .int("Choose a date.")
+    .refine((day) => day >= today || day === saved, "Choose today or a later day.")
+    .refine((day) => day <= today + DAYS_IN_CENTURY || day === saved, "Choose a nearer day.")
+    .nullable();
 }
 
-export function isComplete({ done, total }: Pick<Tracker, "done" | "total">): boolean {
-  return total > 0 && done === total;
+export function itemSchema(today: Day, saved: ItemDetails): z.ZodType<ItemDetails, ItemDetails> {
+  return itemFields.extend({
+    plannedOn: plannedDaySchema(today, saved.plannedOn),
+    doneOn: pastDaySchema(today, saved.doneOn).nullable(),
+    ...letGoSchema.shape,
+  });
 }
 
-export function completionMessage({ title, kind, inFarewell }: Completion): string {
-  if (inFarewell) return `“${title}” is complete. It will be kept here.`;
+/** How many items it has, with those that were let go. */
+export function countItems({ total, letGo }: Tracker): number {
+  return total + letGo;
+}
+
+export function completionMessage(tracker: Completion): string {
+  return `“${tracker.title}” is complete. ${closingWords(tracker)}`;
+}
+
+function closingWords({ kind, isAtRest, isForNextTime, letGo }: Completion): string {
+  if (isAtRest) return "It will be kept here.";
+  if (isForNextTime || letGo > 0) return "Nothing in it is waiting now.";
   const praise = kind === "words" ? "You said everything you meant to." : "You shared every one.";
-  return `“${title}” is complete. ${praise} Well done.`;
+  return `${praise} Well done.`;
 }
 
 /** "Words to share · Maya" */
 export function trackerContext({ kind, personName }: Tracker): string {
   return [trackerKindLabels[kind], personName].filter(Boolean).join(" · ");
-}
-
-/** "Said on Dec 2 · She laughed", or null for an open item. */
-export function doneLine(
-  kind: TrackerKind,
-  { doneOn, outcome }: ItemDetails,
-  today: Day,
-): string | null {
-  if (doneOn === null) return null;
-  return [`${doneLabels[kind]} on ${formatShortDate(doneOn, today)}`, outcome]
-    .filter(Boolean)
-    .join(" · ");
 }

@@ -1,17 +1,18 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { deleteItem } from "@/actions/trackers/deleteItem";
 import { moveItem } from "@/actions/trackers/moveItem";
-import { tickItem } from "@/actions/trackers/tickItem";
 import { undoDeleteItem } from "@/actions/trackers/undoDeleteItem";
 import { findItem, listOpenItemsFor } from "@/db/trackerItems";
 import { findTracker } from "@/db/trackers";
-import {
-  completionMessage,
-  type Tracker,
-  type TrackerItem,
-  type TrackerWithItems,
+import { listComingUp, listNextTimeItems } from "@/db/waitingItems";
+import { dayOf } from "@/domain/days";
+import type {
+  ComingItem,
+  Tracker,
+  TrackerItem,
+  TrackerWithItems,
+  WaitingItem,
 } from "@/domain/trackers";
-import { useServices } from "@/state/ServicesProvider";
 import { showToast } from "@/state/toast";
 import { trackerKey } from "./trackers";
 import { useAction } from "./useAction";
@@ -36,14 +37,14 @@ export function useUnsaidWords(personId: string): JournalQuery<string[]> {
   });
 }
 
-export function useTickItem(): (itemId: string, isDone: boolean) => Promise<void> {
-  const { device } = useServices();
-  const tick = useAction(tickItem);
-  return async (itemId, isDone) => {
-    if (isDone) device.lightHaptic();
-    const outcome = await tick(itemId, isDone);
-    if (outcome.ok && outcome.value) showToast(completionMessage(outcome.value));
-  };
+export function useComingUp(): JournalQuery<ComingItem[]> {
+  return useJournalQuery(["coming-items"], (tx, now) => listComingUp(tx, dayOf(now)));
+}
+
+export function useNextTimeItems(personId: string): JournalQuery<WaitingItem[]> {
+  return useJournalQuery(["next-time-items", personId], (tx, now) =>
+    listNextTimeItems(tx, personId, dayOf(now)),
+  );
 }
 
 /** Shows the new order before it is saved, so that a dropped item does not jump back first. */

@@ -1,16 +1,21 @@
-import { countOpenItems } from "@/db/trackerItems";
-import { countTrackers, findTrackerWithItems, listTrackerPage, listTrackers } from "@/db/trackers";
+import {
+  countTrackers,
+  findTrackerWithItems,
+  hasTrackers,
+  listTrackerPage,
+  listTrackers,
+} from "@/db/trackers";
 import type { Tracker, TrackerCount, TrackerKind, TrackerWithItems } from "@/domain/trackers";
 import { type JournalPages, useJournalPages } from "./useJournalPages";
 import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
 
 export const trackerKey = (id: string): string[] => ["tracker", id];
 
-export function useTrackerCounts(): JournalQuery<{ byKind: TrackerCount[]; openItems: number }> {
-  return useJournalQuery(["tracker-counts"], async (tx) => ({
-    byKind: await countTrackers(tx),
-    openItems: await countOpenItems(tx),
-  }));
+export function useTrackerCounts(): JournalQuery<{ counts: TrackerCount[]; hasAny: boolean }> {
+  return useJournalQuery(["tracker-counts"], async (tx) => {
+    const counts = await countTrackers(tx);
+    return { counts, hasAny: counts.length > 0 || (await hasTrackers(tx)) };
+  });
 }
 
 export function useTrackerPages(kind: TrackerKind | undefined): JournalPages<Tracker> {

@@ -2,11 +2,10 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { Loaded } from "@/components/common/Loaded";
 import { TrackerList } from "@/components/trackers/TrackerList";
-import { trackerKindLabels, trackerKindMeanings } from "@/domain/trackers";
+import { type TrackerKind, trackerKindLabels, trackerKindMeanings } from "@/domain/trackers";
 import { counted } from "@/domain/wording";
 import { useTrackerCounts } from "@/hooks/trackers";
 import { Button } from "@/ui/Button";
-import { FloatingAdd } from "@/ui/FloatingAdd";
 import { IconTile } from "@/ui/Icon";
 import { Column } from "@/ui/Layout";
 import { ListRow } from "@/ui/ListRow";
@@ -14,21 +13,23 @@ import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { TabBody } from "@/ui/TabBody";
 
-const create = (): void => router.navigate("/trackers/new");
+function create(kind: TrackerKind = "words"): void {
+  router.navigate({ pathname: "/trackers/new", params: { kind } });
+}
 
 export default function TrackersTab(): ReactNode {
   const query = useTrackerCounts();
-  const hasTrackers = Boolean(query.data?.byKind.length);
-  const open = query.data?.openItems;
+  const open = query.data?.counts.reduce((sum, { openItems }) => sum + openItems, 0);
   return (
     <Screen
       overline={open ? `${counted(open, "thing")} still ahead` : "To say and to share"}
       title="Trackers"
     >
       <Loaded query={query}>
-        {({ byKind }) => (hasTrackers ? <TrackerList counts={byKind} /> : <NoTrackers />)}
+        {({ counts, hasAny }) =>
+          hasAny ? <TrackerList counts={counts} onCreate={create} /> : <NoTrackers />
+        }
       </Loaded>
-      {hasTrackers && <FloatingAdd label="New tracker" onPress={create} />}
     </Screen>
   );
 }
@@ -53,7 +54,7 @@ function NoTrackers(): ReactNode {
             detail={trackerKindMeanings.experiences}
           />
         </Column>
-        <Button label="New tracker" icon="add" onPress={create} />
+        <Button label="New tracker" icon="add" onPress={() => create()} />
       </Notice>
     </TabBody>
   );

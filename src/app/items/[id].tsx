@@ -1,93 +1,74 @@
-import type { ReactNode } from "react";
-import { Controller } from "react-hook-form";
+import { useLocalSearchParams } from "expo-router";
+import { type ReactNode, useRef, useState } from "react";
 import { editItem } from "@/actions/trackers/editItem";
-import { moveItem } from "@/actions/trackers/moveItem";
-import { DayField } from "@/components/common/DayField";
 import { LoadedPage } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
-import { doneLabels, itemSchema, type Tracker, type TrackerItem } from "@/domain/trackers";
+import { ItemPlace } from "@/components/trackers/ItemPlace";
+import { type NoteEditor, PrivateNoteField } from "@/components/trackers/PrivateNoteField";
+import { StandingButtons } from "@/components/trackers/StandingButtons";
+import { StandingFields } from "@/components/trackers/StandingFields";
+import { itemFormSchema } from "@/domain/itemForm";
+import { dotted, itemTitle } from "@/domain/itemWording";
+import { countItems, type Tracker, type TrackerItem } from "@/domain/trackers";
 import { goBack, useRouteId } from "@/hooks/navigation";
 import { useDeleteItem, useItem } from "@/hooks/trackerItems";
 import { useAction } from "@/hooks/useAction";
 import { useEditorForm } from "@/hooks/useEditorForm";
 import { useToday } from "@/state/now";
 import { Button } from "@/ui/Button";
+import { revealFirstError } from "@/ui/errorReveal";
 import { FormText } from "@/ui/FormText";
-import { Row } from "@/ui/Layout";
 import { ScrollBody } from "@/ui/ScrollBody";
-import { Section } from "@/ui/Section";
 
-export default function EditItem(): ReactNode {
+export default function ItemPage(): ReactNode {
   return (
     <LoadedPage query={useItem(useRouteId())} noun="item">
-      {(found) => <EditItemForm {...found} />}
+      {(found) => <ItemForm {...found} />}
     </LoadedPage>
   );
 }
 
-function EditItemForm({ item, tracker }: { item: TrackerItem; tracker: Tracker }): ReactNode {
-  const { id, position } = item;
+function ItemForm({ item, tracker }: { item: TrackerItem; tracker: Tracker }): ReactNode {
+  const { id, text, plannedOn, outcome, letGoReason } = item;
+  const { focus } = useLocalSearchParams<{ focus?: string }>();
   const saveChanges = useAction(editItem);
-  const move = useAction(moveItem);
   const deleteItem = useDeleteItem();
+  const note = useRef<NoteEditor>(null);
+  const [isNoteUnsaved, setIsNoteUnsaved] = useState(false);
   const form = useEditorForm({
-    schema: itemSchema(useToday(), item.doneOn),
-    initial: item,
-    save: (details) => saveChanges(id, details),
+    schema: itemFormSchema(useToday(), item),
+    initial: { text, plannedOn, doneOn: null, outcome, letGoReason },
+    save: (changes) => saveChanges(id, changes),
+    hasOtherChanges: isNoteUnsaved,
   });
 
+  async function save(): Promise<void> {
+    if (await note.current?.settle()) await form.submit();
+    else revealFirstError();
+  }
+
   async function deleteAndLeave(): Promise<void> {
+    // So that Undo brings back all of the note.
+    await note.current?.settle();
     if (await deleteItem(id)) form.leave(goBack);
   }
 
   return (
-    <Page overline={tracker.title} title="Edit item">
-      <ScrollBody footer={<Button label="Save" onPress={form.submit} />}>
+    <Page
+      overline={dotted(tracker.personName, tracker.title)}
+      title={itemTitle(tracker.kind, item)}
+    >
+      <ScrollBody footer={<Button label="Save" onPress={save} />}>
         <FormText control={form.control} name="text" label="Item" multiline />
-        {item.doneOn !== null && (
-          <>
-            <Controller
-              control={form.control}
-              name="doneOn"
-              render={({ field, fieldState }) => (
-                <DayField
-                  label={`${doneLabels[tracker.kind]} on`}
-                  value={field.value}
-                  error={fieldState.error?.message}
-                  onChange={field.onChange}
-                />
-              )}
-            />
-            <FormText
-              control={form.control}
-              name="outcome"
-              label="How it went"
-              placeholder="A line to remember it by"
-            />
-          </>
-        )}
-        <Section title={`Place ${position + 1} of ${tracker.total}`}>
-          <Row gap="small" wrap>
-            <Button
-              label="Move up"
-              icon="arrow-up"
-              emphasis="quiet"
-              grow
-              repeats
-              disabled={position === 0}
-              onPress={() => move(id, position - 1)}
-            />
-            <Button
-              label="Move down"
-              icon="arrow-down"
-              emphasis="quiet"
-              grow
-              repeats
-              disabled={position === tracker.total - 1}
-              onPress={() => move(id, position + 1)}
-            />
-          </Row>
-        </Section>
+        <StandingButtons item={item} kind={tracker.kind} />
+        <StandingFields
+          control={form.control}
+          item={item}
+          tracker={tracker}
+          startsAtOutcome={focus === "outcome"}
+        />
+        <PrivateNoteField ref={note} item={item} kind={tracker.kind} onUnsaved={setIsNoteUnsaved} />
+        <ItemPlace item={item} count={countItems(tracker)} />
         <Button
           label="Delete item"
           icon="trash-outline"

@@ -3,56 +3,65 @@ import { type FlatList, StyleSheet } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import ReorderableList from "react-native-reorderable-list";
-import { doneLine, type TrackerItem, type TrackerWithItems } from "@/domain/trackers";
+import type { ListedItem, TrackerWithItems } from "@/domain/trackers";
+import { counted } from "@/domain/wording";
 import { useDropItem } from "@/hooks/trackerItems";
-import { useToday } from "@/state/now";
+import { ROWS_AFTER_FOLDING, useRevealAdded } from "@/hooks/useRevealAdded";
 import { space } from "@/theme/metrics";
+import { TextButton } from "@/ui/Button";
 import { Column } from "@/ui/Layout";
+import { ArchiveLink } from "../archives/ArchiveLink";
 import { ItemRow } from "./ItemRow";
 import { ProgressCard } from "./ProgressCard";
 
 interface Props {
   tracker: TrackerWithItems;
+  /** The item that the user added last, which is brought into view. */
+  addedId: string | undefined;
   /** Follows the last item. */
   children: ReactNode;
 }
 
-export function ItemList({ tracker, children }: Props): ReactNode {
-  const today = useToday();
+export function ItemList({ tracker, addedId, children }: Props): ReactNode {
+  const { items, kind, personId } = tracker;
   const drop = useDropItem(tracker);
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
-  const list = useRef<FlatList<TrackerItem>>(null);
-  const drawnTotal = useRef(tracker.total);
+  const list = useRef<FlatList<ListedItem>>(null);
+  const { folded, unfold, followEnd, stopFollowing } = useRevealAdded(list, items, addedId);
+  const rows = useMemo(() => items.slice(folded), [items, folded]);
   // Only an up-or-down pan is a drag, which leaves the swipe that goes back to the navigator.
   const dragGesture = useMemo(() => Gesture.Pan().activeOffsetY([-8, 8]), []);
-
-  function revealAddedItems(): void {
-    if (tracker.total > drawnTotal.current) list.current?.scrollToEnd();
-    // It never falls, so that Undo, which puts an item back in its place, does not scroll.
-    drawnTotal.current = Math.max(drawnTotal.current, tracker.total);
-  }
 
   return (
     <ReorderableList
       ref={list}
-      data={tracker.items}
+      data={rows}
       keyExtractor={(item) => item.id}
       renderItem={({ item, index }) => (
         <ItemRow
-          id={item.id}
-          text={item.text}
-          doneLine={doneLine(tracker.kind, item, today)}
-          position={index}
-          isLast={index === tracker.total - 1}
+          item={item}
+          kind={kind}
+          position={folded + index}
+          isFirst={index === 0}
+          isLast={index === rows.length - 1}
         />
       )}
-      onReorder={({ from, to }) => drop(from, to)}
+      onReorder={({ from, to }) => drop(folded + from, folded + to)}
       panGesture={dragGesture}
-      onContentSizeChange={revealAddedItems}
+      initialNumToRender={ROWS_AFTER_FOLDING}
+      onContentSizeChange={followEnd}
+      onScrollBeginDrag={stopFollowing}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      ListHeaderComponent={<ProgressCard tracker={tracker} />}
-      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponent={
+        <Column style={styles.header}>
+          <ProgressCard tracker={tracker} />
+          {personId !== null && <ArchiveLink personId={personId} />}
+          {folded > 0 && (
+            <TextButton label={`Show ${counted(folded, "earlier item")}`} onPress={unfold} />
+          )}
+        </Column>
+      }
       ListFooterComponent={
         <Column style={{ paddingTop: space.gap, paddingBottom: space.gap + keyboardHeight }}>
           {children}

@@ -1,24 +1,24 @@
-import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
-import { Pressable, StyleSheet } from "react-native";
-import { useReorderableDrag } from "react-native-reorderable-list";
 import { moveItem } from "@/actions/trackers/moveItem";
-import { useTickItem } from "@/hooks/trackerItems";
+import { itemState } from "@/domain/itemState";
+import { closingLine, firstLine, plannedLabel } from "@/domain/itemWording";
+import type { ListedItem, TrackerKind } from "@/domain/trackers";
 import { useAction } from "@/hooks/useAction";
-import { space, touchSize } from "@/theme/metrics";
+import { useToday } from "@/state/now";
 import { CardSlice } from "@/ui/Card";
-import { Checkbox } from "@/ui/Checkbox";
-import { Icon } from "@/ui/Icon";
+import { DragHandle } from "@/ui/DragHandle";
 import { Row } from "@/ui/Layout";
 import { Text } from "@/ui/Text";
-import { Touchable } from "@/ui/Touchable";
+import { DayChip } from "./DayChip";
+import { ItemTick } from "./ItemTick";
+import { ItemWords } from "./ItemWords";
+import { LetGoMark } from "./LetGoMark";
 
-// Plain values only, so that ticking one item leaves every other row's props equal.
 interface Props {
-  id: string;
-  text: string;
-  doneLine: string | null;
+  item: ListedItem;
+  kind: TrackerKind;
   position: number;
+  isFirst: boolean;
   isLast: boolean;
 }
 
@@ -27,59 +27,39 @@ const MOVES = [
   { name: "moveDown", label: "Move down" },
 ];
 
-export const ItemRow = memo(function ItemRow({
-  id,
-  text,
-  doneLine,
-  position,
-  isLast,
-}: Props): ReactNode {
-  const tick = useTickItem();
+export const ItemRow = memo(function ItemRow({ item, kind, position, ...slice }: Props): ReactNode {
+  const today = useToday();
   const move = useAction(moveItem);
-  const startDrag = useReorderableDrag();
-  const isDone = doneLine !== null;
+  const state = itemState(item);
+  const isOpen = state === "open";
   return (
-    <CardSlice isFirst={position === 0} isLast={isLast}>
+    <CardSlice {...slice}>
       <Row gap="none">
-        <Checkbox
-          label={text}
-          hideLabel
-          checked={isDone}
-          onChange={(checked) => tick(id, checked)}
-        />
-        <Touchable
-          accessibilityHint="Edits the item"
+        {state === "letGo" ? (
+          <LetGoMark />
+        ) : (
+          <ItemTick item={item} kind={kind} isTicked={state === "done"} />
+        )}
+        <ItemWords
+          item={item}
+          isQuiet={!isOpen}
           accessibilityActions={MOVES}
           onAccessibilityAction={({ nativeEvent }) =>
-            void move(id, position + (nativeEvent.actionName === "moveUp" ? -1 : 1))
+            void move(item.id, position + (nativeEvent.actionName === "moveUp" ? -1 : 1))
           }
-          onPress={() => router.navigate(`/items/${id}`)}
-          style={styles.words}
         >
-          <Text color={isDone ? "secondary" : "text"}>{text}</Text>
-          {isDone && <Text variant="caption">{doneLine}</Text>}
-        </Touchable>
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          testID="drag-handle"
-          onPressIn={startDrag}
-          style={styles.handle}
-        >
-          <Icon name="reorder-two-outline" color="caption" />
-        </Pressable>
+          {item.noteStart !== "" && (
+            <Text variant="caption" numberOfLines={isOpen ? 2 : 1}>
+              {firstLine(item.noteStart)}
+            </Text>
+          )}
+          {!isOpen && <Text variant="caption">{closingLine(kind, item, today)}</Text>}
+          {isOpen && item.plannedOn !== null && (
+            <DayChip label={plannedLabel(item.plannedOn, today)} />
+          )}
+        </ItemWords>
+        <DragHandle />
       </Row>
     </CardSlice>
   );
-});
-
-const styles = StyleSheet.create({
-  words: { flex: 1, paddingVertical: space.gap + 2 },
-  handle: {
-    width: touchSize,
-    alignSelf: "stretch",
-    alignItems: "flex-end",
-    justifyContent: "center",
-  },
 });

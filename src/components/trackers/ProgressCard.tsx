@@ -1,25 +1,38 @@
 import type { ReactNode } from "react";
+import { dotted } from "@/domain/itemWording";
 import { doneLabels, type Tracker } from "@/domain/trackers";
-import { formatShortDate } from "@/domain/wording";
+import { formatNumber, formatShortDate } from "@/domain/wording";
 import { useToday } from "@/state/now";
 import { Card } from "@/ui/Card";
 import { Column, Row } from "@/ui/Layout";
 import { ProgressBar } from "@/ui/ProgressBar";
 import { Text } from "@/ui/Text";
 
+const EMPTY = {
+  heading: "What comes to mind first?",
+  message: "Write it below. You can also paste a list, and each line becomes an item.",
+};
+const CLOSED = {
+  heading: "Closed",
+  message: "Everything here has been let go. It stays as you wrote it, and can be reopened.",
+};
+
 export function ProgressCard({ tracker }: { tracker: Tracker }): ReactNode {
   const today = useToday();
-  const { done, total, kind, lastDoneOn, completedAt } = tracker;
+  const { done, total, letGo, kind, lastDoneOn, status } = tracker;
   if (total === 0) {
+    const { heading, message } = status === "closed" ? CLOSED : EMPTY;
     return (
       <Card>
-        <Text variant="heading">What comes to mind first?</Text>
-        <Text color="secondary">
-          Write it below. You can also paste a list, and each line becomes an item.
-        </Text>
+        <Text variant="heading">{heading}</Text>
+        <Text color="secondary">{message}</Text>
       </Card>
     );
   }
+  const details = dotted(
+    lastDoneOn !== null && `Last one on ${formatShortDate(lastDoneOn, today)}`,
+    letGo > 0 && `${formatNumber(letGo)} let go`,
+  );
   return (
     <Card>
       <Row>
@@ -28,11 +41,9 @@ export function ProgressCard({ tracker }: { tracker: Tracker }): ReactNode {
         </Text>
         <Column gap="none" grow>
           <Text variant="link" color="secondary">
-            {completedAt ? "Complete" : `${doneLabels[kind]} so far`}
+            {status === "complete" ? "Complete" : `${doneLabels[kind]} so far`}
           </Text>
-          {lastDoneOn !== null && (
-            <Text variant="caption">Last one on {formatShortDate(lastDoneOn, today)}</Text>
-          )}
+          {details !== "" && <Text variant="caption">{details}</Text>}
         </Column>
       </Row>
       <ProgressBar label="Progress" value={done} max={total} />

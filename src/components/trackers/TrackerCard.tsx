@@ -1,30 +1,44 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { type Tracker, trackerContext, trackerKindLabels } from "@/domain/trackers";
-import { formatFullDate } from "@/domain/wording";
-import { useTickItem } from "@/hooks/trackerItems";
+import { countItems, type Tracker, trackerContext, trackerKindLabels } from "@/domain/trackers";
+import { formatFullDate, formatNumber } from "@/domain/wording";
 import { space } from "@/theme/metrics";
 import { Card } from "@/ui/Card";
-import { Checkbox } from "@/ui/Checkbox";
 import { Column, Row } from "@/ui/Layout";
 import { ProgressBar } from "@/ui/ProgressBar";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
+import { ItemTick } from "./ItemTick";
+import { ItemWords } from "./ItemWords";
 
 interface Props {
   tracker: Tracker;
   showsPerson?: boolean;
+  /** For when the same screen lists that item higher up. */
+  hidesNextItem: boolean;
+  /** Its next item has just been ticked, and `tracker` is as it was before that. */
+  isTicked: boolean;
+  onTick: (tracker: Tracker, isTicked: boolean) => void;
 }
 
-export function TrackerCard({ tracker, showsPerson }: Props): ReactNode {
-  const tick = useTickItem();
-  const { id, title, done, total, nextItem, completedAt, lastDoneOn } = tracker;
-  const context = showsPerson ? trackerContext(tracker) : trackerKindLabels[tracker.kind];
+export const TrackerCard = memo(function TrackerCard({
+  tracker,
+  showsPerson,
+  hidesNextItem,
+  isTicked,
+  onTick,
+}: Props): ReactNode {
+  const { id, title, kind, total } = tracker;
+  const done = tracker.done + Number(isTicked);
+  const nextItem = tracker.isAtRest || hidesNextItem ? null : tracker.nextItem;
+  const context = showsPerson ? trackerContext(tracker) : trackerKindLabels[kind];
+  const isClosed = tracker.status === "closed";
+  const footnote = footnoteOf(tracker);
   return (
     <Card style={nextItem && styles.withNextItem}>
       <Touchable
-        aria-label={`${title}, ${context}, ${done} of ${total} done`}
+        aria-label={`${title}, ${context}, ${isClosed ? footnote : `${done} of ${total} done`}`}
         onPress={() => router.navigate(`/trackers/${id}`)}
       >
         <Text variant="overline" numberOfLines={1}>
@@ -37,25 +51,39 @@ export function TrackerCard({ tracker, showsPerson }: Props): ReactNode {
                 {title}
               </Text>
             </Column>
-            <Text variant="rowTitle">
-              {done}/{total}
-            </Text>
+            {!isClosed && (
+              <Text variant="rowTitle">
+                {done}/{total}
+              </Text>
+            )}
           </Row>
-          {/* Keyed, so that a card reused for another tracker does not animate between the two. */}
-          <ProgressBar key={id} label="Progress" value={done} max={total} />
-          {completedAt && lastDoneOn !== null && (
-            <Text variant="caption">Completed on {formatFullDate(lastDoneOn)}</Text>
-          )}
-          {total === 0 && <Text variant="caption">Nothing in it yet</Text>}
+          {!isClosed && <ProgressBar label="Progress" value={done} max={total} />}
+          {footnote !== "" && <Text variant="caption">{footnote}</Text>}
         </Column>
       </Touchable>
       {nextItem && (
-        <Checkbox label={nextItem.text} checked={false} onChange={() => tick(nextItem.id, true)} />
+        <Row gap="none">
+          <ItemTick
+            item={nextItem}
+            kind={kind}
+            isTicked={isTicked}
+            onTick={(ticked) => onTick(tracker, ticked)}
+          />
+          <ItemWords item={nextItem} isQuiet={isTicked} lines={3} />
+        </Row>
       )}
     </Card>
   );
+});
+
+function footnoteOf(tracker: Tracker): string {
+  const { status, lastDoneOn, letGo } = tracker;
+  if (countItems(tracker) === 0) return "Nothing in it yet";
+  if (letGo > 0) return `${formatNumber(letGo)} let go`;
+  if (status !== "complete" || lastDoneOn === null) return "";
+  return `Completed on ${formatFullDate(lastDoneOn)}`;
 }
 
 const styles = StyleSheet.create({
-  withNextItem: { gap: space.tiny, paddingBottom: space.small },
+  withNextItem: { gap: space.tiny, paddingBottom: space.tiny },
 });

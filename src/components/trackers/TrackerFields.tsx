@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
 import { type Control, Controller } from "react-hook-form";
-import { arrangePeople } from "@/domain/peopleList";
+import { type Namesake, tellApart } from "@/domain/namesakes";
+import { compareNames } from "@/domain/text";
 import { type TrackerDetails, trackerKindLabels, trackerKindMeanings } from "@/domain/trackers";
 import { usePeople } from "@/hooks/people";
 import { ChoiceList } from "@/ui/ChoiceList";
 import { Field } from "@/ui/Field";
 import { FormText } from "@/ui/FormText";
-import { optionsOf } from "@/ui/options";
+import { type Option, optionsOf } from "@/ui/options";
 import { SelectField } from "@/ui/SelectField";
 import { Loaded } from "../common/Loaded";
 
@@ -55,17 +56,17 @@ function PersonSelect({ value, onChange }: PersonSelectProps): ReactNode {
       {(people) => (
         <SelectField
           label="Person"
-          options={[
-            NO_ONE,
-            ...arrangePeople(people, "all", "name").map(({ id, name }) => ({
-              value: id,
-              label: name,
-            })),
-          ]}
+          options={[NO_ONE, ...optionsFor(people)]}
           value={value ?? NO_ONE.value}
           onChange={(picked) => onChange(picked === NO_ONE.value ? null : picked)}
         />
       )}
     </Loaded>
   );
+}
+
+function optionsFor(people: Namesake[]): Option<string>[] {
+  return [...tellApart(people)]
+    .map(([value, label]) => ({ value, label }))
+    .sort((a, b) => compareNames(a.label, b.label));
 }

@@ -1,40 +1,40 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import {
-  type Tracker,
   type TrackerCount,
   type TrackerKind,
   trackerKindLabels,
   trackerKindMeanings,
 } from "@/domain/trackers";
+import { useComingUp } from "@/hooks/trackerItems";
 import { useTrackerPages } from "@/hooks/trackers";
 import { space } from "@/theme/metrics";
+import { FloatingAdd } from "@/ui/FloatingAdd";
 import { Notice } from "@/ui/Notice";
 import { optionsOf } from "@/ui/options";
-import { SectionedList } from "@/ui/SectionedList";
 import { Segments } from "@/ui/Segments";
 import { Loaded } from "../common/Loaded";
-import { TrackerCard } from "./TrackerCard";
+import { TrackerSections } from "./TrackerSections";
 
 const FILTERS = optionsOf({ all: "All", ...trackerKindLabels });
 
-const cardFor = (tracker: Tracker): ReactElement => (
-  <TrackerCard key={tracker.id} tracker={tracker} showsPerson />
-);
+interface Props {
+  counts: TrackerCount[];
+  onCreate: (kind: TrackerKind | undefined) => void;
+}
 
-export function TrackerList({ counts }: { counts: TrackerCount[] }): ReactNode {
+export function TrackerList({ counts, onCreate }: Props): ReactNode {
   const [filter, setFilter] = useState<TrackerKind | "all">("all");
   const kind = filter === "all" ? undefined : filter;
+  const comingUp = useComingUp();
   const pages = useTrackerPages(kind);
-  const shown = counts.filter((count) => kind === undefined || count.kind === kind);
-  const total = (field: "inProgress" | "complete"): number =>
-    shown.reduce((sum, count) => sum + count[field], 0);
+  const isShown = (one: { kind: TrackerKind }): boolean => kind === undefined || one.kind === kind;
 
   return (
     <>
       <View style={styles.filter}>
         <Segments label="Kind" options={FILTERS} value={filter} onChange={setFilter} />
-        {kind && shown.length === 0 && (
+        {kind && pages.data?.length === 0 && (
           <Notice
             icon="checkmark-circle-outline"
             title="None of this kind yet"
@@ -44,23 +44,15 @@ export function TrackerList({ counts }: { counts: TrackerCount[] }): ReactNode {
       </View>
       <Loaded query={pages}>
         {(trackers) => (
-          <SectionedList
+          <TrackerSections
+            comingUp={(comingUp.data ?? []).filter(isShown)}
+            trackers={trackers}
+            counts={counts.filter(isShown)}
             onEndReached={pages.loadMore}
-            sections={[
-              {
-                title: "In progress",
-                count: total("inProgress"),
-                rows: trackers.filter(({ completedAt }) => !completedAt).map(cardFor),
-              },
-              {
-                title: "Complete",
-                count: total("complete"),
-                rows: trackers.filter(({ completedAt }) => completedAt).map(cardFor),
-              },
-            ]}
           />
         )}
       </Loaded>
+      <FloatingAdd label="New tracker" onPress={() => onCreate(kind)} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { longText, optionalLine } from "../text";
-import { ITEM_OUTCOME_LIMIT, itemFields, PRIVATE_NOTE_LIMIT, trackerSchema } from "../trackers";
+import { optionalLine } from "../text";
+import { ITEM_OUTCOME_LIMIT, itemFields, storedNoteSchema, trackerSchema } from "../trackers";
 import { count, id, instant, optionalDay } from "./fields";
 
 export const TRACKER_RECORDS = {
@@ -22,9 +22,10 @@ export const TRACKER_RECORDS = {
       contactId: id.nullable().default(null),
       letGoOn: optionalDay,
       letGoReason: optionalLine(ITEM_OUTCOME_LIMIT).default(""),
-      privateNote: longText(PRIVATE_NOTE_LIMIT).default(""),
+      privateNote: storedNoteSchema.default(""),
       plannedOn: optionalDay,
       createdAt: instant,
     })
-    .refine(({ doneAt, doneOn }) => (doneAt === null) === (doneOn === null)),
+    .refine(({ doneAt, doneOn }) => (doneAt === null) === (doneOn === null))
+    .refine(({ doneOn, letGoOn }) => doneOn === null || letGoOn === null),
 };

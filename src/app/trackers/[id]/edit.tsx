@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { deleteTracker } from "@/actions/trackers/deleteTracker";
 import { editTracker } from "@/actions/trackers/editTracker";
@@ -7,7 +6,7 @@ import { LoadedPage } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
 import { TrackerFields } from "@/components/trackers/TrackerFields";
 import { type Tracker, trackerSchema } from "@/domain/trackers";
-import { useRouteId } from "@/hooks/navigation";
+import { useCloseScreensOf, useRouteId } from "@/hooks/navigation";
 import { useTracker } from "@/hooks/trackers";
 import { useAction } from "@/hooks/useAction";
 import { useEditorForm } from "@/hooks/useEditorForm";
@@ -25,6 +24,7 @@ export default function EditTracker(): ReactNode {
 function EditTrackerForm({ id, title, kind, personId }: Tracker): ReactNode {
   const saveChanges = useAction(editTracker);
   const remove = useAction(deleteTracker);
+  const closeItsScreens = useCloseScreensOf(id);
   const form = useEditorForm({
     schema: trackerSchema,
     initial: { title, kind, personId },
@@ -38,8 +38,7 @@ function EditTrackerForm({ id, title, kind, personId }: Tracker): ReactNode {
           noun="tracker"
           consequence="All of its items go with it, ticked or not."
           action={() => remove(id)}
-          // Back past the tracker's own page, to wherever it was opened from.
-          onDone={() => form.leave(() => router.dismiss(2))}
+          onDone={() => form.leave(closeItsScreens)}
         />
       </ScrollBody>
     </Page>

@@ -1,0 +1,75 @@
+import { type ReactElement, type ReactNode, useState } from "react";
+import { dotted, plannedLabel } from "@/domain/itemWording";
+import type { Tracker, TrackerCount, TrackerStatus, WaitingItem } from "@/domain/trackers";
+import { useLingering } from "@/hooks/useLingering";
+import { useToday } from "@/state/now";
+import { type ListSection, SectionedList } from "@/ui/SectionedList";
+import { RestFold } from "./RestFold";
+import { TrackerCard } from "./TrackerCard";
+import { WaitingRow } from "./WaitingRow";
+
+interface Props {
+  comingUp: WaitingItem[];
+  /** Those read so far. */
+  trackers: Tracker[];
+  counts: TrackerCount[];
+  onEndReached: () => void;
+}
+
+export function TrackerSections({ comingUp, trackers, counts, onEndReached }: Props): ReactNode {
+  const today = useToday();
+  const items = useLingering(comingUp);
+  const cards = useLingering(trackers);
+  const [showsAtRest, setShowsAtRest] = useState(false);
+  const comingIds = new Set(comingUp.map(({ id }) => id));
+
+  const itemRows = items.shown.map(({ row, isTicked }) => (
+    <WaitingRow
+      key={row.id}
+      item={row}
+      caption={dotted(
+        row.plannedOn !== null && plannedLabel(row.plannedOn, today),
+        row.personName ?? row.trackerTitle,
+      )}
+      isTicked={isTicked}
+      onTick={items.hold}
+    />
+  ));
+
+  const cardsWhere = (belongs: (tracker: Tracker) => boolean): ReactElement[] =>
+    cards.shown
+      .filter(({ row }) => belongs(row))
+      .map(({ row, isTicked }) => (
+        <TrackerCard
+          key={row.id}
+          tracker={row}
+          showsPerson
+          hidesNextItem={row.nextItem !== null && comingIds.has(row.nextItem.id)}
+          isTicked={isTicked}
+          onTick={cards.hold}
+        />
+      ));
+
+  const sectionOf = (title: string, status: TrackerStatus): ListSection => ({
+    title,
+    count: counts.reduce((sum, count) => sum + (count.status === status ? count.trackers : 0), 0),
+    rows: cardsWhere((tracker) => !tracker.isAtRest && tracker.status === status),
+  });
+
+  const resting = cardsWhere(({ isAtRest }) => isAtRest);
+  const fold = <RestFold key="fold" isOpen={showsAtRest} onChange={setShowsAtRest} />;
+  const restRows = showsAtRest ? [fold, ...resting] : [fold];
+
+  return (
+    <SectionedList
+      onEndReached={onEndReached}
+      sections={[
+        { title: "Coming up", rows: itemRows, joined: true, foldAfter: 4 },
+        sectionOf("In progress", "inProgress"),
+        sectionOf("Complete", "complete"),
+        sectionOf("Closed", "closed"),
+        { title: "At rest", count: null, rows: resting.length > 0 ? restRows : [] },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,40 @@
+import { type Day, DAYS_IN_WEEK } from "./days";
+import { itemState } from "./itemState";
+import { doneLabels, type ListedItem, type TrackerItem, type TrackerKind } from "./trackers";
+import { formatShortDate, formatWeekday } from "./wording";
+
+/** "Tomorrow", "Tuesday", "Jan 20", and once it has passed, "Was for Jan 20". */
+export function plannedLabel(day: Day, today: Day): string {
+  if (day < today) return `Was for ${formatShortDate(day, today)}`;
+  if (day === today) return "Today";
+  if (day === today + 1) return "Tomorrow";
+  return day < today + DAYS_IN_WEEK ? formatWeekday(day) : formatShortDate(day, today);
+}
+
+/** "Said on Dec 2" */
+export function doneLabel(kind: TrackerKind, day: Day, today: Day): string {
+  return `${doneLabels[kind]} on ${formatShortDate(day, today)}`;
+}
+
+export function letGoLabel(day: Day, today: Day): string {
+  return `Let go on ${formatShortDate(day, today)}`;
+}
+
+export function dotted(...parts: (string | null | false)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
+
+/** "Said on Dec 2 · She laughed" or "Let go on Jan 2 · It stopped mattering". Empty while open. */
+export function closingLine(kind: TrackerKind, item: ListedItem, today: Day): string {
+  if (item.doneOn !== null) return dotted(doneLabel(kind, item.doneOn, today), item.outcome);
+  return item.letGoOn === null ? "" : dotted(letGoLabel(item.letGoOn, today), item.letGoReason);
+}
+
+export function firstLine(text: string): string {
+  return text.split("\n", 1)[0] ?? "";
+}
+
+export function itemTitle(kind: TrackerKind, item: TrackerItem): string {
+  const open = kind === "words" ? "To say" : "To share";
+  return { open, done: doneLabels[kind], letGo: "Let go" }[itemState(item)];
+}
