@@ -11,12 +11,14 @@ export interface ListSection {
   title: string;
   /** Elements with keys. Only those on screen are drawn. */
   rows: ReactElement[];
-  /** How many there are, where `rows` holds only those read so far. */
-  count?: number;
+  /** How many there are, where that is not the number of rows. Null shows no count. */
+  count?: number | null;
   /** Draws the rows as one card. Otherwise each is a card of its own. */
   joined?: boolean;
   /** Shows only this many until the user asks for the rest. */
   foldAfter?: number;
+  /** Ends the section, folded or not. */
+  lastRow?: ReactElement | undefined;
 }
 
 interface Line {
@@ -28,15 +30,17 @@ interface Line {
 interface Props {
   sections: ListSection[];
   header?: ReactElement;
+  footer?: ReactElement;
   onEndReached?: () => void;
 }
 
 /** A tab's long list, in counted sections. An empty section is left out. */
-export function SectionedList({ sections, header, onEndReached }: Props): ReactNode {
+export function SectionedList({ sections, header, footer, onEndReached }: Props): ReactNode {
   const [unfolded, setUnfolded] = useState<string[]>([]);
 
-  function linesOf({ title, rows, count = rows.length, joined, foldAfter }: ListSection): Line[] {
-    if (rows.length === 0) return [];
+  function linesOf(section: ListSection): Line[] {
+    const { title, rows, count = rows.length, joined, foldAfter, lastRow } = section;
+    if (rows.length === 0 && !lastRow) return [];
     const shown = rows.slice(0, unfolded.includes(title) ? undefined : foldAfter);
     if (shown.length < rows.length) {
       shown.push(
@@ -47,6 +51,7 @@ export function SectionedList({ sections, header, onEndReached }: Props): ReactN
         />,
       );
     }
+    if (lastRow) shown.push(lastRow);
     const lines = shown.map((row, index) => ({
       key: `${title} ${row.key}`,
       type: title,
@@ -62,7 +67,7 @@ export function SectionedList({ sections, header, onEndReached }: Props): ReactN
       {
         key: title,
         type: "heading",
-        element: <SectionHeading title={title} count={count} />,
+        element: <SectionHeading title={title} count={count ?? undefined} />,
       },
       ...lines,
     ];
@@ -77,6 +82,7 @@ export function SectionedList({ sections, header, onEndReached }: Props): ReactN
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={useTabPadding()}
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
       onEndReached={onEndReached}
     />
   );
