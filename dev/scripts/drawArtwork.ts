@@ -1,4 +1,4 @@
-import { darkColors, lightColors } from "@/theme/colors";
+import { type Colors, darkColors, lightColors } from "@/theme/colors";
 import { chromium } from "@playwright/test";
 import { findChromium } from "./findChromium";
 
@@ -16,6 +16,23 @@ const wash = `<linearGradient id="wash" x2="0.8" y2="1">
     <stop offset="1" stop-color="${lightColors.washLilac}"/>
   </linearGradient><rect width="100" height="100" fill="url(#wash)"/>`;
 
+const GLOWS = [
+  { color: "washPeach", cx: 8, cy: 4, rx: 85, ry: 36 },
+  { color: "washRose", cx: 102, cy: 24, rx: 70, ry: 32 },
+  { color: "washLilac", cx: -2, cy: 60, rx: 82, ry: 38 },
+  { color: "washSage", cx: 96, cy: 96, rx: 82, ry: 38 },
+] as const;
+
+function screenWash(colors: Colors): string {
+  const glows = GLOWS.map(
+    ({ color, cx, cy, rx, ry }) => `<radialGradient id="${color}">
+      <stop offset="0.1" stop-color="${colors[color]}"/>
+      <stop offset="1" stop-color="${colors[color]}" stop-opacity="0"/>
+    </radialGradient><ellipse cx="${cx}" cy="${cy}" rx="${rx}" ry="${ry}" fill="url(#${color})"/>`,
+  );
+  return `<rect width="100" height="100" fill="${colors.base}"/>${glows.join("")}`;
+}
+
 function landscape(sky: string, far: string, near: string, sunX: number): string {
   return `<rect width="100" height="100" fill="${sky}"/>
     <circle cx="${sunX}" cy="34" r="7" fill="white" opacity="0.7"/>
@@ -32,6 +49,8 @@ const ARTWORK: [file: string, width: number, height: number, drawing: string][] 
   ["assets/notification-icon.png", 96, 96, mark("white", "white", 1.4)],
   ["assets/splash.png", 1024, 1024, mark(text, farewell, 1)],
   ["assets/splash-dark.png", 1024, 1024, mark(darkColors.text, darkColors.farewell, 1)],
+  ["src/theme/wash/light.png", 192, 192, screenWash(lightColors)],
+  ["src/theme/wash/dark.png", 192, 192, screenWash(darkColors)],
   ["dev/sample/pictures/dusk.jpg", 1200, 900, landscape("#F6C79C", "#D98E96", "#6D5F92", 68)],
   ["dev/sample/pictures/coast.jpg", 1200, 900, landscape("#BFE0EF", "#8DB3C8", "#406B61", 56)],
   ["dev/sample/pictures/night.jpg", 1200, 900, landscape("#CBBDE6", "#8885BB", "#3D3F6B", 40)],
