@@ -6,8 +6,12 @@ const LINE_ENDS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const CONTROL_CHARACTERS = /[\u0000-\u0008\u000E-\u001F\uFEFF]/g;
 const ONLY_INVISIBLE = /^[\s\u200B-\u200F\u2060]*$/;
 
+// With the `u` flag this matches only half of a pair, which a keyboard or a cut paste can leave.
+const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
+
+/** Well-formed Unicode that SQLite stores whole. */
 export function withoutControls(typed: string): string {
-  return typed.replace(CONTROL_CHARACTERS, "");
+  return typed.replace(CONTROL_CHARACTERS, "").replace(LONE_SURROGATES, "");
 }
 
 /** Text as it is stored: one kind of line end, accents composed, nothing blank at either end. */
@@ -20,9 +24,11 @@ export function tidyLine(typed: string): string {
   return tidyText(typed).replace(/\s+/g, " ");
 }
 
+const SURROGATE_PAIRS = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
+
 /** Counts as SQLite does: an emoji is one character, not two UTF-16 units. */
 export function countCharacters(text: string): number {
-  return Array.from(text).length;
+  return text.length - (text.match(SURROGATE_PAIRS)?.length ?? 0);
 }
 
 type TextSchema = z.ZodType<string, string>;
@@ -52,12 +58,17 @@ export function requiredLine(limit: number, whenEmpty: string): TextSchema {
   return optionalLine(limit).refine((text) => text !== "", whenEmpty);
 }
 
-// Arabic, Persian and full-width keypads type their own digits. Each set starts on a multiple of 16.
-const OTHER_DIGITS = /[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g;
+// Unicode keeps each script's digits in a row from 0 to 9, and a few such rows follow one another.
+function valueOfDigit(digit: string): string {
+  const code = digit.codePointAt(0) ?? 0;
+  let zero = code;
+  while (/\p{Nd}/u.test(String.fromCodePoint(zero - 1))) zero -= 1;
+  return String((code - zero) % 10);
+}
 
 /** The whole number that was typed, or NaN. */
 export function readWholeNumber(typed: string): number {
-  const digits = tidyLine(typed).replace(OTHER_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+  const digits = tidyLine(typed).replace(/\p{Nd}/gu, valueOfDigit);
   return /^\d+$/.test(digits) ? Number(digits) : NaN;
 }
 

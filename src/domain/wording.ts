@@ -2,7 +2,11 @@ import { type Day, utcMidnight, yearOf } from "./days";
 
 // Days are formatted in UTC, so that a formatter stays right when the phone changes time zone.
 function dayFormatter(options: Intl.DateTimeFormatOptions): (day: Day) => string {
-  const format = new Intl.DateTimeFormat(undefined, { ...options, timeZone: "UTC" });
+  const format = new Intl.DateTimeFormat(undefined, {
+    ...options,
+    calendar: "gregory",
+    timeZone: "UTC",
+  });
   return (day) => format.format(utcMidnight(day));
 }
 
@@ -12,6 +16,14 @@ export const formatFullDate = dayFormatter({ year: "numeric", month: "long", day
 export const formatMonthDay = dayFormatter({ month: "long", day: "numeric" });
 /** "Thursday, December 3" */
 export const formatWeekdayDate = dayFormatter({ weekday: "long", month: "long", day: "numeric" });
+/** "December 2026" */
+export const formatMonthYear = dayFormatter({ year: "numeric", month: "long" });
+/** "December" */
+export const formatMonth = dayFormatter({ month: "long" });
+/** "Dec" */
+export const formatShortMonth = dayFormatter({ month: "short" });
+/** "T" */
+export const formatWeekdayLetter = dayFormatter({ weekday: "narrow" });
 /** "Thursday" */
 export const formatWeekday = dayFormatter({ weekday: "long" });
 /** "Dec 3" */
@@ -48,9 +60,10 @@ export function counted(count: number, singular: string, plural = `${singular}s`
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
-/** "today", "1 day ago", "24 days ago" */
+/** "today", "yesterday", "24 days ago" */
 export function daysAgo(days: number): string {
-  return days === 0 ? "today" : `${counted(days, "day")} ago`;
+  if (days === 0) return "today";
+  return days === 1 ? "yesterday" : `${counted(days, "day")} ago`;
 }
 
 const DAYS_IN_MONTH = 365.25 / 12;

@@ -1,6 +1,6 @@
 import { assert, constantFrom, integer, property } from "fast-check";
 import {
-  contactDay,
+  daysSince,
   dayFromText,
   dayOf,
   dayToText,
@@ -61,10 +61,13 @@ test.each([
   expect(dayToText(mondayOf(dayFromText(day)))).toBe(monday);
 });
 
-test("a contact ahead of the clock counts as today's", () => {
-  const today = dayFromText("2027-03-10");
-
-  expect(contactDay(new Date("2027-04-01T12:00"), today)).toBe(today);
+test.each([
+  [-3, 3],
+  [0, 0],
+  [1, 0],
+  [2, null],
+])("a day %i ahead counts as %s days ago", (ahead, days) => {
+  expect(daysSince(100 + ahead, 100)).toBe(days);
 });
 
 test.each([

@@ -38,3 +38,11 @@ test.each(["14", " 14 ", "014", "١٤", "۱۴", "１４"])("%p reads as 14", (ty
 test.each(["", "1e2", "14.5", "-7", "two weeks"])("%p is no whole number", (typed) => {
   expect(readWholeNumber(typed)).toBeNaN();
 });
+
+test.each(["३०", "๓๐", "৩০", "𝟛𝟘"])("the digits %s read as 30", (typed) => {
+  expect(readWholeNumber(typed)).toBe(30);
+});
+
+test("half of a surrogate pair is dropped, and a whole pair is kept", () => {
+  expect(tidyText("a\uD83D 😀\uDE00")).toBe("a 😀");
+});
