@@ -45,6 +45,8 @@ export function Touchable({
       {...props}
       disabled={disabled}
       onPress={press}
+      // Without this, VoiceOver would press by faking a touch in the middle of the control.
+      onAccessibilityTap={disabled ? undefined : () => press()}
       style={({ pressed }) => [
         styles.target,
         style,
