@@ -1,0 +1,74 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { dayToText } from "@/domain/days";
+import { type DayWarmths, describeDays } from "@/domain/lookBack/lookBack";
+import { monthsOf, type Period, weeksOf } from "@/domain/lookBack/periods";
+import { formatMonth, formatShortMonth } from "@/domain/wording";
+import { useToday } from "@/state/now";
+import { space } from "@/theme/metrics";
+import { useColors } from "@/theme/themed";
+import { Text } from "@/ui/Text";
+import { Touchable } from "@/ui/Touchable";
+
+export function YearGrid({
+  year,
+  dayWarmths,
+}: {
+  year: Period;
+  dayWarmths: DayWarmths;
+}): ReactNode {
+  return (
+    <View style={styles.months}>
+      {monthsOf(year).map((month) => (
+        <SmallMonth key={month.first} month={month} dayWarmths={dayWarmths} />
+      ))}
+    </View>
+  );
+}
+
+function SmallMonth({ month, dayWarmths }: { month: Period; dayWarmths: DayWarmths }): ReactNode {
+  const colors = useColors();
+
+  function colorOf(day: number): string {
+    const warmth = dayWarmths[day];
+    return warmth ? colors[`warmth${warmth}`] : colors.well;
+  }
+
+  return (
+    <Touchable
+      aria-label={`${formatMonth(month.first)}, ${describeDays(month, dayWarmths)}`}
+      disabled={month.first > useToday()}
+      onPress={() =>
+        router.push({ pathname: "/look-back", params: { date: dayToText(month.first) } })
+      }
+      style={styles.month}
+    >
+      <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        {formatShortMonth(month.first)}
+      </Text>
+      {weeksOf(month).map((week, row) => (
+        <View key={row} style={styles.week}>
+          {week.map((day, column) => (
+            <View
+              key={column}
+              style={[styles.day, day !== null && { backgroundColor: colorOf(day) }]}
+            />
+          ))}
+        </View>
+      ))}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  months: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    rowGap: space.small,
+    paddingHorizontal: space.tiny,
+  },
+  month: { width: "25%", justifyContent: "flex-start", gap: 2, paddingHorizontal: space.tiny },
+  week: { flexDirection: "row", gap: 2 },
+  day: { flex: 1, aspectRatio: 1, borderRadius: 3 },
+});

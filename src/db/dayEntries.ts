@@ -1,0 +1,37 @@
+import { sql } from "drizzle-orm";
+import type { ContactKind } from "@/domain/contacts";
+import { type Day, lastCountedDay } from "@/domain/days";
+import { type DayEntry, roundedWarmth } from "@/domain/lookBack/lookBack";
+import { compareNames } from "@/domain/text";
+import type { Tx } from "./database";
+
+type EntryRow = [
+  id: string,
+  kind: ContactKind,
+  note: string,
+  warmth: number,
+  names: string,
+  isCovered: number,
+];
+
+/** A day's contacts across everyone. Someone whose archive is covered is not named or quoted. */
+export async function listDayEntries(tx: Tx, day: Day, today: Day): Promise<DayEntry[]> {
+  const rows = await tx.values<EntryRow>(sql`
+    select min(id), kind, note, avg(warmth), json_group_array(iif(is_covered, 'Someone', name)), max(is_covered)
+    from (
+      select interactions.*, name, exists (
+        select 1 from archives where archives.person_id = people.id and is_covered
+      ) as is_covered
+      from interactions join people on people.id = interactions.person_id
+      where day between ${day} and ${day === today ? lastCountedDay(today) : day}
+    )
+    group by coalesce(gathering_id, id) order by min(at), min(sequence)
+  `);
+  return rows.map(([id, kind, note, warmth, names, isCovered]) => ({
+    id,
+    kind,
+    note: isCovered ? "" : note,
+    warmth: roundedWarmth(warmth),
+    names: (JSON.parse(names) as string[]).sort(compareNames),
+  }));
+}
