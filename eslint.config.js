@@ -141,7 +141,7 @@ module.exports = defineConfig([
   },
   {
     files: ["test/**/*.{js,ts,tsx}"],
-    ignores: ["test/browser/**"],
+    ignores: ["test/{browser,print}/**"],
     extends: [jest.configs["flat/recommended"]],
   },
 ]);

@@ -25,7 +25,8 @@ export function reminderText(name: string, showsNames: boolean): string {
 }
 
 export function soonestNotifications(all: WantedNotification[]): WantedNotification[] {
-  return [...all]
+  const oneOfEach = new Map(all.map((one) => [notificationIdOf(one), one]));
+  return [...oneOfEach.values()]
     .sort((a, b) => a.at.getTime() - b.at.getTime())
     .slice(0, MAX_PENDING_NOTIFICATIONS);
 }

@@ -3,7 +3,8 @@ import { type DeviceState, readDeviceState } from "@/db/deviceState";
 import { readSettings } from "@/db/settings";
 import type { Settings } from "@/domain/settings";
 import { onSystemScreen, setLocked } from "@/state/lock";
-import { type Outcome, useAction } from "./useAction";
+import { showToast } from "@/state/toast";
+import { useAction } from "./useAction";
 import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
 
 export function useSettings(): JournalQuery<Settings> {
@@ -14,11 +15,12 @@ export function useDeviceState(): JournalQuery<DeviceState> {
   return useJournalQuery(["device-state"], readDeviceState);
 }
 
-export function useSetLock(): (isEnabled: boolean) => Promise<Outcome<void>> {
+export function useSetLock(): (isEnabled: boolean) => Promise<void> {
   const save = useAction(setLock);
-  return (isEnabled) => {
+  return async (isEnabled) => {
     // Whoever turns the lock on is already in, and need not be asked a second time.
     setLocked(false);
-    return onSystemScreen(() => save(isEnabled));
+    const outcome = await onSystemScreen(() => save(isEnabled));
+    if (outcome.ok && isEnabled) showToast("App lock is on, and notifications now name nobody.");
   };
 }

@@ -1,3 +1,4 @@
+import { updateDeviceState } from "@/db/deviceState";
 import { readSettings, updateSettings } from "@/db/settings";
 import { checked } from "@/domain/failures";
 import { type Preferences, preferencesSchema } from "@/domain/settings";
@@ -14,6 +15,8 @@ export async function savePreferences(
     const before = await readSettings(tx);
     const after = checked(preferencesSchema, { ...before, ...changes });
     await updateSettings(tx, after);
+    if (changes.birthdayNotices !== undefined)
+      await updateDeviceState(tx, { birthdayNoticesOffered: true });
     if (after.quietStart !== before.quietStart || after.quietEnd !== before.quietEnd)
       await replanReminders(change);
   });

@@ -2,6 +2,7 @@ import { updateSettings } from "@/db/settings";
 import { Refusal } from "@/domain/failures";
 import type { Services } from "@/services/services";
 import { commit } from "../commit";
+import { setNamesShown } from "../steps/setNamesShown";
 
 export async function setLock(services: Services, lockEnabled: boolean): Promise<void> {
   if (lockEnabled && !(await services.authenticator.isAvailable())) {
@@ -12,5 +13,8 @@ export async function setLock(services: Services, lockEnabled: boolean): Promise
       `App lock stays ${lockEnabled ? "off" : "on"}: your phone did not confirm that it is you.`,
     );
   }
-  await commit(services, ({ tx }) => updateSettings(tx, { lockEnabled }));
+  await commit(services, async ({ tx }) => {
+    await updateSettings(tx, { lockEnabled });
+    if (lockEnabled) await setNamesShown(tx, false);
+  });
 }

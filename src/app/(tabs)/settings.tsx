@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { savePreferences } from "@/actions/settings/savePreferences";
 import { Loaded } from "@/components/common/Loaded";
 import { DataRows } from "@/components/settings/DataRows";
 import { NotificationsRow } from "@/components/settings/NotificationsRow";
@@ -7,6 +8,7 @@ import { PrivacyRows } from "@/components/settings/PrivacyRows";
 import { SlideSecondsRow } from "@/components/settings/SlideSecondsRow";
 import { describeQuietHours } from "@/domain/quietHours";
 import { useSettings } from "@/hooks/settings";
+import { useAction } from "@/hooks/useAction";
 import { RowCard } from "@/ui/Card";
 import { LinkRow } from "@/ui/LinkRow";
 import { Screen } from "@/ui/Screen";
@@ -16,6 +18,7 @@ import { TabBody } from "@/ui/TabBody";
 const editReminders = (): void => router.navigate("/settings/reminders");
 
 export default function SettingsTab(): ReactNode {
+  const save = useAction(savePreferences);
   return (
     <Screen overline="Only on this phone" title="Settings">
       <Loaded query={useSettings()}>
@@ -35,6 +38,20 @@ export default function SettingsTab(): ReactNode {
                   title="Quiet hours"
                   detail={describeQuietHours(settings)}
                   onPress={editReminders}
+                />
+                <SwitchRow
+                  icon="gift-outline"
+                  title="Birthday notices"
+                  detail="On the morning of each birthday"
+                  value={settings.birthdayNotices}
+                  onChange={(birthdayNotices) => save({ birthdayNotices })}
+                />
+                <SwitchRow
+                  icon="pulse-outline"
+                  title="Weekly look"
+                  detail="On Sunday evening, to open Reports"
+                  value={settings.weeklyLook}
+                  onChange={(weeklyLook) => save({ weeklyLook })}
                 />
               </RowCard>
             </Section>

@@ -24,7 +24,7 @@ export default function ReminderSettings(): ReactNode {
 
 function ReminderForm({ saved }: { saved: Preferences }): ReactNode {
   const { control, submit } = useEditorForm({
-    schema: preferencesSchema,
+    schema: preferencesSchema.pick({ defaultReminderDays: true, quietStart: true, quietEnd: true }),
     initial: { ...saved, defaultReminderDays: String(saved.defaultReminderDays) },
     save: useAction(savePreferences),
   });

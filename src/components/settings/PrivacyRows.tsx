@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { setCrashReports } from "@/actions/settings/setCrashReports";
+import { setNamesInNotifications } from "@/actions/settings/setNamesInNotifications";
 import type { Settings } from "@/domain/settings";
 import { useSetLock } from "@/hooks/settings";
 import { useAction } from "@/hooks/useAction";
@@ -15,6 +16,13 @@ export function PrivacyRows({ settings }: { settings: Settings }): ReactNode {
         detail="Ask for your face, fingerprint or passcode"
         value={settings.lockEnabled}
         onChange={useSetLock()}
+      />
+      <SwitchRow
+        icon="eye-outline"
+        title="Names in notifications"
+        detail="They can be read while your phone is locked"
+        value={settings.namesInNotifications}
+        onChange={useAction(setNamesInNotifications)}
       />
       <SwitchRow
         icon="bug-outline"

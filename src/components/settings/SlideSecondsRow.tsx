@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { savePreferences } from "@/actions/settings/savePreferences";
+import { stepSlideSeconds } from "@/actions/settings/stepSlideSeconds";
 import { SLIDE_SECONDS } from "@/domain/settings";
 import { useAction } from "@/hooks/useAction";
 import { IconTile } from "@/ui/Icon";
@@ -8,7 +8,7 @@ import { Row } from "@/ui/Layout";
 import { ListRow } from "@/ui/ListRow";
 
 export function SlideSecondsRow({ seconds }: { seconds: number }): ReactNode {
-  const save = useAction(savePreferences);
+  const step = useAction(stepSlideSeconds);
   return (
     <ListRow
       leading={<IconTile name="images-outline" />}
@@ -20,13 +20,15 @@ export function SlideSecondsRow({ seconds }: { seconds: number }): ReactNode {
             icon="remove"
             label="One second less"
             disabled={seconds <= SLIDE_SECONDS.min}
-            onPress={() => save({ slideSeconds: seconds - 1 })}
+            repeats
+            onPress={() => step(-1)}
           />
           <IconButton
             icon="add"
             label="One second more"
             disabled={seconds >= SLIDE_SECONDS.max}
-            onPress={() => save({ slideSeconds: seconds + 1 })}
+            repeats
+            onPress={() => step(1)}
           />
         </Row>
       }
