@@ -6,12 +6,12 @@ const LINE_ENDS = /\r\n?|[\v\f\u0085\u2028\u2029]/g;
 const CONTROL_CHARACTERS = /[\u0000-\u0008\u000E-\u001F\uFEFF]/g;
 const ONLY_INVISIBLE = /^[\s\u200B-\u200F\u2060]*$/;
 
-// With the `u` flag this matches only half of a pair, which a keyboard or a cut paste can leave.
-const LONE_SURROGATES = /[\uD800-\uDFFF]/gu;
+// A keyboard or a cut paste can leave half of a pair. Only a whole one is captured.
+const SURROGATES = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
 
 /** Well-formed Unicode that SQLite stores whole. */
 export function withoutControls(typed: string): string {
-  return typed.replace(CONTROL_CHARACTERS, "").replace(LONE_SURROGATES, "");
+  return typed.replace(CONTROL_CHARACTERS, "").replace(SURROGATES, "$1");
 }
 
 /** Text as it is stored: one kind of line end, accents composed, nothing blank at either end. */
@@ -24,11 +24,9 @@ export function tidyLine(typed: string): string {
   return tidyText(typed).replace(/\s+/g, " ");
 }
 
-const SURROGATE_PAIRS = /[\uD800-\uDBFF][\uDC00-\uDFFF]/g;
-
 /** Counts as SQLite does: an emoji is one character, not two UTF-16 units. */
 export function countCharacters(text: string): number {
-  return text.length - (text.match(SURROGATE_PAIRS)?.length ?? 0);
+  return text.replace(SURROGATES, "_").length;
 }
 
 type TextSchema = z.ZodType<string, string>;
