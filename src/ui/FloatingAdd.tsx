@@ -22,6 +22,7 @@ export function FloatingAdd({ label, onPress }: Props): ReactNode {
 const useStyles = themedStyles((colors) => ({
   button: {
     position: "absolute",
+    zIndex: 1,
     right: space.screen,
     width: floatingButtonSize,
     height: floatingButtonSize,

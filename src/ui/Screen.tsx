@@ -1,8 +1,10 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { space } from "@/theme/metrics";
+import { space, tabBarHeight } from "@/theme/metrics";
+import { EdgeFade } from "./EdgeFade";
 import { Column, Row } from "./Layout";
+import { useTabBarOffset } from "./tabSpace";
 import { Text } from "./Text";
 import { Wash } from "./Wash";
 
@@ -29,9 +31,17 @@ const TITLE_GROWTH = 1.4;
 /** A title bar on the wash, above the screen's content. */
 export function Screen({ overline, title, leading, trailing, children }: ScreenProps): ReactNode {
   const { top } = useSafeAreaInsets();
+  const tabBarTop = useTabBarOffset() + tabBarHeight;
+  const [height, setHeight] = useState(0);
+  const [titleHeight, setTitleHeight] = useState(0);
+  const isTab = !leading;
   return (
-    <Backdrop>
-      <Row style={[styles.titleBar, { marginTop: top }]}>
+    <View style={styles.fill} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+      <Wash />
+      <Row
+        style={[styles.titleBar, { marginTop: top }]}
+        onLayout={({ nativeEvent }) => setTitleHeight(nativeEvent.layout.height)}
+      >
         {leading}
         <Column gap="none" grow>
           {overline !== undefined && (
@@ -40,7 +50,7 @@ export function Screen({ overline, title, leading, trailing, children }: ScreenP
             </Text>
           )}
           <Text
-            variant={leading ? "pageTitle" : "title"}
+            variant={isTab ? "title" : "pageTitle"}
             role="heading"
             numberOfLines={2}
             maxFontSizeMultiplier={TITLE_GROWTH}
@@ -51,7 +61,16 @@ export function Screen({ overline, title, leading, trailing, children }: ScreenP
         {trailing}
       </Row>
       {children}
-    </Backdrop>
+      <EdgeFade edge="top" covers={top + titleHeight} fades={space.gap} screenHeight={height} />
+      {isTab && (
+        <EdgeFade
+          edge="bottom"
+          covers={tabBarTop - space.gap}
+          fades={3 * space.gap}
+          screenHeight={height}
+        />
+      )}
+    </View>
   );
 }
 
@@ -68,6 +87,11 @@ export function CenteredScreen({ children }: { children: ReactNode }): ReactNode
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  titleBar: { paddingHorizontal: space.screen, paddingVertical: space.gap },
+  titleBar: {
+    zIndex: 1,
+    paddingHorizontal: space.screen,
+    paddingTop: space.gap,
+    marginBottom: space.gap,
+  },
   centered: { flexGrow: 1, justifyContent: "center", paddingHorizontal: space.screen },
 });

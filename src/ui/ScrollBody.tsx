@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { space } from "@/theme/metrics";
 import { ShownErrors, useErrorReveal } from "./errorReveal";
 import { Footer } from "./Footer";
+import { underTitle } from "./underTitle";
 
 interface Props {
   children: ReactNode;
@@ -28,7 +29,11 @@ export function ScrollBody({ children, footer }: Props): ReactNode {
         ref={scroller}
         bottomOffset={footerHeight + space.wide}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: space.screen + (footer ? 0 : bottom) }}
+        style={underTitle.scroller}
+        contentContainerStyle={[
+          underTitle.content,
+          { paddingBottom: space.screen + (footer ? 0 : bottom) },
+        ]}
       >
         <View ref={content} collapsable={false} style={styles.content}>
           <ShownErrors value={errors}>{children}</ShownErrors>

@@ -6,6 +6,7 @@ import { TextButton } from "./Button";
 import { CardSlice } from "./Card";
 import { SectionHeading } from "./Section";
 import { useTabPadding } from "./tabSpace";
+import { underTitle } from "./underTitle";
 
 export interface ListSection {
   title: string;
@@ -80,7 +81,8 @@ export function SectionedList({ sections, header, footer, onEndReached }: Props)
       getItemType={(line) => line.type}
       renderItem={({ item }) => item.element}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={useTabPadding()}
+      style={underTitle.scroller}
+      contentContainerStyle={[underTitle.content, useTabPadding()]}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       onEndReached={onEndReached}
