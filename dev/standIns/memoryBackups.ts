@@ -1,45 +1,77 @@
-import { JOURNAL_FILE } from "@/domain/backup/format";
+import type { Bytes } from "@/domain/bytes";
 import { existing } from "@/domain/failures";
-import type { BackupFolders, PickedFolder } from "@/services/backupFolders";
+import type { BackupFolders, PickedFolder, Staging } from "@/services/backupFolders";
+
+type Files = Map<string, Bytes>;
 
 /** The bytes behind a photo store. */
 export interface PhotoBytes {
-  read: (path: string) => Promise<Uint8Array<ArrayBuffer>>;
-  write: (path: string, bytes: Uint8Array<ArrayBuffer>) => Promise<void>;
+  read: (path: string) => Promise<Bytes>;
+  write: (path: string, bytes: Bytes) => Promise<void>;
 }
 
 export interface MemoryBackups extends BackupFolders {
   /** The files of the latest backup, by path and in the order that they were written. */
-  files: Map<string, Uint8Array<ArrayBuffer>>;
+  files: Files;
+  staged: Files;
   folder: PickedFolder;
 }
 
 /** The user always picks the same folder, which holds the latest backup. */
-export function createMemoryBackups(photos: PhotoBytes): MemoryBackups {
-  const files: MemoryBackups["files"] = new Map();
+export function createMemoryBackups(
+  photos: PhotoBytes,
+  files: Files = new Map(),
+  onChange?: (paths: string[]) => Promise<unknown>,
+): MemoryBackups {
+  const staged: Files = new Map();
+
+  async function replaceFiles(others: Files): Promise<void> {
+    const changed = [...files.keys(), ...others.keys()];
+    files.clear();
+    for (const [path, bytes] of others) files.set(path, bytes);
+    await onChange?.(changed);
+  }
+
+  async function addFile(path: string, bytes: Bytes): Promise<void> {
+    files.set(path, bytes);
+    await onChange?.([path]);
+  }
+
   const folder: PickedFolder = {
-    async createBackup() {
-      files.clear();
+    write: addFile,
+    async createFolder() {
+      const previous = new Map(files);
+      await replaceFiles(new Map());
       return {
-        addPhoto: async (path) => void files.set(path, await photos.read(path)),
-        async writeJournal(text) {
-          const bytes = new TextEncoder().encode(text);
-          files.set(JOURNAL_FILE, bytes);
-          return bytes.length;
+        async write(path, bytes) {
+          await addFile(path, bytes);
+          return { readBack: async () => existing(files.get(path), "file") };
         },
-        abandon: async () => files.clear(),
+        abandon: () => replaceFiles(previous),
       };
     },
-    async stage() {
-      const journal = files.get(JOURNAL_FILE);
-      if (!journal) return null;
-      return {
-        journalBytes: journal.length,
-        readJournal: async () => new TextDecoder("utf-8", { ignoreBOM: true }).decode(journal),
-        hasPhoto: (path) => files.has(path),
-        takePhoto: (path) => photos.write(path, existing(files.get(path), "photo")),
-      };
+    async stage(paths, onProgress) {
+      const found = paths.filter((path) => files.has(path));
+      for (const [index, path] of found.entries()) {
+        onProgress?.({ current: index + 1, total: found.length });
+        staged.set(path, existing(files.get(path), "file"));
+      }
     },
   };
-  return { files, folder, pick: async () => folder, clearStaging: async () => {} };
+  return { files, staged, folder, pick: async () => folder, staging: stagingIn(staged, photos) };
+}
+
+function stagingIn(staged: Files, photos: PhotoBytes): Staging {
+  async function take(path: string): Promise<Bytes> {
+    const bytes = existing(staged.get(path), "file");
+    staged.delete(path);
+    return bytes;
+  }
+  return {
+    sizeOf: (path) => staged.get(path)?.length ?? null,
+    take,
+    put: async (path, bytes) => void staged.set(path, bytes),
+    moveToJournal: async (path) => photos.write(path, await take(path)),
+    clear: async () => staged.clear(),
+  };
 }

@@ -1,8 +1,10 @@
 import { Directory, File } from "expo-file-system";
-import { JOURNAL_FILE } from "@/domain/backup/format";
+import type { Bytes } from "@/domain/bytes";
 import { PHOTO_FOLDER } from "@/domain/photos";
-import type { BackupFolders, BackupWriter, StagedBackup } from "@/services/backupFolders";
+import type { OnProgress } from "@/domain/progress";
+import type { BackupFolders, FolderWriter, Staging } from "@/services/backupFolders";
 import { deleteIfPresent } from "./deleteIfPresent";
+import { findPickedFiles, mimeTypeOf, splitPath } from "./pickedFiles";
 
 // Android's code, and iOS's.
 const CANCELLED = ["ERR_PICKER_CANCELLED", "ERR_FILE_PICKING_CANCELLED"];
@@ -12,62 +14,88 @@ export function createBackupFolders(journalFolder: Directory): BackupFolders {
   const staging = new Directory(journalFolder, "staging");
   return {
     async pick() {
-      try {
-        const picked = await Directory.pickDirectoryAsync();
-        return {
-          createBackup: async (name) => writerFor(picked.createDirectory(name), journalFolder),
-          stage: () => stage(picked, staging, journalFolder),
-        };
-      } catch (error) {
-        if (CANCELLED.includes((error as { code: string }).code)) return null;
-        throw error;
-      }
+      const picked = await pickFolder();
+      if (!picked) return null;
+      return {
+        write: async (name, bytes) => void addFile(picked, name, bytes),
+        createFolder: async (name) => writerFor(picked.createDirectory(name)),
+        stage: (paths, onProgress) => stage(picked, paths, staging, onProgress),
+      };
     },
-    clearStaging: async () => deleteIfPresent(staging),
+    staging: stagingIn(staging, journalFolder),
   };
+}
+
+async function pickFolder(): Promise<Directory | null> {
+  try {
+    return await Directory.pickDirectoryAsync();
+  } catch (error) {
+    if (CANCELLED.includes((error as { code: string }).code)) return null;
+    throw error;
+  }
 }
 
 // In a folder picked on Android, only `createDirectory`, `createFile` and `write` work.
-function writerFor(backup: Directory, journalFolder: Directory): BackupWriter {
-  const photos = backup.createDirectory(PHOTO_FOLDER);
+function writerFor(folder: Directory): FolderWriter {
+  let photos: Directory | undefined;
   return {
-    async addPhoto(path) {
-      const photo = new File(journalFolder, path);
-      const bytes = await photo.bytes();
-      photos.createFile(photo.name, "image/jpeg").write(bytes);
+    async write(path, bytes) {
+      const { isPhoto, name } = splitPath(path);
+      const parent = isPhoto ? (photos ??= folder.createDirectory(PHOTO_FOLDER)) : folder;
+      const file = addFile(parent, name, bytes);
+      return { readBack: () => file.bytes() };
     },
-    async writeJournal(text) {
-      const file = backup.createFile(JOURNAL_FILE, "application/json");
-      file.write(text);
-      return file.size;
-    },
-    abandon: async () => backup.delete(),
+    abandon: async () => folder.delete(),
   };
 }
 
+function addFile(folder: Directory, name: string, bytes: Bytes): File {
+  const file = folder.createFile(name, mimeTypeOf(name));
+  try {
+    writeWhole(file, bytes);
+    return file;
+  } catch (error) {
+    deleteIfPresent(file);
+    throw error;
+  }
+}
+
+// Android does not look at how many bytes a write took.
+function writeWhole(file: File, bytes: Bytes): void {
+  if (bytes.length === 0) return;
+  file.write(bytes);
+  if (file.size !== bytes.length) throw new Error("A file was written short.");
+}
+
+/** One file at a time, so that the work can be followed and cancelled. */
 async function stage(
   picked: Directory,
+  paths: string[],
   staging: Directory,
-  journalFolder: Directory,
-): Promise<StagedBackup | null> {
-  // Looked for before copying, because a wrong folder could be a whole photo library.
-  if (!picked.list().some(mayBeJournal)) return null;
-  deleteIfPresent(staging);
-  await picked.copy(staging);
-
-  const journal = new File(staging, JOURNAL_FILE);
-  if (!journal.exists) return null;
-  return {
-    journalBytes: journal.size,
-    readJournal: () => journal.text(),
-    hasPhoto: (path) => new File(staging, path).exists,
-    takePhoto: (path) => new File(staging, path).move(new File(journalFolder, path)),
-  };
+  onProgress?: OnProgress,
+): Promise<void> {
+  const stagedPhotos = new Directory(staging, PHOTO_FOLDER);
+  stagedPhotos.create({ intermediates: true, idempotent: true });
+  const found = findPickedFiles(picked, paths);
+  for (const [index, { file, isPhoto }] of found.entries()) {
+    onProgress?.({ current: index + 1, total: found.length });
+    // Copied into a folder, a file gets its real name, even if it was listed under an opaque id.
+    await file.copy(isPhoto ? stagedPhotos : staging, { overwrite: true });
+  }
 }
 
-// On Android a listed file's address can be an opaque id, which leaves only its type to go by.
-function mayBeJournal(entry: File | Directory): boolean {
-  return (
-    entry.uri.endsWith(JOURNAL_FILE) || (entry instanceof File && entry.type === "application/json")
-  );
+function stagingIn(staging: Directory, journalFolder: Directory): Staging {
+  const fileAt = (path: string): File => new File(staging, path);
+  return {
+    sizeOf: (path) => (fileAt(path).exists ? fileAt(path).size : null),
+    async take(path) {
+      const file = fileAt(path);
+      const bytes = await file.bytes();
+      file.delete();
+      return bytes;
+    },
+    put: async (path, bytes) => writeWhole(fileAt(path), bytes),
+    moveToJournal: (path) => fileAt(path).move(new File(journalFolder, path), { overwrite: true }),
+    clear: async () => deleteIfPresent(staging),
+  };
 }

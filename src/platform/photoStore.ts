@@ -16,6 +16,8 @@ export function createPhotoStore(journalFolder: Directory): PhotoStore {
   return {
     uriOf: (path) => fileAt(path).uri,
     exists: (path) => fileAt(path).exists,
+    sizeOf: (path) => (fileAt(path).exists ? fileAt(path).size : 0),
+    read: (path) => fileAt(path).bytes(),
     list: async () => folder.list().map(({ name }) => `${PHOTO_FOLDER}/${name}`),
     remove: async (path) => deleteIfPresent(fileAt(path)),
 

@@ -20,7 +20,7 @@ export function snapshotOf(original) {
 const STEPS = [
   ["runQuery", "runScript"],
   ["importImage", "list", "remove", "clearCaches", "discardCopies", "clear"],
-  ["createBackup", "addPhoto", "writeJournal", "stage", "readJournal", "takePhoto", "clearStaging"],
+  ["createFolder", "read", "write", "readBack", "stage", "take", "put", "moveToJournal"],
   ["permissionState", "schedule", "cancel", "listPending", "listDeliveredIds"],
 ].flat();
 
@@ -34,14 +34,15 @@ export function failStep(services, failingStep) {
       const call = service[name];
       service[name] = async (...args) => {
         if (isArmed && (steps += 1) === failingStep) throw new Error(`${name} failed`);
-        // A backup's writer and its staged copy have steps of their own.
+        // A backup's folder and its files have steps of their own.
         return watch(await call(...args));
       };
     }
     return service;
   }
 
-  [...Object.values(services), services.backupFolders.folder].forEach(watch);
+  const { folder, staging } = services.backupFolders;
+  [...Object.values(services), folder, staging].forEach(watch);
   return () => {
     isArmed = false;
     return steps;

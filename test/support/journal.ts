@@ -2,7 +2,8 @@ import { addArchiveNote } from "@/actions/archives/archiveNotes";
 import { changeKeyDates } from "@/actions/archives/changeKeyDates";
 import { saveArchiveWords } from "@/actions/archives/saveArchiveWords";
 import { startArchive } from "@/actions/archives/startArchive";
-import { checkBackup } from "@/actions/backup/checkBackup";
+import { createKey, recallKey } from "@/actions/backup/backupKey";
+import { checkBackup, findSeal } from "@/actions/backup/checkBackup";
 import { restoreBackup } from "@/actions/backup/restoreBackup";
 import { saveBackup } from "@/actions/backup/saveBackup";
 import { chooseCover } from "@/actions/photos/chooseCover";
@@ -67,15 +68,30 @@ export async function dumpJournal(services, leftOut = []) {
   return dump;
 }
 
-export const backUp = (services) => saveBackup(services, services.backupFolders.folder);
+export const PASSPHRASE = "seven quiet harbours";
 
-export async function restore(services) {
-  await restoreBackup(services, await checkBackup(services, services.backupFolders.folder));
+/** Saves a sealed backup. */
+export async function backUp(services) {
+  const key = await createKey(services, PASSPHRASE);
+  return saveBackup(services, await services.backupFolders.pick(), key);
 }
 
-export function rewriteBackup({ backupFolders: { files } }, rewrite) {
-  files.set(
-    "journal.json",
-    Buffer.from(rewrite(Buffer.from(files.get("journal.json")).toString())),
-  );
+export async function exportCopy(services) {
+  return saveBackup(services, await services.backupFolders.pick(), null);
+}
+
+/** Checks what the folder holds, sealed or readable. */
+export async function checkFolder(services, onStep) {
+  const folder = await services.backupFolders.pick();
+  const seal = await findSeal(services, folder);
+  const key = seal && (await recallKey(services, PASSPHRASE, seal));
+  return checkBackup(services, folder, key, onStep);
+}
+
+export async function restore(services) {
+  await restoreBackup(services, await checkFolder(services));
+}
+
+export function rewriteBackup({ backupFolders: { files } }, rewrite, name = "journal.json") {
+  files.set(name, Buffer.from(rewrite(Buffer.from(files.get(name)).toString())));
 }

@@ -4,5 +4,5 @@ import { retriedLater } from "../retriedLater";
 
 /** It waits its turn, so it never takes the photos from under a restore that is running. */
 export function discardStagedBackup(services: Services): Promise<void> {
-  return retriedLater(services, withPhotoFiles(services.backupFolders.clearStaging));
+  return retriedLater(services, withPhotoFiles(services.backupFolders.staging.clear));
 }

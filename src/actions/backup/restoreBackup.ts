@@ -1,28 +1,32 @@
-import { photoFilesOf } from "@/domain/backup/contents";
-import type { OnProgress } from "@/domain/progress";
+import type { OnStep } from "@/domain/backup/steps";
 import type { Services } from "@/services/services";
 import { clearLeftovers } from "../clearLeftovers";
+import { scrubDatabase } from "../commit";
 import { withPhotoFiles } from "../photos/photoFiles";
 import type { CheckedBackup } from "./checkBackup";
 import { replaceJournal } from "./replaceJournal";
 
-/** No file is overwritten, and none is deleted before the commit, so a failure harms nothing. */
+/** Until the commit, photos are only added or mended, so a failure or a cancel harms nothing. */
 export async function restoreBackup(
   services: Services,
-  { backup, staged }: CheckedBackup,
-  onProgress?: OnProgress,
+  { backup, photoPaths, passphraseCheck }: CheckedBackup,
+  onStep?: OnStep,
 ): Promise<void> {
+  const { staging } = services.backupFolders;
+  // A photo never changes under its name, so of two copies the shorter one has lost something.
+  const isWorthTaking = (path: string): boolean =>
+    (staging.sizeOf(path) ?? 0) >= services.photos.sizeOf(path);
   try {
     await withPhotoFiles(async () => {
-      const files = photoFilesOf(backup).filter(
-        (path) => staged.hasPhoto(path) && !services.photos.exists(path),
-      );
-      for (const [index, path] of files.entries()) {
-        onProgress?.({ current: index + 1, total: files.length });
-        await staged.takePhoto(path);
+      const paths = photoPaths.filter(isWorthTaking);
+      for (const [index, path] of paths.entries()) {
+        onStep?.({ name: "restoring", progress: { current: index + 1, total: paths.length } });
+        await staging.moveToJournal(path);
       }
-      await replaceJournal(services, backup);
+      onStep?.({ name: "finishing" });
+      await replaceJournal(services, backup, passphraseCheck);
     });
+    await scrubDatabase(services);
   } finally {
     await clearLeftovers(services);
   }

@@ -1,62 +1,50 @@
 import { updateDeviceState } from "@/db/deviceState";
-import { readRecords } from "@/db/records";
-import { readSettings } from "@/db/settings";
-import { type BackupContents, contentsOf, photoFilesOf } from "@/domain/backup/contents";
-import { backupFolderName, refuseIfTooLarge, writeJournalFile } from "@/domain/backup/journalFile";
+import { savePassphraseCheck } from "@/db/passphraseCheck";
+import type { BackupContents } from "@/domain/backup/contents";
+import { DamagedBackup } from "@/domain/backup/damage";
+import { backupFolderName } from "@/domain/backup/folderName";
+import type { OnStep } from "@/domain/backup/steps";
 import { isStorageFull, Refusal } from "@/domain/failures";
-import type { OnProgress } from "@/domain/progress";
-import { preferencesSchema } from "@/domain/settings";
-import type { BackupWriter, PickedFolder } from "@/services/backupFolders";
+import type { FolderWriter, PickedFolder } from "@/services/backupFolders";
 import type { Services } from "@/services/services";
 import { commitQuietly } from "../commitQuietly";
 import { withPhotoFiles } from "../photos/photoFiles";
+import type { BackupKey } from "./backupKey";
+import { writeBackup } from "./writeBackup";
 
+/** Saves a backup that is sealed with the key, or a readable copy if there is none. */
 export async function saveBackup(
   services: Services,
   place: PickedFolder,
-  onProgress?: OnProgress,
+  key: BackupKey | null,
+  onStep?: OnStep,
 ): Promise<BackupContents> {
   const savedAt = services.clock.now();
-  let writer: BackupWriter | undefined;
+  const kind = key ? "backup" : "readable copy";
+  let folder: FolderWriter | undefined;
   try {
-    writer = await place.createBackup(backupFolderName(savedAt));
-    const contents = await writeBackup(services, writer, savedAt, onProgress);
+    folder = await place.createFolder(backupFolderName(kind, savedAt));
+    const job = { folder, key, savedAt, onStep };
+    const contents = await withPhotoFiles(() => writeBackup(services, job));
     // The backup is whole and stays, even on a phone too full to note its date.
-    await Promise.allSettled([
-      commitQuietly(services, ({ tx }) => updateDeviceState(tx, { lastBackupAt: savedAt })),
-    ]);
+    await noteBackup(services, savedAt, key).catch(services.errors.report);
     return contents;
   } catch (cause) {
-    // If the folder cannot be removed either, the first failure is the one to report.
-    await Promise.allSettled([writer?.abandon()]);
-    if (cause instanceof Refusal) throw cause;
-    const problem = isStorageFull(cause)
-      ? "that folder has no room for it"
-      : "a file could not be copied to that folder";
-    throw new Refusal(`No backup was saved: ${problem}. Try another place.`, { cause });
+    await folder?.abandon().catch(services.errors.report);
+    if (cause instanceof Refusal && !(cause instanceof DamagedBackup)) throw cause;
+    throw new Refusal(`No ${kind} was saved${explain(cause)}`, { cause });
   }
 }
 
-function writeBackup(
-  { db, photos }: Services,
-  writer: BackupWriter,
-  savedAt: Date,
-  onProgress?: OnProgress,
-): Promise<BackupContents> {
-  return withPhotoFiles(async () => {
-    const backup = await db.read(async (tx) => ({
-      savedAt,
-      settings: preferencesSchema.parse(await readSettings(tx)),
-      ...(await readRecords(tx)),
-    }));
-    const files = photoFilesOf(backup).filter(photos.exists);
-    for (const [index, path] of files.entries()) {
-      onProgress?.({ current: index + 1, total: files.length });
-      await writer.addPhoto(path);
-    }
-    // Written last, so that a backup that was interrupted never looks whole.
-    refuseIfTooLarge(await writer.writeJournal(writeJournalFile(backup)));
-    const copied = new Set(files);
-    return contentsOf(backup, (path) => copied.has(path));
+function noteBackup(services: Services, savedAt: Date, key: BackupKey | null): Promise<void> {
+  return commitQuietly(services, async ({ tx }) => {
+    await updateDeviceState(tx, { lastBackupAt: savedAt, changedSinceBackupAt: null });
+    if (key) await savePassphraseCheck(tx, key.passphraseCheck);
   });
+}
+
+function explain(cause: unknown): string {
+  if (cause instanceof DamagedBackup) return `, because it would not restore: ${cause.fault}.`;
+  if (isStorageFull(cause)) return ": that folder has no room for it. Try another place.";
+  return ": something could not be read or written. Try again, or try another place.";
 }

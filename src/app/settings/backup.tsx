@@ -1,68 +1,56 @@
-import type { ReactNode } from "react";
-import { Page } from "@/components/common/Page";
-import { Working } from "@/components/settings/Working";
-import { describeContents } from "@/domain/backup/contents";
-import { backupFolderName } from "@/domain/backup/journalFile";
-import { useSaveBackup } from "@/hooks/backup";
-import { useCloseScreen } from "@/hooks/navigation";
-import { Button } from "@/ui/Button";
-import { RowCard } from "@/ui/Card";
-import { IconTile } from "@/ui/Icon";
-import { ListRow } from "@/ui/ListRow";
-import { Notice } from "@/ui/Notice";
-import { ScrollBody } from "@/ui/ScrollBody";
+import { type ReactNode, useState } from "react";
+import { FolderFacts } from "@/components/backup/FolderFacts";
+import { PassphraseFields } from "@/components/backup/PassphraseFields";
+import { SavingPage } from "@/components/backup/SavingPage";
+import { LoadedPage } from "@/components/common/Loaded";
+import type { PassphraseCheck } from "@/domain/backup/seal";
+import { usePassphraseForm } from "@/hooks/backup/usePassphraseForm";
+import { useKnownPassphrase, useSaveBackup } from "@/hooks/backup/useSaveBackup";
+import { TextButton } from "@/ui/Button";
 import { Text } from "@/ui/Text";
 
+const KEEP_IT = "Nobody can recover it, so write it down or keep it in a password manager.";
+const introductions = {
+  first: `With a new or lost phone, a backup is how you get your journal back. Choose a passphrase to seal it with. ${KEEP_IT}`,
+  again: "Each backup asks for your passphrase, so that you know you can still open it.",
+  forgotten: `Your older backups will still need the old passphrase. Choose a new one for this and later backups. ${KEEP_IT}`,
+};
+
 export default function SaveBackup(): ReactNode {
-  const { phase, start } = useSaveBackup();
-  const close = useCloseScreen();
   return (
-    <Page overline="Settings" title="Save a backup">
-      <ScrollBody
-        footer={phase.name === "ready" && <Button label="Choose where to save" onPress={start} />}
-      >
-        {phase.name === "ready" && <BeforeSaving />}
-        {phase.name === "working" && (
-          <Working title="Saving your backup" progress={phase.progress} />
-        )}
-        {phase.name === "done" && (
-          <Notice
-            icon="checkmark-outline"
-            title="Backup saved"
-            message={`“${backupFolderName(phase.contents.savedAt)}” holds ${describeContents(phase.contents)}`}
-          >
-            <Button label="Done" onPress={close} />
-          </Notice>
-        )}
-      </ScrollBody>
-    </Page>
+    <LoadedPage query={useKnownPassphrase()} noun="setting">
+      {({ check }) => <BackupForm known={check} />}
+    </LoadedPage>
   );
 }
 
-function BeforeSaving(): ReactNode {
+function BackupForm({ known }: { known: PassphraseCheck | null }): ReactNode {
+  const saving = useSaveBackup();
+  const [ask, setAsk] = useState<keyof typeof introductions>(known ? "again" : "first");
+  const isNew = ask !== "again";
+  const form = usePassphraseForm(isNew, saving.saveSealed(isNew ? null : known));
+
+  function switchPassphrase(): void {
+    form.clear();
+    setAsk(isNew ? "again" : "forgotten");
+  }
+
   return (
-    <>
-      <Text color="secondary">
-        Stillnear stays out of your phone’s cloud backup. If this phone is lost, a backup that you
-        saved is the only way to get your journal back.
-      </Text>
-      <RowCard>
-        <ListRow
-          leading={<IconTile name="lock-open-outline" />}
-          title="It is not encrypted"
-          detail="Anyone who can open the folder can read your journal and see its photos."
-        />
-        <ListRow
-          leading={<IconTile name="cloud-outline" />}
-          title="A cloud folder would upload it"
-          detail="Stillnear itself uploads nothing."
-        />
-        <ListRow
-          leading={<IconTile name="trash-outline" />}
-          title="“Delete all data” does not reach it"
-          detail="Delete the folder yourself when you no longer want it."
-        />
-      </RowCard>
-    </>
+    <SavingPage title="Save a backup" kind="backup" saving={saving} onSave={form.submit}>
+      <Text color="secondary">{introductions[ask]}</Text>
+      <PassphraseFields key={ask} form={form}>
+        {known && (
+          <TextButton
+            label={isNew ? "Use the old one" : "I forgot it"}
+            onPress={switchPassphrase}
+          />
+        )}
+      </PassphraseFields>
+      <FolderFacts
+        icon="lock-closed-outline"
+        title="Only the passphrase opens it"
+        detail="Your words and photos are encrypted."
+      />
+    </SavingPage>
   );
 }

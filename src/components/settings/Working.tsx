@@ -3,13 +3,13 @@ import type { Progress } from "@/domain/progress";
 import { Notice } from "@/ui/Notice";
 import { ProgressLine } from "../common/ProgressLine";
 
-export function Working({
-  title,
-  progress,
-}: {
+interface Props {
   title: string;
   progress?: Progress | undefined;
-}): ReactNode {
+  children?: ReactNode;
+}
+
+export function Working({ title, progress, children }: Props): ReactNode {
   return (
     <Notice
       icon="hourglass-outline"
@@ -17,6 +17,7 @@ export function Working({
       message="Keep Stillnear open until this is done."
     >
       {progress && <ProgressLine verb="Copying photo" progress={progress} />}
+      {children}
     </Notice>
   );
 }

@@ -1,3 +1,4 @@
+import type { Bytes } from "../bytes";
 import { counted } from "../wording";
 import type { Backup } from "./format";
 
@@ -17,9 +18,16 @@ export function photoFilesOf(backup: Backup): string[] {
   return [...new Set(backup.photos.map((photo) => photo.fileUri))];
 }
 
-export function contentsOf(backup: Backup, hasFile: (path: string) => boolean): BackupContents {
-  const files = photoFilesOf(backup);
-  const photos = files.filter(hasFile).length;
+/** Whether these bytes have a JPEG's start and its end, which a blank or cut file lacks. */
+export function isWholeJpeg(bytes: Bytes): boolean {
+  const isEnd = (byte: number, index: number): boolean =>
+    byte === 0xd9 && bytes[index - 1] === 0xff;
+  // An encoder may pad the file, so the end need not be its last two bytes.
+  return bytes[0] === 0xff && bytes[1] === 0xd8 && bytes.findLastIndex(isEnd) !== -1;
+}
+
+/** `photos` is how many of the backup's photo files are in its folder, whole. */
+export function contentsOf(backup: Backup, photos: number): BackupContents {
   return {
     savedAt: backup.savedAt,
     people: backup.people.length,
@@ -27,7 +35,7 @@ export function contentsOf(backup: Backup, hasFile: (path: string) => boolean): 
     trackers: backup.trackers.length,
     archives: backup.archives.length,
     photos,
-    missingPhotos: files.length - photos,
+    missingPhotos: photoFilesOf(backup).length - photos,
   };
 }
 
@@ -37,7 +45,6 @@ export function describeContents({
   trackers,
   archives,
   photos,
-  missingPhotos,
 }: BackupContents): string {
   const records = [
     counted(people, "person", "people"),
@@ -45,7 +52,5 @@ export function describeContents({
     counted(trackers, "tracker"),
     counted(archives, "archive"),
   ];
-  const held = `${records.join(", ")} and ${counted(photos, "photo")}.`;
-  if (missingPhotos === 0) return held;
-  return `${held} ${counted(missingPhotos, "more photo is missing, and shows as a placeholder", "more photos are missing, and show as placeholders")}.`;
+  return `${records.join(", ")} and ${counted(photos, "photo")}`;
 }

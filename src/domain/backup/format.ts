@@ -2,7 +2,7 @@ import { z } from "zod";
 import { PHOTO_FOLDER, PHOTO_OWNER_TYPES, photoSchema } from "../photos";
 import { type Preferences, preferencesSchema } from "../settings";
 import { ARCHIVE_RECORDS } from "./archiveRecords";
-import { count, id, instant } from "./fields";
+import { count, id, instant, listOf } from "./fields";
 import { PEOPLE_RECORDS } from "./peopleRecords";
 import { TRACKER_RECORDS } from "./trackerRecords";
 
@@ -41,10 +41,8 @@ export interface Backup extends Records {
   settings: Preferences;
 }
 
-export const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
-
 export const backupSchema = z.object({
   savedAt: instant,
   settings: preferencesSchema,
-  ...Object.fromEntries(LIST_NAMES.map((name) => [name, z.array(RECORDS[name])])),
+  ...Object.fromEntries(LIST_NAMES.map((name) => [name, listOf(RECORDS[name])])),
 }) as z.ZodType as z.ZodType<Backup>;

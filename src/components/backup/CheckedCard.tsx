@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { type BackupContents, describeContents, describeSavedAt } from "@/domain/backup/contents";
+import { counted } from "@/domain/wording";
+import { Notice } from "@/ui/Notice";
+import { Text } from "@/ui/Text";
+
+interface Props {
+  contents: BackupContents;
+  warning: string | null;
+  children: ReactNode;
+}
+
+/** What a backup's folder was found to hold. */
+export function CheckedCard({ contents, warning, children }: Props): ReactNode {
+  return (
+    <Notice
+      icon="book-outline"
+      title={`Saved on ${describeSavedAt(contents.savedAt)}`}
+      message={`It holds ${describeContents(contents)}.`}
+    >
+      {contents.missingPhotos > 0 && (
+        <Text color="danger" centered>
+          The folder lacks {counted(contents.missingPhotos, "photo")}: missing, damaged or still in
+          the cloud. Any that this phone does not have will show as a placeholder.
+        </Text>
+      )}
+      {warning !== null && <Text centered>{warning}</Text>}
+      {children}
+    </Notice>
+  );
+}

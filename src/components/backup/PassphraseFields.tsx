@@ -1,0 +1,46 @@
+import { type ReactNode, useState } from "react";
+import { MIN_PASSPHRASE_LENGTH } from "@/domain/backup/passphrase";
+import type { PassphraseForm } from "@/hooks/backup/usePassphraseForm";
+import { TextButton } from "@/ui/Button";
+import { FormText } from "@/ui/FormText";
+import { Row } from "@/ui/Layout";
+
+interface Props {
+  form: PassphraseForm;
+  /** Further small actions, beside the one that shows the passphrase. */
+  children?: ReactNode;
+}
+
+export function PassphraseFields({ form: { isNew, control }, children }: Props): ReactNode {
+  const [isShown, setIsShown] = useState(false);
+  // `autoComplete` is what has a password manager offer to fill the field, on both systems.
+  const secret = {
+    control,
+    autoComplete: isNew ? "new-password" : "current-password",
+    secureTextEntry: !isShown,
+    autoCapitalize: "none",
+    autoCorrect: false,
+  } as const;
+  return (
+    <>
+      <FormText
+        {...secret}
+        name="passphrase"
+        label={isNew ? "New passphrase" : "Passphrase"}
+        hint={
+          isNew
+            ? `At least ${MIN_PASSPHRASE_LENGTH} characters. Four unrelated words are hard to guess.`
+            : undefined
+        }
+      />
+      {isNew && <FormText {...secret} name="repeated" label="Type it again" />}
+      <Row gap="screen" wrap>
+        <TextButton
+          label={isShown ? "Hide passphrase" : "Show passphrase"}
+          onPress={() => setIsShown(!isShown)}
+        />
+        {children}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { type ReactNode, useEffect } from "react";
+import { restoreBackup } from "@/actions/backup/restoreBackup";
+import { describeContents, describeSavedAt } from "@/domain/backup/contents";
+import { usePassphraseForm } from "@/hooks/backup/usePassphraseForm";
+import { useRestoreBackup } from "@/hooks/backup/useRestoreBackup";
+import { Button } from "@/ui/Button";
+import { Notice } from "@/ui/Notice";
+import { CheckedCard } from "./CheckedCard";
+import { PassphraseFields } from "./PassphraseFields";
+import { WorkCard } from "./WorkCard";
+
+const REPLACES_EVERYTHING =
+  "Restoring replaces everything that is in Stillnear on this phone now. This cannot be undone.";
+
+interface Props {
+  onDone: () => unknown;
+  onCancel: () => unknown;
+  restore?: typeof restoreBackup;
+  /** Said in place of the warning that the journal is replaced. Null says nothing. */
+  warning?: string | null;
+  onWorkingChange?: (isWorking: boolean) => void;
+}
+
+/** Choosing, unlocking, checking and restoring a backup. It needs no journal until the last step. */
+export function RestoreFlow({
+  onDone,
+  onCancel,
+  restore = restoreBackup,
+  warning = REPLACES_EVERYTHING,
+  onWorkingChange,
+}: Props): ReactNode {
+  const { phase, work, choose, unlock, replace } = useRestoreBackup(restore);
+  const form = usePassphraseForm(false, unlock);
+  const isRestoring = work.step !== null && phase.name === "checked";
+  useEffect(() => {
+    onWorkingChange?.(isRestoring);
+  }, [isRestoring, onWorkingChange]);
+
+  if (work.step) {
+    const title = isRestoring ? "Restoring your journal" : "Checking the backup";
+    return <WorkCard title={title} work={work} />;
+  }
+  switch (phase.name) {
+    case "ready":
+      return (
+        <Notice
+          icon="folder-open-outline"
+          title="Find your backup"
+          message="Its folder’s name starts with “Stillnear”. You will see what it holds before anything changes, so this is also a way to test one."
+        >
+          <Button label="Choose the folder" onPress={choose} />
+        </Notice>
+      );
+    case "sealed":
+      return (
+        <Notice
+          icon="lock-closed-outline"
+          title="This backup is sealed"
+          message={`Enter the passphrase that you used on ${describeSavedAt(phase.seal.savedAt)}.`}
+        >
+          <PassphraseFields form={form} />
+          <Button label="Open the backup" onPress={form.submit} />
+          <Button label="Choose another folder" emphasis="quiet" onPress={choose} />
+        </Notice>
+      );
+    case "checked": {
+      const replacesJournal = warning === REPLACES_EVERYTHING;
+      return (
+        <CheckedCard contents={phase.checked.contents} warning={warning}>
+          <Button
+            label={replacesJournal ? "Replace my journal" : "Restore this backup"}
+            emphasis={replacesJournal ? "danger" : "primary"}
+            onPress={() => replace(phase.checked)}
+          />
+          <Button label="Cancel" emphasis="quiet" onPress={onCancel} />
+        </CheckedCard>
+      );
+    }
+    case "done":
+      return (
+        <Notice
+          icon="checkmark-outline"
+          title="Your journal is back"
+          message={`Restored ${describeContents(phase.contents)}.`}
+        >
+          <Button label="Done" onPress={onDone} />
+        </Notice>
+      );
+  }
+}

@@ -1,0 +1,23 @@
+import type { z } from "zod";
+import { Refusal } from "../failures";
+
+export class DamagedBackup extends Refusal {
+  /** What is wrong with it, as a clause. */
+  readonly fault: string;
+
+  constructor(fault: string) {
+    super(`That backup is damaged: ${fault}.`);
+    this.fault = fault;
+  }
+}
+
+export function describeFault({ issues }: z.ZodError): string {
+  const [list, index, field] = issues[0]?.path ?? [];
+  if (typeof index !== "number") return `its “${String(list)}” entry is missing or wrong`;
+  if (field === "fileUri")
+    return `the path of photo ${index + 1} does not lead to a file in its photos folder`;
+  const record = `record ${index + 1} of “${String(list)}”`;
+  return field === undefined
+    ? `${record} is not valid`
+    : `${record} has a missing or wrong “${String(field)}”`;
+}

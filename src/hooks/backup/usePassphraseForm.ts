@@ -1,0 +1,36 @@
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
+import { type Control, useForm } from "react-hook-form";
+import {
+  choosePassphraseSchema,
+  enterPassphraseSchema,
+  type PassphraseInput,
+} from "@/domain/backup/passphrase";
+
+/** Does the work that a passphrase is for, and calls `onWrong` if it is not the right one. */
+export type TryPassphrase = (passphrase: string, onWrong: () => void) => Promise<void>;
+
+export interface PassphraseForm {
+  /** A new one is typed twice. */
+  isNew: boolean;
+  control: Control<PassphraseInput>;
+  submit: () => Promise<void>;
+  clear: () => void;
+}
+
+export function usePassphraseForm(isNew: boolean, tryPassphrase: TryPassphrase): PassphraseForm {
+  const { control, handleSubmit, reset, setError } = useForm<PassphraseInput>({
+    resolver: standardSchemaResolver(isNew ? choosePassphraseSchema : enterPassphraseSchema),
+    defaultValues: { passphrase: "", repeated: "" },
+  });
+
+  function sayItIsWrong(): void {
+    setError("passphrase", { message: "That is not the passphrase. Check it and try again." });
+  }
+
+  return {
+    isNew,
+    control,
+    submit: () => handleSubmit(({ passphrase }) => tryPassphrase(passphrase, sayItIsWrong))(),
+    clear: () => reset(),
+  };
+}

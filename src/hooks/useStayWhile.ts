@@ -1,0 +1,7 @@
+import { usePreventRemove } from "expo-router/react-navigation";
+import { showToast } from "@/state/toast";
+
+/** Keeps the user on the screen until its work has ended. */
+export function useStayWhile(isWorking: boolean): void {
+  usePreventRemove(isWorking, () => showToast("Please wait until this has finished."));
+}
