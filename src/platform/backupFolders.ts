@@ -5,9 +5,7 @@ import type { OnProgress } from "@/domain/progress";
 import type { BackupFolders, FolderWriter, Staging } from "@/services/backupFolders";
 import { deleteIfPresent } from "./deleteIfPresent";
 import { findPickedFiles, mimeTypeOf, splitPath } from "./pickedFiles";
-
-// Android's code, and iOS's.
-const CANCELLED = ["ERR_PICKER_CANCELLED", "ERR_FILE_PICKING_CANCELLED"];
+import { pickFolder } from "./pickFolder";
 
 export function createBackupFolders(journalFolder: Directory): BackupFolders {
   // Beside the journal and not in the cache, which the system may empty in the middle of a restore.
@@ -24,15 +22,6 @@ export function createBackupFolders(journalFolder: Directory): BackupFolders {
     },
     staging: stagingIn(staging, journalFolder),
   };
-}
-
-async function pickFolder(): Promise<Directory | null> {
-  try {
-    return await Directory.pickDirectoryAsync();
-  } catch (error) {
-    if (CANCELLED.includes((error as { code: string }).code)) return null;
-    throw error;
-  }
 }
 
 // In a folder picked on Android, only `createDirectory`, `createFile` and `write` work.

@@ -1,5 +1,7 @@
 import type { Bytes } from "../bytes";
-import { counted } from "../wording";
+import { dayOf } from "../days";
+import { formatTimeOfDay, timeOfDayAt } from "../quietHours";
+import { counted, formatFullDate } from "../wording";
 import type { Backup } from "./format";
 
 /** What a backup holds, for the user to check. */
@@ -53,4 +55,9 @@ export function describeContents({
     counted(archives, "archive"),
   ];
   return `${records.join(", ")} and ${counted(photos, "photo")}`;
+}
+
+/** "March 10, 2027 at 12:00 PM" */
+export function describeSavedAt(savedAt: Date): string {
+  return `${formatFullDate(dayOf(savedAt))} at ${formatTimeOfDay(timeOfDayAt(savedAt))}`;
 }

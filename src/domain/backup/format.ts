@@ -44,5 +44,5 @@ export interface Backup extends Records {
 export const backupSchema = z.object({
   savedAt: instant,
   settings: preferencesSchema,
-  ...Object.fromEntries(LIST_NAMES.map((name) => [name, listOf(RECORDS[name])])),
+  ...Object.fromEntries(LIST_NAMES.map((name) => [name, listOf<object>(RECORDS[name])])),
 }) as z.ZodType as z.ZodType<Backup>;
