@@ -1,16 +1,28 @@
+import { commit } from "@/actions/commit";
+import { askNextTime } from "@/actions/steps/askNextTime";
 import { addItems } from "@/actions/trackers/addItems";
 import { createTracker } from "@/actions/trackers/createTracker";
 import { editItem } from "@/actions/trackers/editItem";
-import { dayOf } from "@/domain/days";
+import { letItemGo } from "@/actions/trackers/letItemGo";
+import { savePrivateNote } from "@/actions/trackers/privateNote";
+import { type Day, dayOf } from "@/domain/days";
 import type { TrackerKind } from "@/domain/trackers";
 import type { Story } from "./story";
+
+interface SampleItem {
+  text: string;
+  note?: string;
+  inDays?: number;
+  done?: [daysAgo: number, outcome?: string];
+  letGo?: [daysAgo: number, reason: string];
+}
 
 interface SampleTracker {
   title: string;
   kind: TrackerKind;
   person?: string;
   daysAgo: number;
-  items: [text: string, doneDaysAgo?: number, outcome?: string][];
+  items: SampleItem[];
 }
 
 const TRACKERS: SampleTracker[] = [
@@ -20,11 +32,14 @@ const TRACKERS: SampleTracker[] = [
     person: "Maya",
     daysAgo: 50,
     items: [
-      ["I’m proud of you for applying", 36, "She laughed, then cried"],
-      ["I never thanked you for that winter"],
-      ["I was wrong about the apartment"],
-      ["You can always call, any hour", 43],
-      ["Ask what she’s most afraid of"],
+      { text: "I’m proud of you for applying", done: [36, "She laughed, then cried"] },
+      {
+        text: "I never thanked you for that winter",
+        note: "Start with the soup. Then the night she drove over through the snow.\nDon’t make a joke of it.",
+      },
+      { text: "Ask what she’s most afraid of", inDays: 9 },
+      { text: "You can always call, any hour", done: [43] },
+      { text: "I was wrong about the apartment", letGo: [6, "It stopped mattering"] },
     ],
   },
   {
@@ -33,10 +48,14 @@ const TRACKERS: SampleTracker[] = [
     person: "Dad",
     daysAgo: 80,
     items: [
-      ["Fix the old radio", 68],
-      ["Record him telling the ferry story", 24, "Forty minutes, and a new ending"],
-      ["Drive the coast road again"],
-      ["Learn his bread"],
+      { text: "Fix the old radio", done: [68] },
+      { text: "Record him telling the ferry story", done: [24, "Forty minutes, and a new ending"] },
+      { text: "Learn his bread", inDays: -5 },
+      {
+        text: "Drive the coast road again",
+        inDays: 23,
+        note: "Leave by eight. Lunch in Staithes.",
+      },
     ],
   },
   {
@@ -44,13 +63,16 @@ const TRACKERS: SampleTracker[] = [
     kind: "words",
     person: "Sam",
     daysAgo: 95,
-    items: [["Thank you for the year I was ill"], ["I’d like us to talk about moving"]],
+    items: [
+      { text: "Thank you for the year I was ill" },
+      { text: "I’d like us to talk about moving" },
+    ],
   },
   {
     title: "This year",
     kind: "experiences",
     daysAgo: 110,
-    items: [["Host one long dinner"], ["Write three real letters"]],
+    items: [{ text: "Host one long dinner" }, { text: "Write three real letters" }],
   },
   {
     title: "To ask Grandma",
@@ -58,9 +80,13 @@ const TRACKERS: SampleTracker[] = [
     person: "Grandma Rose",
     daysAgo: 200,
     items: [
-      ["How did you and Grandad meet?", 150, "At a dance that she had sworn not to go to"],
-      ["Thank you for all the summers", 82],
-      ["What was your mother like?"],
+      {
+        text: "How did you and Grandad meet?",
+        done: [150, "At a dance that she had sworn not to go to"],
+      },
+      { text: "Thank you for all the summers", done: [82] },
+      { text: "What was your mother like?", note: "Bring the photograph from the hall." },
+      { text: "Why did you and Aunt May stop speaking?", letGo: [90, "It was hers to keep"] },
     ],
   },
   {
@@ -69,24 +95,53 @@ const TRACKERS: SampleTracker[] = [
     person: "Amara Okafor",
     daysAgo: 160,
     items: [
-      ["Take the twins to the lighthouse", 114],
-      ["The night market", 66, "We ate far too much"],
+      { text: "Take the twins to the lighthouse", done: [114] },
+      { text: "The night market", done: [66, "We ate far too much"] },
     ],
   },
 ];
 
-export async function addSampleTrackers({ back, personIds }: Story): Promise<void> {
+const QUESTIONS = [
+  { person: "Maya", text: "Ask how the flat hunting went", daysAgo: 24, inDays: 4 },
+  { person: "Dad", text: "Ask how the scan went", daysAgo: 1, inDays: 12 },
+];
+
+export async function addSampleTrackers(story: Story): Promise<void> {
+  const { back, personIds } = story;
   for (const { title, kind, person = "", daysAgo, items } of TRACKERS) {
-    const tracker = await createTracker(back(daysAgo), {
-      title,
-      kind,
-      personId: personIds.get(person) ?? null,
-    });
-    for (const [text, doneDaysAgo, outcome = ""] of items) {
-      const [id] = await addItems(back(daysAgo), tracker.id, text);
-      if (id === undefined || doneDaysAgo === undefined) continue;
-      const then = back(doneDaysAgo);
-      await editItem(then, id, { text, outcome, doneOn: dayOf(then.clock.now()) });
-    }
+    const personId = personIds.get(person) ?? null;
+    const tracker = await createTracker(back(daysAgo), { title, kind, personId });
+    for (const item of items) await addItem(story, tracker.id, daysAgo, item);
+  }
+  for (const { person, text, daysAgo, inDays } of QUESTIONS) {
+    const personId = personIds.get(person);
+    const question = { text, plannedOn: dayIn(story, inDays) };
+    if (personId) await commit(back(daysAgo), (change) => askNextTime(change, personId, question));
+  }
+}
+
+function dayIn({ back }: Story, days: number): Day {
+  return dayOf(back(0).clock.now()) + days;
+}
+
+async function addItem(
+  story: Story,
+  trackerId: string,
+  writtenDaysAgo: number,
+  { text, note, inDays, done, letGo }: SampleItem,
+): Promise<void> {
+  const then = story.back(writtenDaysAgo);
+  const [id] = await addItems(then, trackerId, text);
+  if (id === undefined) return;
+  if (note) await savePrivateNote(then, id, note);
+  if (inDays) await editItem(then, id, { plannedOn: dayIn(story, inDays) });
+  if (done) {
+    const [daysAgo, outcome = ""] = done;
+    await editItem(story.back(daysAgo), id, { outcome, doneOn: dayIn(story, -daysAgo) });
+  }
+  if (letGo) {
+    const [daysAgo, letGoReason] = letGo;
+    await letItemGo(story.back(daysAgo), id);
+    await editItem(story.back(daysAgo), id, { letGoReason });
   }
 }

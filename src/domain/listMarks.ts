@@ -25,7 +25,7 @@ const BULLETS = [
 const MARKS = [...TICKS, ...BULLETS];
 
 // Chat apps pad their marks with word joiners and direction marks. An emoji may end in a selector.
-const PADDING = /^(?:[\s\u200B-\u200F\u2060]|\uFE0E|\uFE0F)+/;
+const PADDING = /^(?:[\s\u200B-\u200F\u2060]|\uFE0E|\uFE0F)+|\u2060/g;
 
 // A message's stamp, a quotation, a bullet and a box.
 const MOST_MARKS = 4;
