@@ -16,6 +16,7 @@ function onPhone(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/test/{acceptance,platform,ui}/**/*.test.{ts,tsx}"],
+    testPathIgnorePatterns: platform === "ios" ? ["androidBack"] : [],
     testEnvironmentOptions: { customExportConditions: ["require", "react-native"] },
     resolver: "react-native-worklets/jest/resolver",
     setupFilesAfterEnv: ["<rootDir>/test/support/phoneSetup.ts"],

@@ -3,7 +3,14 @@ import { restoreBackup } from "@/actions/backup/restoreBackup";
 import { saveBackup } from "@/actions/backup/saveBackup";
 import { cancellingAt, newPhoneWithFolderOf } from "../support/backups";
 import { givenPerson } from "../support/builders";
-import { backUp, checkFolder, dumpJournal, exportCopy, PASSPHRASE, restore } from "../support/journal";
+import {
+  backUp,
+  checkFolder,
+  dumpJournal,
+  exportCopy,
+  PASSPHRASE,
+  restore,
+} from "../support/journal";
 import { givenPhotos } from "../support/photos";
 import { createTestServices, fillDisk, select } from "../support/services";
 import { givenTracker } from "../support/trackers";
@@ -87,7 +94,9 @@ describe.each([
     const write = files.set.bind(files);
     files.set = (path, bytes) => write(path, path === journalFile ? bytes.slice(0, -9) : bytes);
 
-    await expect(save(services)).rejects.toThrow(`No ${kind} was saved, because it would not restore`);
+    await expect(save(services)).rejects.toThrow(
+      `No ${kind} was saved, because it would not restore`,
+    );
     expect(files.size).toBe(0);
     expect(await select(services, "select last_backup_at from device_state")).toEqual([[null]]);
   });
@@ -107,7 +116,9 @@ describe.each([
 
     await restore(services);
 
-    expect(await select(services, "select text from tracker_items")).toEqual([[`${"a".repeat(279)}\ufffd`]]);
+    expect(await select(services, "select text from tracker_items")).toEqual([
+      [`${"a".repeat(279)}\ufffd`],
+    ]);
   });
 
   test("can be saved elsewhere from a phone that is full", async () => {

@@ -4,7 +4,14 @@ import { findSeal } from "@/actions/backup/checkBackup";
 import { saveBackup } from "@/actions/backup/saveBackup";
 import { readPassphraseCheck } from "@/db/passphraseCheck";
 import { edited, newPhoneWithFolderOf } from "../support/backups";
-import { backUp, checkFolder, givenFullJournal, PASSPHRASE, restore, rewriteBackup } from "../support/journal";
+import {
+  backUp,
+  checkFolder,
+  givenFullJournal,
+  PASSPHRASE,
+  restore,
+  rewriteBackup,
+} from "../support/journal";
 import { createTestServices } from "../support/services";
 
 let services, files, folder;
@@ -17,9 +24,11 @@ beforeEach(async () => {
 
 const photoPaths = () => [...files.keys()].filter((path) => path.startsWith("photos/"));
 const editSeal = (edit) => rewriteBackup(services, edited(edit), "stillnear.json");
-const sealWith = async (passphrase) => saveBackup(services, folder, await createKey(services, passphrase));
+const sealWith = async (passphrase) =>
+  saveBackup(services, folder, await createKey(services, passphrase));
 const opens = async (passphrase, check) => (await recallKey(services, passphrase, check)) !== null;
-const isKnownTo = async (phone, passphrase) => opens(passphrase, await phone.db.read(readPassphraseCheck));
+const isKnownTo = async (phone, passphrase) =>
+  opens(passphrase, await phone.db.read(readPassphraseCheck));
 
 describe("the folder", () => {
   test.each(["Maya", "Private words", "file:///cache", PASSPHRASE])("nowhere says %j", (text) => {
@@ -53,7 +62,11 @@ describe("the folder", () => {
       [...photoPaths(), "journal.sealed"].map((path) => files.get(path).slice(0, 12).join());
     const first = nonces();
 
-    await saveBackup(services, folder, await recallKey(services, PASSPHRASE, await findSeal(services, folder)));
+    await saveBackup(
+      services,
+      folder,
+      await recallKey(services, PASSPHRASE, await findSeal(services, folder)),
+    );
 
     expect(new Set([...first, ...nonces()]).size).toBe(10);
   });
@@ -115,10 +128,14 @@ describe("a passphrase", () => {
 describe("tampering", () => {
   function withAnyByteChanged(path, check) {
     const whole = files.get(path);
-    const property = asyncProperty(nat(whole.length - 1), integer({ min: 1, max: 255 }), (at, bits) => {
-      files.set(path, whole.with(at, whole[at] ^ bits));
-      return check();
-    });
+    const property = asyncProperty(
+      nat(whole.length - 1),
+      integer({ min: 1, max: 255 }),
+      (at, bits) => {
+        files.set(path, whole.with(at, whole[at] ^ bits));
+        return check();
+      },
+    );
     return assert(property, { numRuns: 30 });
   }
 
@@ -152,7 +169,11 @@ describe("tampering", () => {
   test("the journal of another backup with the same passphrase is refused", async () => {
     const older = files.get("journal.sealed");
     services.clock.advanceDays(1);
-    await saveBackup(services, folder, await recallKey(services, PASSPHRASE, await findSeal(services, folder)));
+    await saveBackup(
+      services,
+      folder,
+      await recallKey(services, PASSPHRASE, await findSeal(services, folder)),
+    );
     files.set("journal.sealed", older);
 
     await expect(checkFolder(services)).rejects.toThrow("its files come from different backups");
@@ -167,7 +188,9 @@ describe("tampering", () => {
   ])("the settings %j are refused before any key is made", async (scrypt) => {
     editSeal((seal) => (seal.scrypt = scrypt));
 
-    await expect(findSeal(services, folder)).rejects.toThrow("more memory or time than a phone has");
+    await expect(findSeal(services, folder)).rejects.toThrow(
+      "more memory or time than a phone has",
+    );
   });
 
   test.each([

@@ -22,7 +22,9 @@ test("what is unsealed has none of old Android's spare zeros", async () => {
 });
 
 test("other additional data is refused", async () => {
-  await expect(cipher.unseal(KEY, await seal(), toUtf8("other"))).rejects.toMatchObject({ name: "OperationError" });
+  await expect(cipher.unseal(KEY, await seal(), toUtf8("other"))).rejects.toMatchObject({
+    name: "OperationError",
+  });
 });
 
 test.each([

@@ -24,7 +24,9 @@ export const getRandomValues = (bytes) => webcrypto.getRandomValues(bytes);
 export const AESEncryptionKey = {
   async import(bytes) {
     const uses = ["encrypt", "decrypt"];
-    return held({ key: await webcrypto.subtle.importKey("raw", onlyBytes(bytes), "AES-GCM", false, uses) });
+    return held({
+      key: await webcrypto.subtle.importKey("raw", onlyBytes(bytes), "AES-GCM", false, uses),
+    });
   },
 };
 
