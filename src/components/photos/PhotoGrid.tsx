@@ -42,10 +42,11 @@ export function PhotoGrid({ photos, tileProps, justAdded = 0, children }: Props)
     <View>
       <View style={styles.grid}>
         {rows.map((row, index) => (
-          <View key={index} testID="photo-row" style={styles.row}>
+          <View key={index} style={styles.row}>
             {row.map((photo) => (
               <View
                 key={photo?.id ?? "add"}
+                testID="photo-cell"
                 style={cellAmong(children ? GRID_COLUMNS : row.length)}
               >
                 {photo ? tileOf(photo) : children}
