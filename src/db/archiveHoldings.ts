@@ -12,6 +12,7 @@ import { findDraftWorthKeeping } from "./archiveDrafts";
 import { listArchiveMoments } from "./archiveMoments";
 import { listArchives } from "./archives";
 import type { Tx } from "./database";
+import { findProfile } from "./people";
 import { listPhotos } from "./photos";
 import { interactions } from "./schema";
 
@@ -29,11 +30,13 @@ export async function readHoldings(
   tx: Tx,
   { id, personId }: Pick<ListedArchive, "id" | "personId">,
 ): Promise<Holdings> {
+  const held = { photos: await listPhotos(tx, id), moments: await listArchiveMoments(tx, id) };
+  if (personId === null) return { ...held, theirPhotos: [], theirCoverFile: null, theirNotes: [] };
   return {
-    photos: await listPhotos(tx, id),
-    moments: await listArchiveMoments(tx, id),
-    theirPhotos: personId === null ? [] : await listPhotos(tx, personId),
-    theirNotes: personId === null ? [] : await listContactNotes(tx, personId),
+    ...held,
+    theirPhotos: await listPhotos(tx, personId),
+    theirCoverFile: (await findProfile(tx, personId))?.coverPath ?? null,
+    theirNotes: await listContactNotes(tx, personId),
   };
 }
 

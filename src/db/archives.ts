@@ -56,11 +56,8 @@ export async function deleteArchiveRow(tx: Tx, archiveId: string): Promise<void>
 }
 
 /** Makes the archive's copy of a photo its cover, unless the user has chosen one. */
-export async function adoptCover(tx: Tx, archiveId: string, originalId: string): Promise<void> {
-  const copy = sql`(
-    select copy.id from photos as copy join photos as original using (file_uri)
-    where original.id = ${originalId} and copy.archive_id = ${archiveId}
-  )`;
+export async function adoptCover(tx: Tx, archiveId: string, fileUri: string): Promise<void> {
+  const copy = sql`(select id from photos where archive_id = ${archiveId} and file_uri = ${fileUri})`;
   await tx
     .update(archives)
     .set({ coverPhotoId: copy })

@@ -3,12 +3,12 @@ import type { Archive, FarewellReason } from "./archives";
 import type { Contact } from "./contacts";
 import { type Day, lastCountedDay } from "./days";
 import type { Photo } from "./photos";
+import { MOMENT_WARMTH } from "./reports/moments";
 
 // A draft holds only what the user chose. The defaults are copied in when it is finished, so that
 // until then they follow the reason and whatever is added to the person.
 
 const DEFAULT_MOMENTS = 20;
-const CLOSE = 5;
 
 export type ContactNote = Pick<Contact, "id" | "day" | "kind" | "warmth" | "note">;
 
@@ -17,12 +17,14 @@ export interface Holdings {
   photos: Photo[];
   moments: ArchiveMoment[];
   theirPhotos: Photo[];
+  theirCoverFile: string | null;
   /** Newest first. */
   theirNotes: ContactNote[];
 }
 
 export interface Defaults {
   photos: Photo[];
+  coverFile: string | null;
   notes: ContactNote[];
 }
 
@@ -32,13 +34,15 @@ export function defaultsToTake(
   holdings: Holdings,
   today: Day,
 ): Defaults {
-  if (finishedAt !== null || reason === "had-to-leave") return { photos: [], notes: [] };
+  if (finishedAt !== null || reason === "had-to-leave")
+    return { photos: [], coverFile: null, notes: [] };
   const isUndecided = ({ id }: { id: string }): boolean => draftChoices[id] === undefined;
   const closest = holdings.theirNotes
-    .filter(({ warmth, day }) => warmth === CLOSE && day <= lastCountedDay(today))
+    .filter(({ warmth, day }) => warmth === MOMENT_WARMTH && day <= lastCountedDay(today))
     .slice(0, DEFAULT_MOMENTS);
   return {
     photos: photosNotHeld(holdings.theirPhotos, holdings.photos).filter(isUndecided),
+    coverFile: holdings.theirCoverFile,
     notes: notesNotHeld(closest, holdings.moments).filter(isUndecided),
   };
 }

@@ -1,5 +1,9 @@
-import { type ContactKind, contactKindLabels } from "./contacts";
-import { byDate, formatKeyDate, type KeyDate } from "./keyDates";
+import { z } from "zod";
+import { CONTACT_NOTE_LIMIT, type ContactKind, contactKindLabels } from "./contacts";
+import { type Day, dayToText, isDateText } from "./days";
+import { dotted } from "./itemWording";
+import { byDate, dayOrYear, formatKeyDate, type KeyDate } from "./keyDates";
+import { longText } from "./text";
 
 export interface MomentDetails {
   /** `1994-06-10`, or only a year. */
@@ -16,19 +20,36 @@ export interface ArchiveMoment extends MomentDetails {
   sourceId: string | null;
 }
 
+export const momentFields = z.object({
+  date: dayOrYear(isDateText),
+  text: longText(CONTACT_NOTE_LIMIT).refine((text) => text !== "", "Write what you remember."),
+});
+
+/** A saved date stays valid when the clock has been set back behind it. */
+export function momentSchema(
+  today: Day,
+  savedDate?: string,
+): z.ZodType<MomentDetails, MomentDetails> {
+  const date = momentFields.shape.date.refine(
+    (text) => text <= dayToText(today) || text === savedDate,
+    "That is still to come. Choose an earlier day or year.",
+  );
+  return momentFields.extend({ date });
+}
+
 /** "February 14, 2027 · Visit" */
 export function whenOf({ date, kind }: Pick<ArchiveMoment, "date" | "kind">): string {
-  return [formatKeyDate(date), kind && contactKindLabels[kind]].filter(Boolean).join(" · ");
+  return dotted(formatKeyDate(date), kind && contactKindLabels[kind]);
 }
 
 export type StoryEntry = { date: string; when: string; text: string } & (
-  { type: "key-date"; index: number } | { type: "moment"; id: string }
+  { type: "key-date"; index: number; isRemembered: boolean } | { type: "moment"; id: string }
 );
 
 /** Key dates and moments as one story, oldest first. On one day, the key date leads. */
 export function tellStory(keyDates: KeyDate[], moments: ArchiveMoment[]): StoryEntry[] {
-  const dated = keyDates.map(({ date, label }, index): StoryEntry => {
-    return { type: "key-date", index, date, when: formatKeyDate(date), text: label };
+  const dated = keyDates.map(({ date, label, isRemembered = false }, index): StoryEntry => {
+    return { type: "key-date", index, isRemembered, date, when: formatKeyDate(date), text: label };
   });
   const lived = moments.map((moment): StoryEntry => {
     const { id, date, text } = moment;

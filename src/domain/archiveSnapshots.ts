@@ -1,6 +1,7 @@
 import type { Closing } from "./closings";
 import type { KindCount } from "./contacts";
 import { type DateText, dayToText } from "./days";
+import { type ItemState, itemState } from "./itemState";
 import type { Person } from "./people";
 import type { Tracker, TrackerItem, TrackerKind } from "./trackers";
 
@@ -88,8 +89,12 @@ function isSamePlace(a: ItemPlace, b: ItemPlace): boolean {
 }
 
 /** True of an item that was open at the farewell, whether or not it has a closing by now. */
-export function wasLeftOpen({ doneOn, letGo }: FrozenItem): boolean {
-  return doneOn === null && !letGo;
+export function wasLeftOpen(item: FrozenItem): boolean {
+  return stateOf(item) === "open";
+}
+
+function stateOf({ doneOn, letGo }: FrozenItem): ItemState {
+  return itemState({ doneOn, letGoOn: letGo?.on ?? null });
 }
 
 export function unsaidItems(snapshot: TrackerSnapshot): KeptItem[] {
@@ -113,9 +118,9 @@ export function withClosing(
 }
 
 const GROUPS: Record<string, (item: KeptItem) => boolean> = {
-  "What was said": ({ kind, doneOn }) => kind === "words" && doneOn !== null,
-  "What was shared": ({ kind, doneOn }) => kind === "experiences" && doneOn !== null,
-  "What was let go": ({ letGo, doneOn }) => letGo !== undefined && doneOn === null,
+  "What was said": (item) => item.kind === "words" && stateOf(item) === "done",
+  "What was shared": (item) => item.kind === "experiences" && stateOf(item) === "done",
+  "What was let go": (item) => stateOf(item) === "letGo",
   "Still with you": wasLeftOpen,
 };
 

@@ -38,6 +38,8 @@ export interface ListedArchive extends Omit<ArchiveWords, "letter"> {
 }
 
 export interface Archive extends ListedArchive, ArchiveWords {
+  /** Null until a cover has been chosen. */
+  coverPhotoId: string | null;
   keyDates: KeyDate[];
   trackerSnapshot: TrackerSnapshot;
   timeTogether: TimeTogether | null;
@@ -82,7 +84,7 @@ export function stepWithFault({ title, personName, letter }: WordFaults): DraftS
   return letter ? "letter" : null;
 }
 
-export function wordsOf({ title, personName, reason, letter }: ArchiveWords): ArchiveWords {
+function wordsOf({ title, personName, reason, letter }: ArchiveWords): ArchiveWords {
   return { title, personName, reason, letter };
 }
 
@@ -91,11 +93,23 @@ export function latestWords(archive: Archive): ArchiveWords {
   return archive.pendingWords ?? wordsOf(archive);
 }
 
+/** Where the editor opens: on a fault, else on what a waiting edit changed, else on the letter. */
+export function stepOfEdit(archive: Archive): DraftStep {
+  const changed = archive.pendingWords?.letter === archive.letter ? "title" : "letter";
+  return stepWithFault(faultsIn(latestWords(archive))) ?? changed;
+}
+
 export function areSameWords(a: ArchiveWords, b: ArchiveWords): boolean {
   return JSON.stringify(wordsOf(a)) === JSON.stringify(wordsOf(b));
 }
 
-/** Adds paragraphs to the end of a letter. */
-export function withParagraphs(letter: string, paragraphs: string[]): string {
-  return [letter.trimEnd(), ...paragraphs].filter(Boolean).join("\n\n");
+/** Puts paragraphs into a letter at the cursor, which then stands after them. */
+export function withParagraphs(
+  letter: string,
+  cursor: number,
+  paragraphs: string[],
+): { letter: string; cursor: number } {
+  const joined = (parts: string[]): string => parts.filter(Boolean).join("\n\n");
+  const head = joined([letter.slice(0, cursor).trimEnd(), ...paragraphs]);
+  return { letter: joined([head, letter.slice(cursor).trimStart()]), cursor: head.length };
 }

@@ -8,6 +8,12 @@ export const reasonLabels: Record<FarewellReason, string> = {
   other: "Something else",
 };
 
+export function reasonEffect(reason: FarewellReason): string {
+  return reason === "had-to-leave"
+    ? "No photo or moment goes into the archive unless you choose it."
+    : "This sets the wording of the archive, and the dates that it suggests.";
+}
+
 const dedications: Record<FarewellReason, { toSomeone: string; alone: string }> = {
   died: { toSomeone: "In memory of", alone: "In memory" },
   "grew-apart": { toSomeone: "My time with", alone: "A time together" },
@@ -20,6 +26,11 @@ const dedications: Record<FarewellReason, { toSomeone: string; alone: string }> 
 export function dedicationOf({ reason, personName }: ArchiveWords): string {
   const { toSomeone, alone } = dedications[reason];
   return personName.trim() === "" ? alone : `${toSomeone} ${personName}`;
+}
+
+/** Someone who had to leave owes the other no "Dear". */
+export function letterOpening(reason: FarewellReason): string {
+  return reason === "had-to-leave" ? "To them, or to yourself…" : "Dear…";
 }
 
 export const letterPrompts: Record<FarewellReason, string[]> = {
@@ -44,8 +55,10 @@ export const letterPrompts: Record<FarewellReason, string[]> = {
     "What do you wish for them in the new place?",
   ],
   "had-to-leave": [
-    "What do you want to remember about why you left?",
+    "What do you know now that you don’t want to be talked out of?",
     "What could you never say out loud?",
+    "What did it cost you to stay?",
+    "Who or what helped you to go?",
     "What is yours again now?",
     "What would you tell yourself on a day of doubt?",
   ],

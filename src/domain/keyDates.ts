@@ -1,37 +1,71 @@
 import { z } from "zod";
-import { formatBirthday, isBirthday } from "./birthdays";
-import { type Day, dayToText } from "./days";
-import type { Person } from "./people";
+import { formatBirthday, hasYear, isBirthday, nextBirthday } from "./birthdays";
+import { type Day, yearOf } from "./days";
 import { readWholeNumber, requiredLine } from "./text";
+import { counted } from "./wording";
 
 const LABEL_LIMIT = 80;
+// A farewell can be written before the move that it is for.
+const YEARS_AHEAD = 10;
 
 export interface KeyDate {
   label: string;
-  /** `1978-06-10`, only a year (`1978`), or a birthday that has none (`--06-10`). */
+  /** `1978-06-10`, only a year (`1978`), or a day that has none (`--06-10`). */
   date: string;
   /** True once the user has asked to be reminded of the day each year. */
   isRemembered?: boolean | undefined;
 }
 
-export const keyDateSchema: z.ZodType<KeyDate, KeyDate> = z.object({
-  label: requiredLine(LABEL_LIMIT, "Say what happened."),
-  date: z
+/** A day as `isDay` knows one, or a year in any script's digits. */
+export function dayOrYear(isDay: (text: string) => boolean): z.ZodType<string, string> {
+  return z
     .string()
-    .transform((typed) => (isBirthday(typed) ? typed : String(readWholeNumber(typed))))
-    .refine(
-      (date) => isYearOnly(date) || isBirthday(date),
-      "Choose a date, or enter a year with four digits.",
-    ),
+    .transform((typed) => (isDay(typed) ? typed : String(readWholeNumber(typed))))
+    .refine((date) => isYearOnly(date) || isDay(date), {
+      error: "Choose a date, or enter a year with four digits.",
+      abort: true,
+    });
+}
+
+/** All that a stored key date has to be. Older journals can hold any year. */
+export const keyDateFields = z.object({
+  label: requiredLine(LABEL_LIMIT, "Say what happened."),
+  date: dayOrYear(isBirthday),
   isRemembered: z.boolean().optional(),
 });
+
+export function keyDateSchema(today: Day): z.ZodType<KeyDate, KeyDate> {
+  const lastYear = yearOf(today) + YEARS_AHEAD;
+  const date = keyDateFields.shape.date.refine(
+    (text) => (yearIn(text) ?? 0) <= lastYear,
+    `That is too far ahead. Choose a year up to ${lastYear}.`,
+  );
+  return keyDateFields
+    .extend({ date })
+    .transform(({ isRemembered, ...keyDate }) =>
+      isRemembered && !isYearOnly(keyDate.date) ? { ...keyDate, isRemembered } : keyDate,
+    );
+}
 
 export function isYearOnly(date: string): boolean {
   return /^\d{4}$/.test(date);
 }
 
+function yearIn(date: string): number | null {
+  return hasYear(date) ? Number(date.slice(0, 4)) : null;
+}
+
 export function formatKeyDate(date: string): string {
   return isYearOnly(date) ? date : formatBirthday(date);
+}
+
+/** "One year today", or null on any day but the date's own. */
+export function anniversaryOf(date: string, today: Day): string | null {
+  if (isYearOnly(date) || nextBirthday(date, today) !== today) return null;
+  const years = yearOf(today) - (yearIn(date) ?? yearOf(today));
+  if (years < 0) return null;
+  if (years === 0) return "Today";
+  return years === 1 ? "One year today" : `${counted(years, "year")} today`;
 }
 
 export interface KeyDateChange {
@@ -51,18 +85,6 @@ export function withKeyDateChange(
 /** Oldest first. As text, a bare year sorts just before that year's dates. */
 export function byDate(a: { date: string }, b: { date: string }): number {
   return Number(a.date > b.date) - Number(a.date < b.date);
-}
-
-/** The dates that the journal knows about a person and the archive does not have yet. */
-export function offeredKeyDates(person: Person, chosen: readonly KeyDate[]): KeyDate[] {
-  const dateOf = (day: Day | null): string | null => (day === null ? null : dayToText(day));
-  return [
-    { label: "Birthday", date: person.birthday },
-    { label: "First contact", date: dateOf(person.firstContactDay) },
-    { label: "Last contact", date: dateOf(person.lastContactDay) },
-  ].flatMap(({ label, date }) =>
-    date === null || chosen.some((one) => one.date === date) ? [] : { label, date },
-  );
 }
 
 function isSame(a: KeyDate, b: KeyDate | undefined): boolean {

@@ -2,6 +2,7 @@ import type { FarewellReason } from "./archives";
 import type { FrozenItem, TimeTogether } from "./archiveSnapshots";
 import type { ClosingKind } from "./closings";
 import { type DateText, dayFromText } from "./days";
+import { dotted } from "./itemWording";
 import { counted, formatFullDate, formatSpan } from "./wording";
 
 const fullDate = (date: DateText): string => formatFullDate(dayFromText(date));
@@ -14,16 +15,12 @@ export function closingLabel(kind: ClosingKind, reason: FarewellReason): string 
 
 /** "Said in my letter · April 11, 2027". It is empty for an item that is still open. */
 export function endingOf(item: FrozenItem, reason: FarewellReason): string {
-  return partsOfEnding(item, reason).filter(Boolean).join(" · ");
-}
-
-function partsOfEnding(item: FrozenItem, reason: FarewellReason): string[] {
   const { doneOn, outcome, letGo, closing } = item;
-  if (doneOn !== null) return [fullDate(doneOn), outcome];
-  if (letGo) return ["Let go", fullDate(letGo.on), letGo.why];
-  if (!closing) return [];
+  if (doneOn !== null) return dotted(fullDate(doneOn), outcome);
+  if (letGo) return dotted("Let go", fullDate(letGo.on), letGo.why);
+  if (!closing) return "";
   const label = closing.kind === "let-go" ? "Let go" : closingLabel(closing.kind, reason);
-  return [label, fullDate(closing.on)];
+  return dotted(label, fullDate(closing.on));
 }
 
 /** "13 contacts over 3 months in this journal" */

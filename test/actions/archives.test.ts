@@ -1,5 +1,6 @@
 import { array, assert, asyncProperty, constantFrom, nat, record } from "fast-check";
 import { changeKeyDates } from "@/actions/archives/changeKeyDates";
+import { closeWriter } from "@/actions/archives/closeWriter";
 import { deleteArchive } from "@/actions/archives/deleteArchive";
 import { finishArchive } from "@/actions/archives/finishArchive";
 import { includePhotos } from "@/actions/archives/includePhotos";
@@ -12,7 +13,7 @@ import { removePhoto } from "@/actions/photos/removePhoto";
 import { deleteTracker } from "@/actions/trackers/deleteTracker";
 import { listFilesInUse, listPhotos } from "@/db/photos";
 import { readPersonReport } from "@/db/reports";
-import { archiveOf, givenArchive, someWords } from "../support/archives";
+import { archiveOf, givenArchive, givenDraft, someWords } from "../support/archives";
 import { aContact, aPerson, givenPerson, launch, profileOf } from "../support/builders";
 import { givenPhotos } from "../support/photos";
 import { createTestServices, select } from "../support/services";
@@ -27,7 +28,7 @@ beforeEach(async () => {
 describe("a draft", () => {
   let draft;
   beforeEach(async () => {
-    draft = (await startArchive(services, tomas)).id;
+    draft = await givenDraft(services, tomas);
   });
 
   test("pauses the person's reminder", () => {
@@ -141,6 +142,8 @@ test("after any adding, archiving, discarding and deleting, rows and files match
     startDraft: ({ person }) => startArchive(services, person ?? null),
     include: ({ archive, person, photos }) =>
       archive && person && includePhotos(services, archive, person, photos),
+    write: ({ archive }) => archive && saveArchiveWords(services, archive, someWords(), "title"),
+    leave: ({ archive }) => archive && closeWriter(services, archive),
     finish: ({ archive }) => archive && finishArchive(services, archive, someWords()),
     discardOrDelete: ({ archive }) => archive && deleteArchive(services, archive),
     deletePerson: ({ person }) => person && deletePerson(services, person),

@@ -16,12 +16,10 @@ import type { Change } from "./change";
 export async function copyPerson(change: Change, draft: Archive, personId: string): Promise<void> {
   const { tx, today } = change;
   const person = existing(await findPerson(tx, personId), "person");
-  const { photos, notes } = defaultsToTake(draft, await readHoldings(tx, draft), today);
+  const { photos, coverFile, notes } = defaultsToTake(draft, await readHoldings(tx, draft), today);
   await copyPhotos(change, draft.id, photos);
   await copyNotes(change, draft.id, notes);
-  if (draft.reason !== "had-to-leave" && person.coverPhotoId !== null) {
-    await adoptCover(tx, draft.id, person.coverPhotoId);
-  }
+  if (coverFile !== null) await adoptCover(tx, draft.id, coverFile);
   await updateArchive(tx, draft.id, {
     trackerSnapshot: await readTrackerSnapshot(tx, personId),
     timeTogether: freezeTimeTogether(person, await countContactKinds(tx, personId)),

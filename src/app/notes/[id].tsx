@@ -29,7 +29,7 @@ function EditNoteForm({ note }: { note: ArchiveNote }): ReactNode {
     save: (details) => editNote(note.id, details),
   });
   return (
-    <Page overline="Beneath the letter" title="Edit note">
+    <Page overline="Since then" title="Edit note">
       <ScrollBody footer={<Button label="Save" onPress={form.submit} />}>
         <NoteFields control={form.control} />
         <DeleteButton

@@ -4,13 +4,15 @@ import { StyleSheet } from "react-native";
 import { deleteArchive } from "@/actions/archives/deleteArchive";
 import type { ListedArchive } from "@/domain/archives";
 import { dayOf } from "@/domain/days";
+import { dotted } from "@/domain/itemWording";
 import { formatFullDate } from "@/domain/wording";
 import { useAction } from "@/hooks/useAction";
 import { useConfirmedDelete } from "@/hooks/useConfirmedDelete";
 import { radius, space } from "@/theme/metrics";
 import { Button } from "@/ui/Button";
-import { Card } from "@/ui/Card";
+import { Card, RowCard } from "@/ui/Card";
 import { Column, Row } from "@/ui/Layout";
+import { LinkRow } from "@/ui/LinkRow";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 import { ArchiveCover } from "./ArchiveCover";
@@ -20,6 +22,14 @@ export function ArchiveCard({ archive }: { archive: ListedArchive }): ReactNode 
   if (!finishedAt) return <DraftCard archive={archive} />;
 
   const open = (): void => router.navigate(`/archives/${id}`);
+  const finishedOn = formatFullDate(dayOf(finishedAt));
+  if (archive.isCovered) {
+    return (
+      <RowCard>
+        <LinkRow icon="eye-off-outline" title="Kept covered" detail={finishedOn} onPress={open} />
+      </RowCard>
+    );
+  }
   return (
     <Card style={styles.card}>
       <ArchiveCover cover={cover} style={styles.cover}>
@@ -29,27 +39,28 @@ export function ArchiveCard({ archive }: { archive: ListedArchive }): ReactNode 
         <Text variant="heading" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="caption">
-          {[personName, formatFullDate(dayOf(finishedAt))].filter(Boolean).join(" · ")}
-        </Text>
+        <Text variant="caption">{dotted(personName, finishedOn)}</Text>
       </Touchable>
     </Card>
   );
 }
 
-function DraftCard({ archive: { id, title, personName } }: { archive: ListedArchive }): ReactNode {
+function DraftCard({ archive }: { archive: ListedArchive }): ReactNode {
+  const { id, isCovered } = archive;
+  const { title, personName } = isCovered ? { title: "Kept covered", personName: "" } : archive;
   const remove = useAction(deleteArchive);
   const discard = useConfirmedDelete({
     verb: "Discard",
     noun: "draft",
-    consequence: "Its letter and key dates go for good, with any photo that only it shows.",
+    consequence:
+      "Its letter, key dates and moments go for good, with any photo that only it shows.",
     action: () => remove(id),
   });
   return (
     <Card>
       <Column gap="none">
         <Text variant="overline" numberOfLines={1}>
-          {["Farewell draft", personName].filter(Boolean).join(" · ")}
+          {dotted("Farewell draft", personName)}
         </Text>
         <Text variant="heading" numberOfLines={2}>
           {title.trim() || "Untitled"}

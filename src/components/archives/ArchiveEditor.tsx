@@ -1,34 +1,62 @@
-import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { applyArchiveEdit, discardArchiveEdit } from "@/actions/archives/archiveEdits";
 import { deleteArchive } from "@/actions/archives/deleteArchive";
-import { type Archive, faultsIn, latestWords, stepWithFault } from "@/domain/archives";
-import { useCloseScreen } from "@/hooks/navigation";
+import { type Archive, areSameWords, faultsIn, stepOfEdit, stepWithFault } from "@/domain/archives";
+import { goBack, useCloseScreensOf } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
 import { useArchiveWriter } from "@/hooks/useArchiveWriter";
 import { useConfirmedDelete } from "@/hooks/useConfirmedDelete";
 import { Button } from "@/ui/Button";
+import { revealFirstError } from "@/ui/errorReveal";
 import { IconButton } from "@/ui/IconButton";
+import { Row } from "@/ui/Layout";
 import { optionsOf } from "@/ui/options";
 import { Segments } from "@/ui/Segments";
 import { Page } from "../common/Page";
+import { DISCARD_EDIT } from "./WaitingEdit";
 import { WriterBody } from "./WriterBody";
 
-const PARTS = optionsOf({ title: "Title", letter: "Letter", dates: "Dates", photos: "Photos" });
+const PARTS = optionsOf({
+  title: "Title",
+  letter: "Letter",
+  dates: "Dates",
+  moments: "Moments",
+  photos: "Photos",
+});
 
 export function ArchiveEditor({ archive }: { archive: Archive }): ReactNode {
-  const [firstStep] = useState(() => stepWithFault(faultsIn(latestWords(archive))) ?? "letter");
-  const writer = useArchiveWriter(archive, firstStep);
-  const close = useCloseScreen();
+  const { part } = useLocalSearchParams<{ part?: string }>();
+  const askedFor = PARTS.find(({ value }) => value === part)?.value;
+  const writer = useArchiveWriter(archive, askedFor ?? stepOfEdit(archive));
+  const apply = useAction(applyArchiveEdit);
+  const discard = useAction(discardArchiveEdit);
   const remove = useAction(deleteArchive);
+  const closeArchive = useCloseScreensOf(archive.id);
+  const faults = faultsIn(writer.words);
+
   const askAndDelete = useConfirmedDelete({
     noun: "archive",
     consequence:
-      "Its letter, notes, key dates and snapshots go for good, with any photo that only it shows. The person, their stage and their own photos stay.",
-    action: () => remove(archive.id),
-    onDone: () => writer.leave(() => router.dismiss(2)),
+      "Its letter, notes, key dates, moments and snapshots go for good, with any photo that only it shows. The person, their stage and their own photos stay.",
+    action: () => writer.afterSaving(() => remove(archive.id)),
+    onDone: () => writer.leave(closeArchive),
   });
-  const faults = faultsIn(writer.words);
-  const faultyStep = stepWithFault(faults);
+  const askAndDiscard = useConfirmedDelete({
+    ...DISCARD_EDIT,
+    action: () => writer.afterSaving(() => discard(archive.id)),
+    onDone: () => writer.leave(goBack),
+  });
+
+  async function finish(): Promise<void> {
+    const faultyStep = stepWithFault(faults);
+    if (faultyStep) {
+      writer.goTo(faultyStep);
+      return revealFirstError();
+    }
+    const outcome = await writer.afterSaving(() => apply(archive.id, writer.words));
+    if (outcome.ok) writer.leave(goBack);
+  }
 
   return (
     <Page
@@ -43,7 +71,12 @@ export function ArchiveEditor({ archive }: { archive: Archive }): ReactNode {
           <Segments label="Part" options={PARTS} value={writer.step} onChange={writer.goTo} />
         }
         footer={
-          <Button label="Done" onPress={() => (faultyStep ? writer.goTo(faultyStep) : close())} />
+          <Row gap="small" wrap>
+            {!areSameWords(writer.words, archive) && (
+              <Button label="Discard edit" emphasis="quiet" onPress={askAndDiscard} />
+            )}
+            <Button label="Done" grow onPress={finish} />
+          </Row>
         }
       />
     </Page>

@@ -12,6 +12,7 @@ import { useAndroidBack, useCloseScreen } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
 import { useArchiveWriter } from "@/hooks/useArchiveWriter";
 import { Button } from "@/ui/Button";
+import { revealFirstError } from "@/ui/errorReveal";
 import { IconButton } from "@/ui/IconButton";
 import { Row } from "@/ui/Layout";
 import { StepMarks } from "@/ui/StepMarks";
@@ -32,6 +33,10 @@ const WORDING: Record<DraftStep, { title: string; guidance: string }> = {
   dates: {
     title: "Key dates",
     guidance: "The days that you want to remember. A year alone is enough.",
+  },
+  moments: {
+    title: "Moments",
+    guidance: "The small things that you want to keep, from your journal or from long before it.",
   },
   photos: {
     title: "Photos",
@@ -61,11 +66,12 @@ export function DraftWriter({ archive }: { archive: Archive }): ReactNode {
     if (step !== "review") return writer.goTo(step);
     setHasTriedToFinish(true);
     writer.goTo(stepWithFault(faults) ?? step);
+    revealFirstError();
   }
 
   async function finish(): Promise<void> {
-    if ((await complete(archive.id, writer.words)).ok)
-      writer.leave(() => router.replace(`/archives/${archive.id}`));
+    const outcome = await writer.afterSaving(() => complete(archive.id, writer.words));
+    if (outcome.ok) writer.leave(() => router.replace(`/archives/${archive.id}`));
   }
 
   return (

@@ -1,38 +1,75 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { type ReactNode, useState } from "react";
+import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Archive } from "@/domain/archives";
+import { dedicationOf } from "@/domain/farewellWording";
 import { useCloseScreen } from "@/hooks/navigation";
-import { space } from "@/theme/metrics";
+import { space, touchSize } from "@/theme/metrics";
+import { themedStyles } from "@/theme/themed";
 import { IconButton } from "@/ui/IconButton";
 import { Column, Row } from "@/ui/Layout";
 import { Backdrop } from "@/ui/Screen";
+import { Text } from "@/ui/Text";
 import { ArchiveCover } from "./ArchiveCover";
 
-/** A page that opens on the archive's cover, with its buttons floating above. */
-export function KeepsakeFrame({
-  archive,
-  children,
-}: {
+const COVER_HEIGHT = 244;
+const BAR_HEIGHT = touchSize + 2 * space.gap;
+
+interface Props {
   archive: Archive;
   children: ReactNode;
-}): ReactNode {
+}
+
+/** A page that opens on the archive's cover. Once that has scrolled away, a title bar takes over. */
+export function KeepsakeFrame({ archive, children }: Props): ReactNode {
+  const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const [isPastCover, setIsPastCover] = useState(false);
   const close = useCloseScreen();
+  const look = isPastCover ? "card" : "raised";
   return (
     <Backdrop>
       {/* The cover starts below the status bar, which a photo could make unreadable. */}
-      <ScrollView style={{ marginTop: top }} contentContainerStyle={{ paddingBottom: bottom }}>
+      <ScrollView
+        testID="keepsake"
+        style={{ marginTop: top }}
+        contentContainerStyle={{ paddingBottom: bottom }}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) =>
+          setIsPastCover(nativeEvent.contentOffset.y > COVER_HEIGHT - BAR_HEIGHT)
+        }
+      >
         <ArchiveCover cover={archive.cover} style={styles.cover} />
-        <Column style={styles.content}>{children}</Column>
+        <Column style={styles.content}>
+          <Column gap="none">
+            <Text variant="overline">{dedicationOf(archive)}</Text>
+            <Text variant="title" role="heading">
+              {archive.title}
+            </Text>
+          </Column>
+          {children}
+        </Column>
       </ScrollView>
-      <Row style={[styles.buttons, { top: top + space.gap }]}>
-        <IconButton icon="chevron-back" label="Back" look="raised" onPress={close} />
+      <Row
+        testID="keepsake-bar"
+        style={[styles.bar, { paddingTop: top + space.gap }, isPastCover && styles.solid]}
+      >
+        <IconButton icon="chevron-back" label="Back" look={look} onPress={close} />
+        {isPastCover && (
+          <Column aria-hidden gap="none" grow>
+            <Text variant="overline" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {dedicationOf(archive)}
+            </Text>
+            <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {archive.title}
+            </Text>
+          </Column>
+        )}
         <IconButton
           icon="create-outline"
           label="Edit archive"
-          look="raised"
+          look={look}
           onPress={() => router.navigate(`/archives/${archive.id}/write`)}
         />
       </Row>
@@ -40,14 +77,22 @@ export function KeepsakeFrame({
   );
 }
 
-const styles = StyleSheet.create({
-  cover: { aspectRatio: 1.6 },
+const useStyles = themedStyles((colors) => ({
+  cover: { height: COVER_HEIGHT },
   content: { padding: space.screen },
-  buttons: {
+  bar: {
     position: "absolute",
-    left: space.screen,
-    right: space.screen,
+    left: 0,
+    right: 0,
     justifyContent: "space-between",
+    paddingHorizontal: space.screen,
+    paddingBottom: space.gap,
     pointerEvents: "box-none",
   },
-});
+  solid: {
+    backgroundColor: colors.base,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+    pointerEvents: "auto",
+  },
+}));

@@ -6,6 +6,7 @@ import { useArchiveNotes } from "@/hooks/archives";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { Column } from "@/ui/Layout";
+import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 import { Loaded } from "../common/Loaded";
@@ -15,20 +16,24 @@ export function LaterNotes({ archiveId }: { archiveId: string }): ReactNode {
     <>
       <Loaded query={useArchiveNotes(archiveId)}>
         {(notes) =>
-          notes.map(({ id, date, text }) => (
-            <Touchable
-              key={id}
-              accessibilityHint="Edits the note"
-              onPress={() => router.navigate(`/notes/${id}`)}
-            >
-              <Card>
-                <Column gap="tiny">
-                  <Text variant="overline">{formatFullDate(dayFromText(date))}</Text>
-                  <Text variant="letter">{text}</Text>
-                </Column>
-              </Card>
-            </Touchable>
-          ))
+          notes.length > 0 && (
+            <Section title="Since then">
+              {notes.map(({ id, date, text }) => (
+                <Touchable
+                  key={id}
+                  accessibilityHint="Edits the note"
+                  onPress={() => router.navigate(`/notes/${id}`)}
+                >
+                  <Card>
+                    <Column gap="tiny">
+                      <Text variant="overline">{formatFullDate(dayFromText(date))}</Text>
+                      <Text variant="letter">{text}</Text>
+                    </Column>
+                  </Card>
+                </Touchable>
+              ))}
+            </Section>
+          )
         }
       </Loaded>
       <Button

@@ -1,21 +1,28 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
-import { type Archive, type FarewellReason, LETTER_LIMIT, withParagraphs } from "@/domain/archives";
-import { letterPrompts } from "@/domain/farewellWording";
+import {
+  type Archive,
+  areSameWords,
+  type FarewellReason,
+  LETTER_LIMIT,
+  withParagraphs,
+} from "@/domain/archives";
+import { letterOpening, letterPrompts } from "@/domain/farewellWording";
 import { countCharacters, tidyText } from "@/domain/text";
 import { counted, formatNumber } from "@/domain/wording";
-import { useUnsaidWords } from "@/hooks/trackerItems";
+import { useUnsaidItems } from "@/hooks/archives";
 import type { ArchiveWriter } from "@/hooks/useArchiveWriter";
 import { radius, space } from "@/theme/metrics";
 import { typography } from "@/theme/typography";
 import { RowCard } from "@/ui/Card";
 import { FieldError } from "@/ui/Field";
-import { Icon, IconTile } from "@/ui/Icon";
+import { IconTile } from "@/ui/Icon";
 import { IconButton } from "@/ui/IconButton";
 import { Row } from "@/ui/Layout";
 import { ListRow } from "@/ui/ListRow";
 import { Text } from "@/ui/Text";
 import { TextBox } from "@/ui/TextField";
+import { UnsaidWords } from "./UnsaidWords";
 
 interface Props {
   archive: Archive;
@@ -25,33 +32,48 @@ interface Props {
 
 export function LetterStep({ archive, writer, fault }: Props): ReactNode {
   const { letter, reason } = writer.words;
-  const saved = archive.finishedAt ? "Saved as you type" : "Draft saved";
+  const unsaid = useUnsaidItems(archive);
+  // Until the user has put it somewhere, the cursor is at the end.
+  const cursor = useRef(Infinity);
+
+  function bringIn(paragraphs: string[]): void {
+    const result = withParagraphs(letter, cursor.current, paragraphs);
+    cursor.current = result.cursor;
+    writer.write({ letter: result.letter });
+  }
+
   return (
     <>
       <TextBox
         label="Letter"
-        placeholder="Dear…"
+        placeholder={letterOpening(reason)}
         multiline
         // It grows with the letter, and the page around it scrolls.
         scrollEnabled={false}
         value={letter}
         isFaulty={Boolean(fault)}
         onChangeText={(typed) => writer.write({ letter: typed })}
+        onSelectionChange={({ nativeEvent }) => (cursor.current = nativeEvent.selection.end)}
         style={styles.paper}
       />
       <Row style={styles.status}>
-        <Text variant="caption">{writer.failure ? "Not saved" : saved}</Text>
+        <Text variant="caption">{statusOf(archive, writer)}</Text>
         <Text variant="caption">
           {formatNumber(countCharacters(tidyText(letter)))} / {formatNumber(LETTER_LIMIT)}
         </Text>
       </Row>
       {fault && <FieldError message={fault} />}
       <Prompt reason={reason} />
-      {archive.personId !== null && (
-        <UnsaidWordsOffer personId={archive.personId} writer={writer} />
-      )}
+      <UnsaidWords items={unsaid} letter={letter} onBringIn={bringIn} />
     </>
   );
+}
+
+function statusOf(archive: Archive, { words, failure, isSaving }: ArchiveWriter): string {
+  if (failure) return "Not saved";
+  if (isSaving) return "Saving…";
+  if (archive.finishedAt) return areSameWords(words, archive) ? "" : "Edit kept. Done applies it.";
+  return words.letter.trim() === "" ? "" : "Draft saved";
 }
 
 function Prompt({ reason }: { reason: FarewellReason }): ReactNode {
@@ -67,33 +89,11 @@ function Prompt({ reason }: { reason: FarewellReason }): ReactNode {
           <IconButton
             icon="refresh-outline"
             label="Another prompt"
+            repeats
             look="bare"
             onPress={() => setTurns(turns + 1)}
           />
         }
-      />
-    </RowCard>
-  );
-}
-
-function UnsaidWordsOffer({
-  personId,
-  writer,
-}: {
-  personId: string;
-  writer: ArchiveWriter;
-}): ReactNode {
-  const { letter } = writer.words;
-  const unsaid = (useUnsaidWords(personId).data ?? []).filter((text) => !letter.includes(text));
-  if (unsaid.length === 0) return null;
-  return (
-    <RowCard>
-      <ListRow
-        leading={<IconTile name="chatbox-ellipses-outline" />}
-        title="Bring in your unsaid words"
-        detail={`${counted(unsaid.length, "thing")} from your trackers, added to the end of the letter`}
-        trailing={<Icon name="add" color="secondary" />}
-        onPress={() => writer.write({ letter: withParagraphs(letter, unsaid) })}
       />
     </RowCard>
   );

@@ -1,25 +1,21 @@
 import type { ReactNode } from "react";
-import type { Archive } from "@/domain/archives";
+import type { DraftStep } from "@/domain/archives";
 import { dedicationOf } from "@/domain/farewellWording";
 import { countCharacters, tidyText } from "@/domain/text";
 import { counted } from "@/domain/wording";
-import { usePhotos } from "@/hooks/photos";
-import type { ArchiveWriter } from "@/hooks/useArchiveWriter";
 import { Card, RowCard } from "@/ui/Card";
 import { LinkRow } from "@/ui/LinkRow";
 import { Text } from "@/ui/Text";
+import type { ArchiveContents } from "./WithHoldings";
 
 const soFar = (count: number, noun: string): string =>
   count === 0 ? "None yet" : counted(count, noun);
 
-export function ReviewStep({
-  archive,
-  writer: { words, goTo },
-}: {
-  archive: Archive;
-  writer: ArchiveWriter;
-}): ReactNode {
-  const photos = usePhotos(archive.id).data ?? [];
+interface Props extends ArchiveContents {
+  goTo: (step: DraftStep) => void;
+}
+
+export function ReviewStep({ archive, holdings, defaults, goTo }: Props): ReactNode {
   return (
     <>
       <Card>
@@ -30,19 +26,19 @@ export function ReviewStep({
             their trackers and of your time together, as they are today.
           </Text>
         )}
-        <Text>You can still change the title, letter, dates and photos afterwards.</Text>
+        <Text>You can still change the title, letter, dates, moments and photos afterwards.</Text>
       </Card>
       <RowCard>
         <LinkRow
           icon="leaf-outline"
-          title={words.title}
-          detail={dedicationOf(words)}
+          title={archive.title}
+          detail={dedicationOf(archive)}
           onPress={() => goTo("title")}
         />
         <LinkRow
           icon="mail-open-outline"
           title="Letter"
-          detail={soFar(countCharacters(tidyText(words.letter)), "character")}
+          detail={soFar(countCharacters(tidyText(archive.letter)), "character")}
           onPress={() => goTo("letter")}
         />
         <LinkRow
@@ -52,9 +48,15 @@ export function ReviewStep({
           onPress={() => goTo("dates")}
         />
         <LinkRow
+          icon="bookmark-outline"
+          title="Moments"
+          detail={soFar(holdings.moments.length + defaults.notes.length, "moment")}
+          onPress={() => goTo("moments")}
+        />
+        <LinkRow
           icon="images-outline"
           title="Photos"
-          detail={soFar(photos.length, "photo")}
+          detail={soFar(holdings.photos.length + defaults.photos.length, "photo")}
           onPress={() => goTo("photos")}
         />
       </RowCard>

@@ -1,19 +1,21 @@
 import type { ReactNode } from "react";
-import type { WordFaults } from "@/domain/archives";
-import { reasonLabels } from "@/domain/farewellWording";
+import { isCoveredFor } from "@/domain/archiveDefaults";
+import type { Archive, WordFaults } from "@/domain/archives";
+import { reasonEffect, reasonLabels } from "@/domain/farewellWording";
 import type { ArchiveWriter } from "@/hooks/useArchiveWriter";
 import { ChoiceList } from "@/ui/ChoiceList";
 import { Field } from "@/ui/Field";
 import { optionsOf } from "@/ui/options";
 import { TextField } from "@/ui/TextField";
+import { CoverSwitch } from "./CoverSwitch";
 
-export function TitleStep({
-  writer: { words, write },
-  faults,
-}: {
+interface Props {
+  archive: Archive;
   writer: ArchiveWriter;
   faults: WordFaults;
-}): ReactNode {
+}
+
+export function TitleStep({ archive, writer: { words, write }, faults }: Props): ReactNode {
   return (
     <>
       <TextField
@@ -31,7 +33,7 @@ export function TitleStep({
         error={faults.personName}
         onChangeText={(personName) => write({ personName })}
       />
-      <Field label="What brings you here?" hint="This only sets the wording of the archive.">
+      <Field label="What brings you here?" hint={reasonEffect(words.reason)}>
         <ChoiceList
           label="What brings you here?"
           options={optionsOf(reasonLabels)}
@@ -39,6 +41,7 @@ export function TitleStep({
           onChange={(reason) => write({ reason })}
         />
       </Field>
+      <CoverSwitch archiveId={archive.id} isCovered={isCoveredFor(archive, words.reason)} />
     </>
   );
 }

@@ -6,9 +6,11 @@ import { FieldError } from "@/ui/Field";
 import { ScrollBody } from "@/ui/ScrollBody";
 import { KeyDatesStep } from "./KeyDatesStep";
 import { LetterStep } from "./LetterStep";
+import { MomentsStep } from "./MomentsStep";
 import { PhotosStep } from "./PhotosStep";
 import { ReviewStep } from "./ReviewStep";
 import { TitleStep } from "./TitleStep";
+import { WithHoldings } from "./WithHoldings";
 
 interface Props {
   archive: Archive;
@@ -21,6 +23,7 @@ interface Props {
 /** The step that the writer is on, for a draft and for a finished archive alike. */
 export function WriterBody({ archive, writer, faults, header, footer }: Props): ReactNode {
   const { step, failure } = writer;
+  const asTyped = { ...archive, ...writer.words };
   const notSaved = failure && (
     <>
       <FieldError message={failure} />
@@ -39,11 +42,20 @@ export function WriterBody({ archive, writer, faults, header, footer }: Props): 
       }
     >
       {header}
-      {step === "title" && <TitleStep writer={writer} faults={faults} />}
+      {step === "title" && <TitleStep archive={archive} writer={writer} faults={faults} />}
       {step === "letter" && <LetterStep archive={archive} writer={writer} fault={faults.letter} />}
-      {step === "dates" && <KeyDatesStep archive={archive} />}
-      {step === "photos" && <PhotosStep archive={archive} />}
-      {step === "review" && <ReviewStep archive={archive} writer={writer} />}
+      {step === "dates" && <KeyDatesStep archive={asTyped} />}
+      {step === "moments" && (
+        <WithHoldings archive={asTyped}>{(held) => <MomentsStep {...held} />}</WithHoldings>
+      )}
+      {step === "photos" && (
+        <WithHoldings archive={asTyped}>{(held) => <PhotosStep {...held} />}</WithHoldings>
+      )}
+      {step === "review" && (
+        <WithHoldings archive={asTyped}>
+          {(held) => <ReviewStep {...held} goTo={writer.goTo} />}
+        </WithHoldings>
+      )}
     </ScrollBody>
   );
 }

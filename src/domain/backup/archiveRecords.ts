@@ -1,12 +1,12 @@
 import { z } from "zod";
+import { momentFields } from "../archiveMoments";
 import { archiveNoteSchema, archiveWordsSchema, DRAFT_STEPS, FAREWELL_REASONS } from "../archives";
 import { CLOSING_KINDS } from "../closings";
-import { CONTACT_KINDS, CONTACT_NOTE_LIMIT } from "../contacts";
+import { CONTACT_KINDS } from "../contacts";
 import { dateTextSchema as date } from "../days";
-import { keyDateSchema } from "../keyDates";
-import { longText } from "../text";
+import { keyDateFields } from "../keyDates";
 import { TRACKER_KINDS } from "../trackers";
-import { count, id, instant } from "./fields";
+import { count, id, instant, listOf } from "./fields";
 
 const typedWords = z.object({
   title: z.string(),
@@ -29,16 +29,16 @@ const archive = z
     id,
     personId: id.nullable(),
     ...typedWords.shape,
-    keyDates: z.array(keyDateSchema),
+    keyDates: listOf(keyDateFields),
     coverPhotoId: id.nullable(),
-    trackerSnapshot: z.array(
-      z.object({ title: z.string(), kind: z.enum(TRACKER_KINDS), items: z.array(frozenItem) }),
+    trackerSnapshot: listOf(
+      z.object({ title: z.string(), kind: z.enum(TRACKER_KINDS), items: listOf(frozenItem) }),
     ),
     timeTogether: z
       .object({
         firstOn: date,
         lastOn: date,
-        kinds: z.array(z.object({ kind: z.enum(CONTACT_KINDS), count })),
+        kinds: listOf(z.object({ kind: z.enum(CONTACT_KINDS), count })),
       })
       .nullable(),
     draftStep: z.enum(DRAFT_STEPS),
@@ -57,8 +57,7 @@ export const ARCHIVE_RECORDS = {
   archiveMoments: z.object({
     id,
     archiveId: id,
-    date: date.or(z.string().regex(/^\d{4}$/)),
-    text: longText(CONTACT_NOTE_LIMIT).refine((text) => text !== ""),
+    ...momentFields.shape,
     kind: z.enum(CONTACT_KINDS).nullable(),
     sourceId: id.nullable(),
     createdAt: instant,

@@ -1,44 +1,54 @@
-import { router } from "expo-router";
+import { Redirect, router } from "expo-router";
 import type { ReactNode } from "react";
+import { CoverSwitch } from "@/components/archives/CoverSwitch";
+import { DaysRemembered } from "@/components/archives/DaysRemembered";
 import { KeepsakeFrame } from "@/components/archives/KeepsakeFrame";
-import { KeyDateRail } from "@/components/archives/KeyDateRail";
+import { KeptTrackers } from "@/components/archives/KeptTrackers";
 import { LaterNotes } from "@/components/archives/LaterNotes";
 import { LetterCard } from "@/components/archives/LetterCard";
-import { FrozenTrackers, TimeTogetherSection } from "@/components/archives/Snapshots";
-import { LoadedPage } from "@/components/common/Loaded";
+import { StoryRail } from "@/components/archives/StoryRail";
+import { WaitingEdit } from "@/components/archives/WaitingEdit";
+import { BackupOffer } from "@/components/backup/BackupOffer";
+import { Loaded, LoadedPage } from "@/components/common/Loaded";
 import { PhotoGrid } from "@/components/photos/PhotoGrid";
+import { tellStory } from "@/domain/archiveMoments";
 import type { Archive } from "@/domain/archives";
-import { dedicationOf } from "@/domain/farewellWording";
-import { useArchive } from "@/hooks/archives";
+import { timeTogetherLine } from "@/domain/snapshotWording";
+import { useArchive, useArchiveMoments } from "@/hooks/archives";
 import { useRouteId } from "@/hooks/navigation";
 import { useCanPlay, usePhotos } from "@/hooks/photos";
-import { Button } from "@/ui/Button";
-import { RowCard } from "@/ui/Card";
-import { Column } from "@/ui/Layout";
-import { LinkRow } from "@/ui/LinkRow";
+import { Button, TextButton } from "@/ui/Button";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
 
 export default function ArchivePage(): ReactNode {
+  const id = useRouteId();
   return (
-    <LoadedPage query={useArchive(useRouteId())} noun="archive">
-      {(archive) => <Keepsake archive={archive} />}
+    <LoadedPage query={useArchive(id)} noun="archive">
+      {(archive) =>
+        archive.finishedAt ? (
+          <Keepsake archive={archive} />
+        ) : (
+          <Redirect href={`/archives/${id}/write`} />
+        )
+      }
     </LoadedPage>
   );
 }
 
 function Keepsake({ archive }: { archive: Archive }): ReactNode {
-  const { id, title, letter, keyDates, timeTogether, trackerSnapshot, pendingWords } = archive;
+  const { id, letter, timeTogether, pendingWords } = archive;
   const photos = usePhotos(id).data ?? [];
   const canPlay = useCanPlay(id);
+  const putInOrder = (
+    <TextButton
+      label="Put in order"
+      onPress={() => router.navigate(`/archives/${id}/photo-order`)}
+    />
+  );
   return (
     <KeepsakeFrame archive={archive}>
-      <Column gap="none">
-        <Text variant="overline">{dedicationOf(archive)}</Text>
-        <Text variant="title" role="heading">
-          {title}
-        </Text>
-      </Column>
+      <DaysRemembered archive={archive} />
       {photos.length > 0 && (
         <Button
           label="Play slideshow"
@@ -47,30 +57,50 @@ function Keepsake({ archive }: { archive: Archive }): ReactNode {
           onPress={() => router.navigate(`/slideshow/${id}`)}
         />
       )}
-      {pendingWords && (
-        <RowCard>
-          <LinkRow
-            icon="create-outline"
-            title="An edit is waiting"
-            detail="Every word of it is kept. It needs one change before it shows here."
-            onPress={() => router.navigate(`/archives/${id}/write`)}
-          />
-        </RowCard>
-      )}
+      {pendingWords && <WaitingEdit archiveId={id} />}
       {letter !== "" && <LetterCard letter={letter} />}
-      <LaterNotes archiveId={id} />
-      {keyDates.length > 0 && (
-        <Section title="Key dates">
-          <KeyDateRail keyDates={keyDates} />
-        </Section>
-      )}
+      <BackupOffer justFinishedAt={archive.finishedAt} />
+      <Story archive={archive} />
+      <KeptTrackers archive={archive} />
       {photos.length > 0 && (
-        <Section title="Photos" count={photos.length}>
+        <Section title="Photos" count={photos.length} action={photos.length > 1 && putInOrder}>
           <PhotoGrid photos={photos} />
         </Section>
       )}
-      {timeTogether && <TimeTogetherSection {...timeTogether} />}
-      <FrozenTrackers snapshot={trackerSnapshot} />
+      <LaterNotes archiveId={id} />
+      <Button
+        label="Save as a PDF"
+        icon="document-outline"
+        emphasis="quiet"
+        onPress={() => router.navigate(`/archives/${id}/pdf`)}
+      />
+      <CoverSwitch archiveId={id} isCovered={archive.isCovered} />
+      {timeTogether && (
+        <Text variant="caption" centered>
+          {timeTogetherLine(timeTogether)}
+        </Text>
+      )}
     </KeepsakeFrame>
+  );
+}
+
+function Story({ archive: { id, keyDates } }: { archive: Archive }): ReactNode {
+  const add = (
+    <TextButton
+      label="Add"
+      spokenLabel="Add moments"
+      onPress={() => router.navigate(`/archives/${id}/write?part=moments`)}
+    />
+  );
+  return (
+    <Loaded query={useArchiveMoments(id)}>
+      {(moments) =>
+        keyDates.length + moments.length > 0 && (
+          <Section title="Key dates and moments" action={add}>
+            <StoryRail archiveId={id} story={tellStory(keyDates, moments)} />
+          </Section>
+        )
+      }
+    </Loaded>
   );
 }

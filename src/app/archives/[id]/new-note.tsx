@@ -20,7 +20,7 @@ export default function NewNote(): ReactNode {
     save: (details) => addNote(archiveId, details),
   });
   return (
-    <Page overline="Beneath the letter" title="Add a note">
+    <Page overline="Since then" title="Add a note">
       <ScrollBody footer={<Button label="Save" onPress={form.submit} />}>
         <NoteFields control={form.control} />
       </ScrollBody>

@@ -1,19 +1,18 @@
 import { type ReactNode, useState } from "react";
-import { birthdayToDay, isBirthday } from "@/domain/birthdays";
-import { dayToText } from "@/domain/days";
-import { formatKeyDate, isYearOnly } from "@/domain/keyDates";
+import { isYearOnly } from "@/domain/keyDates";
 import { Checkbox } from "@/ui/Checkbox";
 import { Column } from "@/ui/Layout";
 import { TextField } from "@/ui/TextField";
-import { DayField } from "../common/DayField";
 
 interface Props {
   value: string;
   error: string | undefined;
   onChange: (date: string) => void;
+  /** The field that picks a day. */
+  children: ReactNode;
 }
 
-export function KeyDateField({ value, error, onChange }: Props): ReactNode {
+export function DayOrYearField({ value, error, onChange, children }: Props): ReactNode {
   const [yearOnly, setYearOnly] = useState(isYearOnly(value));
   // What was entered the other way, so that switching back restores it.
   const [setAside, putAside] = useState("");
@@ -24,7 +23,6 @@ export function KeyDateField({ value, error, onChange }: Props): ReactNode {
     onChange(setAside);
   }
 
-  const day = isBirthday(value) ? birthdayToDay(value) : null;
   return (
     <Column gap="none">
       {yearOnly ? (
@@ -37,14 +35,7 @@ export function KeyDateField({ value, error, onChange }: Props): ReactNode {
           onChangeText={onChange}
         />
       ) : (
-        <DayField
-          label="Date"
-          allowsFuture
-          value={day}
-          text={day === null ? undefined : formatKeyDate(value)}
-          error={error}
-          onChange={(picked) => onChange(dayToText(picked))}
-        />
+        children
       )}
       <Checkbox label="I only know the year" checked={yearOnly} onChange={switchWay} />
     </Column>
