@@ -1,5 +1,69 @@
+import { z } from "zod";
+import {
+  type Contact,
+  type ContactDetails,
+  contactFields,
+  contactSchema,
+  type Warmth,
+} from "./contacts";
+import type { Day } from "./days";
+import { type NextTime, nextTimeSchema } from "./nextTime";
+import type { FindablePerson } from "./search/names";
 import { compareNames } from "./text";
 import { counted } from "./wording";
+
+/** A contact with those that were logged together with it. Most have none. */
+export interface Gathering {
+  contact: Contact;
+  others: Contact[];
+}
+
+export interface PersonAndCompany {
+  person: FindablePerson;
+  /** Everyone else: those most often logged with the person first, then those in touch most lately. */
+  company: FindablePerson[];
+}
+
+export interface ContactToEdit extends Gathering, PersonAndCompany {
+  /** How many items were ticked in this person's contact, and in all of them. */
+  ticks: { own: number; all: number };
+}
+
+export interface ContactWithCompany extends ContactDetails {
+  companionIds: string[];
+}
+
+export interface ContactEntry extends ContactWithCompany {
+  nextTime: NextTime;
+}
+
+export interface ContactEdit extends ContactWithCompany {
+  /** By person. Whoever is left out keeps theirs, or takes the contact's own if they are new. */
+  companionWarmths: Record<string, Warmth>;
+}
+
+const companionIds = z.array(z.string());
+
+export function contactEntrySchema(today: Day): z.ZodType<ContactEntry, ContactEntry> {
+  return contactSchema(today).extend({ companionIds, nextTime: nextTimeSchema(today) });
+}
+
+export function contactEditSchema(today: Day, savedDay: Day): z.ZodType<ContactEdit, ContactEdit> {
+  const companionWarmths = z.record(z.string(), contactFields.shape.warmth);
+  return contactSchema(today, savedDay).extend({ companionIds, companionWarmths });
+}
+
+/** The edit that changes nothing. */
+export function editOf({ contact: { day, kind, warmth, note }, others }: Gathering): ContactEdit {
+  return {
+    day,
+    kind,
+    warmth,
+    note,
+    companionIds: others.map(({ personId }) => personId),
+    companionWarmths: Object.fromEntries(others.map((other) => [other.personId, other.warmth])),
+  };
+}
 
 const MOST_NAMES_LISTED = 4;
 

@@ -1,6 +1,8 @@
-import { findContact, listContactPage, readRecentContacts } from "@/db/contacts";
-import type { Contact, RecentContacts, TimelineContact } from "@/domain/contacts";
+import { listContactPage, readRecentContacts } from "@/db/contacts";
+import { findCompany, findContactToEdit } from "@/db/gatherings";
+import type { RecentContacts, TimelineContact } from "@/domain/contacts";
 import { dayOf } from "@/domain/days";
+import type { ContactToEdit, PersonAndCompany } from "@/domain/gatherings";
 import { type JournalPages, useJournalPages } from "./useJournalPages";
 import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
 
@@ -14,6 +16,10 @@ export function useTimeline(personId: string): JournalPages<TimelineContact> {
   return useJournalPages(["timeline", personId], (tx, page) => listContactPage(tx, personId, page));
 }
 
-export function useContact(id: string): JournalQuery<Contact> {
-  return useJournalQuery(["contact", id], (tx) => findContact(tx, id));
+export function useCompany(personId: string): JournalQuery<PersonAndCompany> {
+  return useJournalQuery(["company", personId], (tx) => findCompany(tx, personId));
+}
+
+export function useContactToEdit(id: string): JournalQuery<ContactToEdit> {
+  return useJournalQuery(["contact", id], (tx) => findContactToEdit(tx, id));
 }

@@ -28,7 +28,12 @@ export function SearchBox(props: Props): ReactNode {
       </View>
       {props.value !== "" && (
         <View style={styles.clear}>
-          <IconButton icon="close" label="Clear" look="bare" onPress={() => props.onChangeText("")} />
+          <IconButton
+            icon="close"
+            label="Clear"
+            look="bare"
+            onPress={() => props.onChangeText("")}
+          />
         </View>
       )}
     </View>

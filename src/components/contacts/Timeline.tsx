@@ -7,6 +7,7 @@ import { TextButton } from "@/ui/Button";
 import { RowCard } from "@/ui/Card";
 import { Section } from "@/ui/Section";
 import { Loaded } from "../common/Loaded";
+import { NextTimeItems } from "../trackers/NextTimeItems";
 import { ContactRow } from "./ContactRow";
 import { NoContacts } from "./NoContacts";
 
@@ -30,7 +31,10 @@ export function Timeline({ personId }: { personId: string }): ReactNode {
       <Loaded query={query}>
         {({ lastTime, others }) => (
           <RowCard>
-            <View>{lastTime ? <ContactRow contact={lastTime} isLastTime /> : <NoContacts />}</View>
+            <View>
+              {lastTime ? <ContactRow contact={lastTime} isLastTime /> : <NoContacts />}
+              <NextTimeItems personId={personId} />
+            </View>
             {others.map((contact) => (
               <ContactRow key={contact.id} contact={contact} />
             ))}

@@ -35,7 +35,11 @@ export async function readSearchIndex(tx: Tx): Promise<SearchIndex> {
       restingKeys: await readKeys(tx, source, source.isInArchive ? undefined : restingIds),
     });
   }
-  return { people: everyone, labels: new Map(everyone.map(({ id, label }) => [id, label])), shelves };
+  return {
+    people: everyone,
+    labels: new Map(everyone.map(({ id, label }) => [id, label])),
+    shelves,
+  };
 }
 
 /** The keys of what was written about these people, or of everything. */

@@ -14,10 +14,11 @@ export async function searchJournal(
   { typed, showsResting = false, limits = {} }: SearchRequest,
 ): Promise<SearchResults> {
   const words = wordsOf(typed);
-  const results: SearchResults = { words, people: [], sections: [], hasResting: false };
-  if (words.length === 0) return results;
+  const everyoneFound = words.length > 0 ? findByName(index.people, words) : [];
+  const people = everyoneFound.slice(0, limits.people ?? HITS_AT_FIRST);
+  const hasMorePeople = people.length < everyoneFound.length;
+  const results: SearchResults = { words, people, hasMorePeople, sections: [], hasResting: false };
 
-  results.people = findByName(index.people, words);
   const named = separateNames(index.people, words);
   for (const shelf of index.shelves) {
     const { source, corpus } = shelf;
@@ -53,7 +54,8 @@ function findMatches(
   if (isResting && restingKeys.size === 0) return matches;
   for (const { words, accepts } of readings) {
     const isWanted = (key: number): boolean => restingKeys.has(key) === isResting && accepts(key);
-    for (const key of findKeys(corpus, { words, accepts: isWanted }, limit)) matches.set(key, words);
+    for (const key of findKeys(corpus, { words, accepts: isWanted }, limit))
+      matches.set(key, words);
   }
   return matches;
 }

@@ -74,7 +74,12 @@ export const SOURCES: Record<SourceName, Source> = {
   },
   items: {
     from: sql`tracker_items as entry left join trackers on trackers.id = entry.tracker_id`,
-    text: joined(sql`entry.text`, sql`entry.private_note`, sql`entry.outcome`, sql`entry.let_go_reason`),
+    text: joined(
+      sql`entry.text`,
+      sql`entry.private_note`,
+      sql`entry.outcome`,
+      sql`entry.let_go_reason`,
+    ),
     personId: sql`trackers.person_id`,
     placeId: sql`entry.id`,
     holder: sql`trackers.title`,

@@ -10,28 +10,32 @@ export interface FindablePerson extends ListedPerson {
   foldedName: string;
 }
 
-/** Everyone by name, with those at rest last. */
+/** Hand it everyone, so that namesakes are told apart. */
 export function makeFindable(people: readonly ListedPerson[]): FindablePerson[] {
   const labels = tellApart(people);
   const foldedNames = fold(people.map(({ name }) => name).join("\n")).split("\n");
-  return people
-    .map((person, index) => ({
-      ...person,
-      label: labels.get(person.id) ?? person.name,
-      foldedName: ` ${foldedNames[index]} `,
-    }))
-    .sort((a, b) => Number(a.rest !== null) - Number(b.rest !== null) || compareNames(a.label, b.label));
+  return people.map((person, index) => ({
+    ...person,
+    label: labels.get(person.id) ?? person.name,
+    foldedName: ` ${foldedNames[index]} `,
+  }));
 }
 
-/** Those whose name holds every word. "an" finds Ana before Dan. */
+/** Those whose name holds every word. "an" finds Ana before Dan, and people at rest come last. */
 export function findByName(
   people: readonly FindablePerson[],
   words: readonly string[],
 ): FindablePerson[] {
-  const found = people.filter(({ foldedName }) => hasEveryWord(foldedName, words));
   const starts = words.map((word) => ` ${word}`);
-  const closest = found.filter(({ foldedName }) => hasEveryWord(foldedName, starts));
-  return [...new Set([...closest, ...found])];
+  function rankOf({ rest, foldedName }: FindablePerson): number {
+    if (rest !== null) return 2;
+    return hasEveryWord(foldedName, starts) ? 0 : 1;
+  }
+  return people
+    .filter(({ foldedName }) => hasEveryWord(foldedName, words))
+    .map((person) => ({ person, rank: rankOf(person) }))
+    .sort((a, b) => a.rank - b.rank || compareNames(a.person.label, b.person.label))
+    .map(({ person }) => person);
 }
 
 /** Reads "maya lisbon" as "lisbon", in what was written about Maya. Null if it names nobody. */

@@ -25,7 +25,7 @@ export interface SearchRequest {
   typed: string;
   /** Whether the user has opened what was written about people at rest. */
   showsResting?: boolean;
-  /** How many hits to show, by section id, where the user has asked for more. */
+  /** How many hits to show, by section id or under `people`, where the user has asked for more. */
   limits?: Record<string, number>;
 }
 
@@ -55,6 +55,7 @@ export interface SearchResults {
   /** What was looked for. */
   words: string[];
   people: FindablePerson[];
+  hasMorePeople: boolean;
   sections: HitSection[];
   hasResting: boolean;
 }

@@ -1,0 +1,66 @@
+import { type ReactNode, useState } from "react";
+import { Controller, useWatch } from "react-hook-form";
+import { logContact } from "@/actions/contacts/logContact";
+import type { ContactKind } from "@/domain/contacts";
+import { loggedMessage } from "@/domain/contactWording";
+import { contactEntrySchema } from "@/domain/gatherings";
+import { NOTHING_TO_ASK } from "@/domain/nextTime";
+import type { FindablePerson } from "@/domain/search/names";
+import { type Completion, completionMessage } from "@/domain/trackers";
+import { goBack } from "@/hooks/navigation";
+import { useAction } from "@/hooks/useAction";
+import { useEditorForm } from "@/hooks/useEditorForm";
+import { useToday } from "@/state/now";
+import { showToast } from "@/state/toast";
+import { Button } from "@/ui/Button";
+import { ScrollBody } from "@/ui/ScrollBody";
+import { NextTimeField } from "../trackers/NextTimeField";
+import { OpenItemsField } from "../trackers/OpenItemsField";
+import { ContactFields } from "./ContactFields";
+
+interface Props {
+  personId: string;
+  company: FindablePerson[];
+  initialKind: ContactKind;
+}
+
+export function LogContactForm({ personId, company, initialKind }: Props): ReactNode {
+  const today = useToday();
+  const log = useAction(logContact);
+  const [doneItemIds, setDoneItemIds] = useState<string[]>([]);
+  const { control, submit } = useEditorForm({
+    schema: contactEntrySchema(today),
+    initial: {
+      companionIds: [],
+      day: today,
+      kind: initialKind,
+      warmth: 4,
+      note: "",
+      nextTime: NOTHING_TO_ASK,
+    },
+    save: (entry) => log([personId, ...entry.companionIds], entry, doneItemIds),
+    hasOtherChanges: doneItemIds.length > 0,
+    onSaved: ({ completions }) => confirmAndLeave(completions),
+  });
+  const [kind, companionIds] = useWatch({ control, name: ["kind", "companionIds"] });
+
+  function confirmAndLeave(completions: Completion[]): void {
+    const logged = loggedMessage(kind, companionIds.length + 1);
+    showToast([logged, ...completions.map(completionMessage)].join("\n"));
+    goBack();
+  }
+
+  return (
+    <ScrollBody footer={<Button label="Save" onPress={submit} />}>
+      <ContactFields control={control} company={company} />
+      <Controller
+        control={control}
+        name="nextTime"
+        render={({ field: { value, onChange }, fieldState }) => (
+          <NextTimeField value={value} error={fieldState.error?.message} onChange={onChange} />
+        )}
+      />
+      <OpenItemsField personId={personId} tickedIds={doneItemIds} onChange={setDoneItemIds} />
+    </ScrollBody>
+  );
+}
