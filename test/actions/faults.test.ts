@@ -91,7 +91,7 @@ test.each(Object.entries(ACTIONS))("%s changes what is stored", async (_name, ac
   expect(await stored()).not.toEqual(before);
 });
 
-test("whichever step of a backup fails, journal.json exists only if it is reported as saved", async () => {
+test("whichever step of a backup fails, stillnear.json exists only if it is reported as saved", async () => {
   const { steps } = await outcomeOf(backUp);
 
   for (let step = 1; step <= steps; step += 1) {
@@ -101,6 +101,6 @@ test("whichever step of a backup fails, journal.json exists only if it is report
 
     const [{ status }] = await Promise.allSettled([backUp(services)]);
 
-    expect(services.backupFolders.files.has("journal.json")).toBe(status === "fulfilled");
+    expect(services.backupFolders.files.has("stillnear.json")).toBe(status === "fulfilled");
   }
 });
