@@ -3,7 +3,7 @@ import { addItems } from "@/actions/trackers/addItems";
 import { deleteItem } from "@/actions/trackers/deleteItem";
 import { readDeviceState } from "@/db/deviceState";
 import { givenPerson, launch } from "../support/builders";
-import { archivesCases } from "../support/faultCases/archives";
+import { archivesCases, givenArchiveCases } from "../support/faultCases/archives";
 import { backupCases } from "../support/faultCases/backup";
 import { contactsCases } from "../support/faultCases/contacts";
 import { peopleCases } from "../support/faultCases/people";
@@ -29,6 +29,7 @@ beforeAll(async () => {
   [[the.note]] = await select(services, "select id from archive_notes");
   const [extraItem] = await addItems(services, the.tracker, "Extra");
   the.deletedItem = (await deleteItem(services, extraItem)).item;
+  Object.assign(the, await givenArchiveCases(services, the));
   openCopy = snapshotOf(services);
 });
 
