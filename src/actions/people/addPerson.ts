@@ -1,11 +1,17 @@
 import { insertPerson } from "@/db/people";
+import type { Day } from "@/domain/days";
 import { checked } from "@/domain/failures";
 import { type PersonInput, personSchema } from "@/domain/people";
 import type { Services } from "@/services/services";
 import { commit } from "../commit";
+import { recordLastInTouch } from "../steps/recordLastInTouch";
 import { replanReminders } from "../steps/replanReminders";
 
-export function addPerson(services: Services, input: PersonInput): Promise<{ id: string }> {
+export function addPerson(
+  services: Services,
+  input: PersonInput,
+  lastInTouch: Day | null = null,
+): Promise<{ id: string }> {
   return commit(services, async (change) => {
     const { tx, now, today, newId } = change;
     const id = newId();
@@ -15,7 +21,8 @@ export function addPerson(services: Services, input: PersonInput): Promise<{ id:
       createdAt: now,
       updatedAt: now,
     });
-    await replanReminders(change, id);
+    if (lastInTouch === null) await replanReminders(change, id);
+    else await recordLastInTouch(change, id, lastInTouch);
     return { id };
   });
 }

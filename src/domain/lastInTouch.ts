@@ -1,0 +1,45 @@
+import type { z } from "zod";
+import { type Day, pastDaySchema } from "./days";
+import type { ListedPerson } from "./peopleList";
+import { isDue } from "./reminders";
+import { formatShortDate } from "./wording";
+
+export interface DayPreset {
+  label: string;
+  daysAgo: number;
+}
+
+const PRESETS: DayPreset[] = [
+  { label: "Today", daysAgo: 0 },
+  { label: "A week ago", daysAgo: 7 },
+  { label: "A month ago", daysAgo: 30 },
+];
+
+/** The user has said only when, so the contact claims nothing about how. */
+export const UNDESCRIBED_CONTACT = { kind: "other", warmth: 3, note: "" } as const;
+
+/** The quick answers to "last in touch" that would be news: those later than the last contact. */
+export function lastInTouchPresets(today: Day, lastContactDay: Day | null): DayPreset[] {
+  return PRESETS.filter(({ daysAgo }) => today - daysAgo > (lastContactDay ?? -Infinity));
+}
+
+export function lastInTouchSchema(today: Day, lastContactDay: Day | null): z.ZodType<Day, Day> {
+  if (lastContactDay === null) return pastDaySchema(today);
+  return pastDaySchema(today).refine(
+    (day) => day > lastContactDay,
+    `Choose a day after their last contact, on ${formatShortDate(lastContactDay, today)}.`,
+  );
+}
+
+/** Why this day cannot be logged as last in touch, if it cannot. */
+export function lastInTouchFault(
+  day: Day,
+  today: Day,
+  lastContactDay: Day | null,
+): string | undefined {
+  return lastInTouchSchema(today, lastContactDay).safeParse(day).error?.issues[0]?.message;
+}
+
+export function belongsInCatchUp(person: ListedPerson, now: Date): boolean {
+  return person.rest === null && (person.lastContactDay === null || isDue(person.reminder, now));
+}
