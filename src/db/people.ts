@@ -1,4 +1,4 @@
-import { eq, getTableColumns } from "drizzle-orm";
+import { eq, getTableColumns, sql } from "drizzle-orm";
 import type { Person } from "@/domain/people";
 import type { ListedPerson, PersonProfile } from "@/domain/peopleList";
 import type { Tx } from "./database";
@@ -14,20 +14,15 @@ export const coverAndReminder = {
   reminder: { state: reminders.state, dueAt: reminders.dueAt },
 };
 
+const hasDied = sql`exists (
+  select 1 from archives where archives.person_id = people.id and archives.reason = 'died'
+)`.mapWith(Boolean);
+
 export function listPeople(tx: Tx): Promise<ListedPerson[]> {
   const { id, name, type, createdAt, birthday, stage, score, lastContactDay } = people;
+  const columns = { id, name, type, createdAt, birthday, stage, score, lastContactDay };
   return tx
-    .select({
-      id,
-      name,
-      type,
-      createdAt,
-      birthday,
-      stage,
-      score,
-      lastContactDay,
-      ...coverAndReminder,
-    })
+    .select({ ...columns, hasDied, ...coverAndReminder })
     .from(people)
     .innerJoin(reminders, eq(reminders.personId, people.id))
     .leftJoin(photos, eq(photos.id, people.coverPhotoId));

@@ -1,9 +1,7 @@
-import { type Day, daysSince } from "./days";
 import type { Person, Stage } from "./people";
 import type { ReminderStatus } from "./reminders";
 import type { RestReason } from "./rest";
 import { compareNames } from "./text";
-import { daysAgo } from "./wording";
 
 /** A person with what every screen shows beside their name. */
 export interface PersonProfile extends Person {
@@ -12,22 +10,16 @@ export interface PersonProfile extends Person {
   rest: RestReason | null;
 }
 
-export type ListedPerson = Pick<
-  PersonProfile,
-  | "id"
-  | "name"
-  | "type"
-  | "createdAt"
-  | "birthday"
-  | "stage"
-  | "score"
-  | "lastContactDay"
-  | "rest"
-  | "coverPath"
-  | "reminder"
->;
+type Identity = "id" | "name" | "type" | "createdAt" | "birthday" | "coverPath";
+type Standing = "stage" | "score" | "lastContactDay" | "rest" | "reminder";
+
+export interface ListedPerson extends Pick<PersonProfile, Identity | Standing> {
+  /** Whether an archive of theirs says so. */
+  hasDied: boolean;
+}
 
 export type StageFilter = Stage | "all";
+export type PeopleFilter = StageFilter | "due";
 export type PeopleOrder = "name" | "lastContact" | "score";
 
 export const peopleOrderLabels: Record<PeopleOrder, string> = {
@@ -36,29 +28,30 @@ export const peopleOrderLabels: Record<PeopleOrder, string> = {
   score: "Score",
 };
 
-/** "24 days ago", or null for someone with no contact. */
-export function sinceLastContact(lastContactDay: Day | null, today: Day): string | null {
-  const days = lastContactDay === null ? null : daysSince(lastContactDay, today);
-  return days === null ? null : daysAgo(days);
+type Sortable = Pick<ListedPerson, "name" | Standing>;
+
+/** People at rest come last, and of those, the ones in farewell. */
+function tier({ rest }: Sortable): number {
+  if (rest === null) return 0;
+  return rest === "farewell" ? 2 : 1;
 }
 
-/**
- * By last contact and by score, whoever most needs a thought comes first. People in farewell show
- * neither figure, so they come last.
- */
-function rank(person: ListedPerson, order: PeopleOrder): number {
-  if (order === "name") return 0;
-  if (person.stage === "farewell") return Number.MAX_SAFE_INTEGER;
+/** Whoever most needs a thought comes first. People in farewell show neither figure. */
+function rank(person: Sortable, order: PeopleOrder): number {
+  if (order === "name" || person.rest === "farewell") return 0;
   if (order === "score") return person.score;
   return person.lastContactDay ?? Number.MIN_SAFE_INTEGER;
 }
 
-export function arrangePeople(
-  people: readonly ListedPerson[],
+export function arrangePeople<Listed extends Sortable>(
+  people: readonly Listed[],
   filter: StageFilter,
   order: PeopleOrder,
-): ListedPerson[] {
+): Listed[] {
   return people
     .filter((person) => filter === "all" || person.stage === filter)
-    .sort((a, b) => rank(a, order) - rank(b, order) || compareNames(a.name, b.name));
+    .sort(
+      (a, b) =>
+        tier(a) - tier(b) || rank(a, order) - rank(b, order) || compareNames(a.name, b.name),
+    );
 }

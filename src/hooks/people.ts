@@ -1,5 +1,11 @@
+import { endSpace } from "@/actions/people/endSpace";
+import { takeSpace } from "@/actions/people/takeSpace";
+import { countUnarchived, type Unarchived } from "@/db/archiveHoldings";
 import { findProfile, listPeople } from "@/db/people";
+import { dayOf } from "@/domain/days";
 import type { ListedPerson, PersonProfile } from "@/domain/peopleList";
+import { showToast } from "@/state/toast";
+import { type Outcome, useAction } from "./useAction";
 import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
 
 export function usePeople(): JournalQuery<ListedPerson[]> {
@@ -8,4 +14,27 @@ export function usePeople(): JournalQuery<ListedPerson[]> {
 
 export function usePerson(id: string): JournalQuery<PersonProfile> {
   return useJournalQuery(["person", id], (tx) => findProfile(tx, id));
+}
+
+export function useUnarchived(personId: string): JournalQuery<Unarchived> {
+  return useJournalQuery(["unarchived", personId], (tx, now) =>
+    countUnarchived(tx, personId, dayOf(now)),
+  );
+}
+
+/** Takes space from someone, or ends it, and says what follows. */
+export function useSetSpace(personId: string): (isTaking: boolean) => Promise<Outcome<void>> {
+  const take = useAction(takeSpace);
+  const end = useAction(endSpace);
+  return async (isTaking) => {
+    const outcome = await (isTaking ? take : end)(personId);
+    if (outcome.ok) {
+      showToast(
+        isTaking
+          ? "Reminders are paused for as long as you like"
+          : "You are no longer taking space",
+      );
+    }
+    return outcome;
+  };
 }

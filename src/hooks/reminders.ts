@@ -3,7 +3,8 @@ import { router } from "expo-router";
 import { useCallback, useEffect } from "react";
 import { allowNotifications } from "@/actions/reminders/allowNotifications";
 import { snoozeReminder } from "@/actions/reminders/snoozeReminder";
-import { SNOOZE_DAYS } from "@/domain/reminders";
+import { dayOf } from "@/domain/days";
+import { formatDueDate } from "@/domain/personWording";
 import type { PermissionState } from "@/services/reminderScheduler";
 import { onSystemScreen } from "@/state/lock";
 import { useServices } from "@/state/ServicesProvider";
@@ -22,12 +23,16 @@ export function useAllowNotifications(): () => Promise<Outcome<void>> {
 }
 
 export function useSnooze(): (personId: string) => Promise<void> {
+  const { clock } = useServices();
   const snooze = useAction(snoozeReminder);
   return useCallback(
     async (personId) => {
-      if ((await snooze(personId)).ok) showToast(`Snoozed for ${SNOOZE_DAYS} days`);
+      const outcome = await snooze(personId);
+      // It names the date, since quiet hours can carry three days into a fourth.
+      if (outcome.ok)
+        showToast(`Snoozed until ${formatDueDate(outcome.value, dayOf(clock.now()))}`);
     },
-    [snooze],
+    [clock, snooze],
   );
 }
 

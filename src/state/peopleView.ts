@@ -1,17 +1,14 @@
 import { create } from "zustand";
-import type { PeopleOrder, StageFilter } from "@/domain/peopleList";
+import type { Stage } from "@/domain/people";
+import type { PeopleFilter } from "@/domain/peopleList";
 
-interface PeopleView {
-  filter: StageFilter;
-  order: PeopleOrder;
-}
+export const usePeopleView = create<{ filter: PeopleFilter }>(() => ({ filter: "all" }));
 
-export const usePeopleView = create<PeopleView>(() => ({ filter: "all", order: "name" }));
-
-export function filterPeople(filter: StageFilter): void {
+export function filterPeople(filter: PeopleFilter): void {
   usePeopleView.setState({ filter });
 }
 
-export function orderPeople(order: PeopleOrder): void {
-  usePeopleView.setState({ order });
+/** Lifts a filter that could hide someone who was just saved at this stage. */
+export function revealStage(stage: Stage): void {
+  if (usePeopleView.getState().filter !== stage) filterPeople("all");
 }

@@ -1,3 +1,4 @@
+import { renameInDrafts } from "@/db/archiveDrafts";
 import { updatePerson } from "@/db/people";
 import { checked } from "@/domain/failures";
 import { type PersonInput, personSchema } from "@/domain/people";
@@ -15,6 +16,7 @@ export function editPerson(
     const { stage, reminderDays, ...details } = checked(personSchema(change.today), input);
     await moveToStage(change, personId, stage);
     await setReminderDays(change, personId, reminderDays);
+    await renameInDrafts(change.tx, personId, details.name);
     await updatePerson(change.tx, personId, { ...details, updatedAt: change.now });
   });
 }

@@ -1,9 +1,10 @@
 import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { Loaded } from "@/components/common/Loaded";
 import { PeopleList } from "@/components/people/PeopleList";
 import { formatWeekdayDate } from "@/domain/wording";
 import { usePeople } from "@/hooks/people";
+import { useDeviceState } from "@/hooks/settings";
 import { useToday } from "@/state/now";
 import { Button } from "@/ui/Button";
 import { FloatingAdd } from "@/ui/FloatingAdd";
@@ -16,7 +17,7 @@ const addPerson = (): void => router.navigate("/people/new");
 
 export default function PeopleTab(): ReactNode {
   const query = usePeople();
-  const [showsSorting, setShowsSorting] = useState(false);
+  const deviceState = useDeviceState();
   const hasPeople = Boolean(query.data?.length);
   return (
     <Screen
@@ -25,16 +26,22 @@ export default function PeopleTab(): ReactNode {
       trailing={
         hasPeople && (
           <IconButton
-            icon="swap-vertical-outline"
-            label="Sort"
-            onPress={() => setShowsSorting(!showsSorting)}
+            icon="search-outline"
+            label="Search"
+            onPress={() => router.navigate("/search")}
           />
         )
       }
     >
       <Loaded query={query}>
         {(people) =>
-          hasPeople ? <PeopleList people={people} showsSorting={showsSorting} /> : <NoPeople />
+          hasPeople ? (
+            <Loaded query={deviceState}>
+              {({ peopleOrder }) => <PeopleList people={people} order={peopleOrder} />}
+            </Loaded>
+          ) : (
+            <NoPeople />
+          )
         }
       </Loaded>
       {hasPeople && <FloatingAdd label="Add a person" onPress={addPerson} />}

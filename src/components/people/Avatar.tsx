@@ -13,7 +13,7 @@ const FILLS = ["avatar1", "avatar2", "avatar3", "avatar4", "avatar5"] as const;
 
 interface Props {
   person: { id: string; name: string; coverPath: string | null };
-  size: 40 | 48 | 64;
+  size: 40 | 48 | 56 | 64;
   /** A picture to show in place of the cover. */
   previewUri?: string | undefined;
 }
@@ -29,7 +29,7 @@ export function Avatar({ person: { id, name, coverPath }, size, previewUri }: Pr
         <Icon name="person-outline" size={26} color="onPastel" />
       ) : (
         <Text
-          variant={size === 64 ? "heading" : "rowTitle"}
+          variant={size >= 56 ? "heading" : "rowTitle"}
           color="onPastel"
           allowFontScaling={false}
         >

@@ -1,59 +1,88 @@
 import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
 import { type ReactNode, useMemo } from "react";
 import { StyleSheet } from "react-native";
-import { stageLabels } from "@/domain/people";
-import { arrangePeople, type ListedPerson, peopleOrderLabels } from "@/domain/peopleList";
-import { filterPeople, orderPeople, usePeopleView } from "@/state/peopleView";
+import { belongsInCatchUp } from "@/domain/lastInTouch";
+import { tellApart } from "@/domain/namesakes";
+import {
+  arrangePeople,
+  type ListedPerson,
+  type PeopleFilter,
+  type PeopleOrder,
+} from "@/domain/peopleList";
+import { isDue } from "@/domain/reminders";
+import { counted } from "@/domain/wording";
+import { useNow } from "@/state/now";
+import { filterPeople, usePeopleView } from "@/state/peopleView";
 import { space } from "@/theme/metrics";
-import { Button } from "@/ui/Button";
-import { Column } from "@/ui/Layout";
+import { Button, TextButton } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
-import { optionsOf } from "@/ui/options";
-import { Segments } from "@/ui/Segments";
+import { SectionHeading } from "@/ui/Section";
 import { useTabPadding } from "@/ui/tabSpace";
+import { BackupOffer } from "../backup/BackupOffer";
+import { BirthdayOffer } from "./BirthdayOffer";
+import { ListControls } from "./ListControls";
 import { PersonRow } from "./PersonRow";
-
-const FILTERS = optionsOf({ all: "All", ...stageLabels });
-const ORDERS = optionsOf(peopleOrderLabels);
 
 interface Props {
   people: ListedPerson[];
-  showsSorting: boolean;
+  order: PeopleOrder;
 }
 
-export function PeopleList({ people, showsSorting }: Props): ReactNode {
-  const { filter, order } = usePeopleView();
-  const shown = useMemo(() => arrangePeople(people, filter, order), [people, filter, order]);
+export function PeopleList({ people, order }: Props): ReactNode {
+  const now = useNow();
+  const { filter } = usePeopleView();
+  const labels = useMemo(() => tellApart(people), [people]);
+  const due = useMemo(() => people.filter(({ reminder }) => isDue(reminder, now)), [people, now]);
+  const shown = useMemo(
+    () =>
+      filter === "due" ? arrangePeople(due, "all", order) : arrangePeople(people, filter, order),
+    [people, due, filter, order],
+  );
+  const hasBirthday = people.some(({ birthday, rest }) => birthday !== null && rest === null);
   return (
     <>
-      <Column gap="small" style={styles.controls}>
-        {showsSorting && (
-          <Segments label="Sort by" options={ORDERS} value={order} onChange={orderPeople} />
-        )}
-        <Segments label="Stage" options={FILTERS} value={filter} onChange={filterPeople} />
-      </Column>
+      <ListControls order={order} dueCount={due.length} />
       <FlashList
         // A new filter or order starts again from the top.
         key={`${filter} ${order}`}
         data={shown}
         keyExtractor={(person) => person.id}
-        renderItem={({ item }) => <PersonRow person={item} />}
+        renderItem={({ item }) => <PersonRow person={item} label={labels.get(item.id)} />}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={useTabPadding()}
-        ListEmptyComponent={
-          <Notice
-            icon="people-outline"
-            title="No one at this stage"
-            message="You can change someone’s stage on their page."
-          >
-            <Button label="Show everyone" emphasis="quiet" onPress={() => filterPeople("all")} />
-          </Notice>
+        ListHeaderComponent={
+          <>
+            <BackupOffer style={styles.offer} />
+            {hasBirthday && <BirthdayOffer style={styles.offer} />}
+            <SectionHeading
+              title={counted(shown.length, "person", "people")}
+              action={
+                people.some((person) => belongsInCatchUp(person, now)) && (
+                  <TextButton label="Catch up" onPress={() => router.navigate("/catch-up")} />
+                )
+              }
+            />
+          </>
         }
+        ListEmptyComponent={<NoMatches filter={filter} />}
       />
     </>
   );
 }
 
+function NoMatches({ filter }: { filter: PeopleFilter }): ReactNode {
+  const words =
+    filter === "due"
+      ? { title: "No one is due", message: "People show here once their reminder has come." }
+      : { title: "No one at this stage", message: "You can change someone’s stage on their page." };
+  return (
+    <Notice icon="people-outline" {...words}>
+      <Button label="Show everyone" emphasis="quiet" onPress={() => filterPeople("all")} />
+    </Notice>
+  );
+}
+
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: space.screen, paddingBottom: space.gap },
+  offer: { marginTop: space.small },
 });

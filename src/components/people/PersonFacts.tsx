@@ -27,6 +27,13 @@ export function PersonFacts({ person }: { person: PersonProfile }): ReactNode {
           detail={formatBirthday(person.birthday)}
         />
       )}
+      {person.phone !== "" && (
+        <ListRow
+          leading={<IconTile name="call-outline" />}
+          title="Phone number"
+          detail={person.phone}
+        />
+      )}
       {person.notes !== "" && <NotesRow notes={person.notes} />}
     </RowCard>
   );

@@ -4,19 +4,24 @@ import {
   type PersonDetails,
   type PersonInput,
   relationshipLabels,
-  REMINDER_DAYS,
   stageLabels,
 } from "@/domain/people";
 import { FormText } from "@/ui/FormText";
 import { optionsOf } from "@/ui/options";
 import { SelectField } from "@/ui/SelectField";
-import { BirthdayField } from "./BirthdayField";
+import { YearOptionalField } from "../common/YearOptionalField";
+import { IntervalField } from "./IntervalField";
 
 interface Props {
   control: Control<PersonInput, unknown, PersonDetails>;
+  focusesName?: boolean;
+  /** The interval that their chart is drawn with, if they have one. */
+  chartedDays?: number | undefined;
+  /** Follows the name, where the keyboard does not cover it. */
+  children?: ReactNode;
 }
 
-export function PersonFields({ control }: Props): ReactNode {
+export function PersonFields({ control, focusesName, chartedDays, children }: Props): ReactNode {
   return (
     <>
       <FormText
@@ -25,7 +30,9 @@ export function PersonFields({ control }: Props): ReactNode {
         label="Name"
         autoCapitalize="words"
         autoCorrect={false}
+        autoFocus={focusesName}
       />
+      {children}
       <Controller
         control={control}
         name="type"
@@ -50,23 +57,26 @@ export function PersonFields({ control }: Props): ReactNode {
           />
         )}
       />
-      <FormText
-        control={control}
-        name="reminderDays"
-        label="Remind me after (days)"
-        hint={`How long without contact is too long? From ${REMINDER_DAYS.min} to ${REMINDER_DAYS.max}.`}
-        inputMode="numeric"
-      />
+      <IntervalField control={control} chartedDays={chartedDays} />
       <Controller
         control={control}
         name="birthday"
         render={({ field, fieldState }) => (
-          <BirthdayField
+          <YearOptionalField
+            label="Birthday"
             value={field.value}
             error={fieldState.error?.message}
             onChange={field.onChange}
           />
         )}
+      />
+      <FormText
+        control={control}
+        name="phone"
+        label="Phone number"
+        hint="Optional. It adds Call and Message to their page."
+        inputMode="tel"
+        autoComplete="off"
       />
       <FormText
         control={control}

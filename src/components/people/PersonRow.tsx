@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { dayOf } from "@/domain/days";
 import { stageLabels } from "@/domain/people";
-import { type ListedPerson, sinceLastContact } from "@/domain/peopleList";
-import { isDue, isPaused } from "@/domain/reminders";
-import { capitalized } from "@/domain/wording";
+import type { ListedPerson } from "@/domain/peopleList";
+import { birthdayToday, rowStatus } from "@/domain/personWording";
+import { isDue } from "@/domain/reminders";
 import { useNow } from "@/state/now";
 import { space } from "@/theme/metrics";
 import { Card } from "@/ui/Card";
@@ -14,19 +14,28 @@ import { Column, Row } from "@/ui/Layout";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 import { Avatar } from "./Avatar";
+import { BirthdayLine } from "./BirthdayLine";
+import { PersonScore } from "./PersonScore";
 import { StageChip } from "./StageChip";
 
-export function PersonRow({ person }: { person: ListedPerson }): ReactNode {
+interface Props {
+  person: ListedPerson;
+  /** Their name, told apart from a namesake's. */
+  label: string | undefined;
+}
+
+export function PersonRow({ person, label = person.name }: Props): ReactNode {
   const now = useNow();
   const due = isDue(person.reminder, now);
-  const hasScore = person.stage !== "farewell";
-  const lastContact = sinceLastContact(person.lastContactDay, dayOf(now)) ?? "No contact yet";
-  const status = isPaused(person.reminder) ? "Reminders paused" : capitalized(lastContact);
+  const hasScore = person.rest !== "farewell";
+  const status = rowStatus(person, dayOf(now));
+  const birthday = birthdayToday(person, dayOf(now));
   const spoken = [
-    person.name,
+    label,
     due && "Due",
+    birthday,
     stageLabels[person.stage],
-    status,
+    ...status,
     hasScore && `score ${person.score}`,
   ];
 
@@ -40,17 +49,22 @@ export function PersonRow({ person }: { person: ListedPerson }): ReactNode {
         <Avatar person={person} size={48} />
         <Column gap="tiny" grow>
           <Row gap="small">
-            <Text variant="rowTitle" numberOfLines={2}>
-              {person.name}
+            <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
+              {label}
             </Text>
             {due && <Chip label="Due" strong />}
           </Row>
           <Row gap="tiny" wrap style={styles.status}>
             <StageChip stage={person.stage} />
-            <Text variant="caption">{status}</Text>
+            {status.map((text) => (
+              <Text key={text} variant="caption">
+                {text}
+              </Text>
+            ))}
           </Row>
+          {birthday !== null && <BirthdayLine text={birthday} />}
         </Column>
-        {hasScore && <Text variant="heading">{person.score}</Text>}
+        {hasScore && <PersonScore person={person} size={44} />}
       </Card>
     </Touchable>
   );
@@ -64,5 +78,7 @@ const styles = StyleSheet.create({
     paddingTop: space.gap,
     paddingBottom: space.gap,
   },
+  // Otherwise one long word keeps its whole width, and pushes the badge over the score.
+  name: { minWidth: 0 },
   status: { columnGap: space.small },
 });

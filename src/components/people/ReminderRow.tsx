@@ -1,42 +1,66 @@
 import type { ReactNode } from "react";
 import { dayOf } from "@/domain/days";
 import type { PersonProfile } from "@/domain/peopleList";
-import { isDue, isPaused } from "@/domain/reminders";
-import { daysAgo, formatWeekdayDate } from "@/domain/wording";
-import { useSnooze } from "@/hooks/reminders";
+import { describeLastContact, formatDueDate } from "@/domain/personWording";
+import { isDue } from "@/domain/reminders";
+import type { RestReason } from "@/domain/rest";
+import { useSetSpace } from "@/hooks/people";
+import { useNotificationPermission } from "@/hooks/reminders";
 import { useNow } from "@/state/now";
-import { Button } from "@/ui/Button";
+import { TextButton } from "@/ui/Button";
 import { IconTile } from "@/ui/Icon";
 import { ListRow } from "@/ui/ListRow";
 
-export function ReminderRow({ person }: { person: PersonProfile }): ReactNode {
-  const now = useNow();
-  const snooze = useSnooze();
-  const { reminder } = person;
-  const dueDay = dayOf(reminder.dueAt);
+const pauseReasons: Record<RestReason, string> = {
+  farewell: "None are sent in farewell",
+  draft: "While you write a farewell",
+  space: "While you take some space",
+};
 
-  if (isPaused(reminder)) {
-    const reason =
-      person.stage === "farewell" ? "None are sent in farewell" : "While you write a farewell";
+export function ReminderRow({ person }: { person: PersonProfile }): ReactNode {
+  const { id, reminder, rest, lastContactDay } = person;
+  const now = useNow();
+  const permission = useNotificationPermission();
+  if (rest !== null) return <PausedRow personId={id} rest={rest} />;
+
+  const bell = <IconTile name="notifications-outline" />;
+  if (isDue(reminder, now)) {
+    const lastContact = describeLastContact(lastContactDay, dayOf(now));
+    return <ListRow leading={bell} title="The reminder is due" detail={lastContact} />;
+  }
+
+  const date = formatDueDate(reminder, dayOf(now));
+  const isSnoozed = reminder.state === "snoozed";
+  if (permission === "denied" || permission === "askable") {
     return (
       <ListRow
         leading={<IconTile name="notifications-off-outline" />}
-        title="Reminders paused"
-        detail={reason}
+        title={`${isSnoozed ? "Snoozed until" : "Due on"} ${date}`}
+        detail="Notifications are off, so only the Due badge will show."
       />
     );
   }
-  const bell = <IconTile name="notifications-outline" />;
-  if (isDue(reminder, now)) {
-    return (
-      <ListRow
-        leading={bell}
-        title="Time to reconnect"
-        detail={`Due ${daysAgo(dayOf(now) - dueDay)}`}
-        trailing={<Button label="Snooze" emphasis="quiet" onPress={() => snooze(person.id)} />}
-      />
-    );
-  }
-  const title = reminder.state === "snoozed" ? "Snoozed until" : "Next reminder";
-  return <ListRow leading={bell} title={title} detail={formatWeekdayDate(dueDay)} />;
+  return (
+    <ListRow leading={bell} title={isSnoozed ? "Snoozed until" : "Next reminder"} detail={date} />
+  );
+}
+
+function PausedRow({ personId, rest }: { personId: string; rest: RestReason }): ReactNode {
+  const setSpace = useSetSpace(personId);
+  return (
+    <ListRow
+      leading={<IconTile name="notifications-off-outline" />}
+      title={rest === "farewell" ? "No reminders" : "Reminders paused"}
+      detail={pauseReasons[rest]}
+      trailing={
+        rest === "space" && (
+          <TextButton
+            label="Resume"
+            spokenLabel="Resume reminders"
+            onPress={() => setSpace(false)}
+          />
+        )
+      }
+    />
+  );
 }

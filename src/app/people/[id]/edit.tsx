@@ -1,11 +1,9 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { deletePerson } from "@/actions/people/deletePerson";
 import { editPerson } from "@/actions/people/editPerson";
-import { DeleteButton } from "@/components/common/DeleteButton";
 import { LoadedPage } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
 import { CoverField } from "@/components/people/CoverField";
+import { DeletePersonButton } from "@/components/people/DeletePersonButton";
 import { PersonFields } from "@/components/people/PersonFields";
 import { personSchema } from "@/domain/people";
 import type { PersonProfile } from "@/domain/peopleList";
@@ -14,11 +12,12 @@ import { usePerson } from "@/hooks/people";
 import { useAction } from "@/hooks/useAction";
 import { useCoverChoice } from "@/hooks/useCoverChoice";
 import { useEditorForm } from "@/hooks/useEditorForm";
+import { useReturnToList } from "@/hooks/useReturnToList";
 import { useToday } from "@/state/now";
+import { revealStage } from "@/state/peopleView";
+import { showToast } from "@/state/toast";
 import { Button } from "@/ui/Button";
 import { ScrollBody } from "@/ui/ScrollBody";
-
-const backToList = (): void => router.dismissTo("/");
 
 export default function EditPerson(): ReactNode {
   return (
@@ -30,7 +29,7 @@ export default function EditPerson(): ReactNode {
 
 function EditPersonForm({ person }: { person: PersonProfile }): ReactNode {
   const saveChanges = useAction(editPerson);
-  const remove = useAction(deletePerson);
+  const backToList = useReturnToList();
   const cover = useCoverChoice();
   const form = useEditorForm({
     schema: personSchema(useToday()),
@@ -38,7 +37,12 @@ function EditPersonForm({ person }: { person: PersonProfile }): ReactNode {
     hasOtherChanges: cover.picked !== undefined,
     async save(details) {
       const outcome = await saveChanges(person.id, details);
-      if (outcome.ok) await cover.saveFor(person.id);
+      if (outcome.ok) {
+        revealStage(details.stage);
+        // Before the cover, so that a failure to store it has the last word.
+        showToast(`Saved ${details.name}`);
+        await cover.saveFor(person.id);
+      }
       return outcome;
     },
     onSaved: backToList,
@@ -47,13 +51,11 @@ function EditPersonForm({ person }: { person: PersonProfile }): ReactNode {
     <Page overline="Edit" title={person.name}>
       <ScrollBody footer={<Button label="Save" onPress={form.submit} />}>
         <CoverField cover={cover} person={person} />
-        <PersonFields control={form.control} />
-        <DeleteButton
-          noun="person"
-          consequence="Their contacts, photos, trackers and reminder go with them. Any farewell archive stays, with its photos."
-          action={() => remove(person.id)}
-          onDone={() => form.leave(backToList)}
+        <PersonFields
+          control={form.control}
+          chartedDays={person.firstContactDay === null ? undefined : person.reminderDays}
         />
+        <DeletePersonButton personId={person.id} onDone={() => form.leave(backToList)} />
       </ScrollBody>
     </Page>
   );

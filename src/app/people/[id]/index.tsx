@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { CreateArchiveRow, PersonArchives } from "@/components/archives/PersonArchives";
 import { LoadedPage } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
+import { Timeline } from "@/components/contacts/Timeline";
 import { PersonFacts } from "@/components/people/PersonFacts";
 import { PersonSummary } from "@/components/people/PersonSummary";
-import { Timeline } from "@/components/people/Timeline";
 import { PersonPhotos } from "@/components/photos/PersonPhotos";
 import { PersonSuggestion } from "@/components/reports/SuggestionCard";
 import { PersonTrackers } from "@/components/trackers/PersonTrackers";
@@ -13,6 +13,7 @@ import { type Person, relationshipLabels } from "@/domain/people";
 import { useRouteId } from "@/hooks/navigation";
 import { usePerson } from "@/hooks/people";
 import { IconButton } from "@/ui/IconButton";
+import { ScrollBody } from "@/ui/ScrollBody";
 
 export default function PersonPage(): ReactNode {
   const id = useRouteId();
@@ -30,15 +31,17 @@ export default function PersonPage(): ReactNode {
             />
           }
         >
-          <Timeline personId={id}>
+          <ScrollBody>
+            {person.stage === "farewell" && <PersonArchives personId={id} />}
             <PersonSummary person={person} />
-            <PersonArchives personId={id} />
-            <PersonSuggestion personId={id} />
-            <PersonFacts person={person} />
+            <Timeline personId={id} />
             <PersonPhotos personId={id} />
             <PersonTrackers personId={id} />
+            <PersonSuggestion personId={id} />
+            <PersonFacts person={person} />
+            {person.stage !== "farewell" && <PersonArchives personId={id} />}
             <CreateArchiveRow personId={id} />
-          </Timeline>
+          </ScrollBody>
         </Page>
       )}
     </LoadedPage>

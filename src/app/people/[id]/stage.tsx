@@ -2,13 +2,15 @@ import type { ReactNode } from "react";
 import { changeStage } from "@/actions/people/changeStage";
 import { LoadedPage } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
-import { type Stage, stageLabels, stageMeanings } from "@/domain/people";
+import { stageLabels, stageMeanings } from "@/domain/people";
 import { useCloseScreen, useRouteId } from "@/hooks/navigation";
-import { usePerson } from "@/hooks/people";
-import { useAction } from "@/hooks/useAction";
+import { usePerson, useSetSpace } from "@/hooks/people";
+import { type Outcome, useAction } from "@/hooks/useAction";
+import { RowCard } from "@/ui/Card";
 import { ChoiceList } from "@/ui/ChoiceList";
 import { optionsOf } from "@/ui/options";
 import { ScrollBody } from "@/ui/ScrollBody";
+import { SwitchRow } from "@/ui/SwitchRow";
 import { Text } from "@/ui/Text";
 
 const OPTIONS = optionsOf(stageLabels, stageMeanings);
@@ -16,10 +18,11 @@ const OPTIONS = optionsOf(stageLabels, stageMeanings);
 export default function ChangeStage(): ReactNode {
   const id = useRouteId();
   const saveChange = useAction(changeStage);
+  const setSpace = useSetSpace(id);
   const close = useCloseScreen();
 
-  async function choose(stage: Stage): Promise<void> {
-    if ((await saveChange(id, stage)).ok) close();
+  async function closeAfter(saving: Promise<Outcome<void>>): Promise<void> {
+    if ((await saving).ok) close();
   }
 
   return (
@@ -30,7 +33,23 @@ export default function ChangeStage(): ReactNode {
             <Text color="secondary">
               Where does this relationship stand? You can change it again at any time.
             </Text>
-            <ChoiceList label="Stage" options={OPTIONS} value={person.stage} onChange={choose} />
+            <ChoiceList
+              label="Stage"
+              options={OPTIONS}
+              value={person.stage}
+              onChange={(stage) => closeAfter(saveChange(id, stage))}
+            />
+            {person.stage !== "farewell" && (
+              <RowCard>
+                <SwitchRow
+                  icon="moon-outline"
+                  title="Take some space"
+                  detail="No reminders, notes or suggestions about them until you end it. Their stage stays as it is."
+                  value={person.isTakingSpace}
+                  onChange={(isTaking) => closeAfter(setSpace(isTaking))}
+                />
+              </RowCard>
+            )}
           </ScrollBody>
         </Page>
       )}

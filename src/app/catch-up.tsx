@@ -1,0 +1,13 @@
+import type { ReactNode } from "react";
+import { Loaded } from "@/components/common/Loaded";
+import { Page } from "@/components/common/Page";
+import { CatchUpList } from "@/components/people/CatchUpList";
+import { usePeople } from "@/hooks/people";
+
+export default function CatchUp(): ReactNode {
+  return (
+    <Page overline="People" title="Catch up">
+      <Loaded query={usePeople()}>{(people) => <CatchUpList people={people} />}</Loaded>
+    </Page>
+  );
+}

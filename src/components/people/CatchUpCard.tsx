@@ -1,0 +1,125 @@
+import { useRecyclingState } from "@shopify/flash-list";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
+import { catchUpWith, type CaughtUp } from "@/actions/people/catchUpWith";
+import { undoCatchUp } from "@/actions/people/undoCatchUp";
+import type { Day } from "@/domain/days";
+import { lastInTouchFault, lastInTouchPresets } from "@/domain/lastInTouch";
+import type { ListedPerson } from "@/domain/peopleList";
+import { describeLastContact } from "@/domain/personWording";
+import { formatShortDate } from "@/domain/wording";
+import { useAction } from "@/hooks/useAction";
+import { useToday } from "@/state/now";
+import { space } from "@/theme/metrics";
+import { Button, TextButton } from "@/ui/Button";
+import { Card } from "@/ui/Card";
+import { ChoicePill } from "@/ui/ChoicePill";
+import { FieldError } from "@/ui/Field";
+import { Icon } from "@/ui/Icon";
+import { IconButton } from "@/ui/IconButton";
+import { Column, Row } from "@/ui/Layout";
+import { ListRow } from "@/ui/ListRow";
+import { Text } from "@/ui/Text";
+import { PastDayPicker } from "../common/PastDayPicker";
+import { Avatar } from "./Avatar";
+
+interface Props {
+  person: ListedPerson;
+  /** Their name, told apart from a namesake's. */
+  label: string | undefined;
+  answer: CaughtUp | null;
+  onAnswer: (answer: CaughtUp | null) => void;
+}
+
+export function CatchUpCard({ person, label = person.name, answer, onAnswer }: Props): ReactNode {
+  const today = useToday();
+  const catchUp = useAction(catchUpWith);
+  const takeBack = useAction(undoCatchUp);
+  const [isPicking, setIsPicking] = useRecyclingState(false, [person.id, answer]);
+
+  async function log(day: Day): Promise<void> {
+    const outcome = await catchUp(person.id, day);
+    if (outcome.ok) onAnswer(outcome.value);
+  }
+
+  async function undo(logged: CaughtUp): Promise<void> {
+    if ((await takeBack(logged)).ok) onAnswer(null);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        leading={<Avatar person={person} size={40} />}
+        title={label}
+        detail={describeLastContact(person.lastContactDay, today)}
+        trailing={
+          !answer && (
+            <IconButton
+              icon={isPicking ? "close" : "calendar-outline"}
+              label={`Another day, ${label}`}
+              onPress={() => setIsPicking(!isPicking)}
+            />
+          )
+        }
+      />
+      {answer && (
+        <Row gap="small">
+          <Icon name="checkmark-circle" color="active" />
+          <Column grow>
+            <Text variant="label">Logged for {formatShortDate(answer.contact.day, today)}</Text>
+          </Column>
+          <TextButton label="Undo" spokenLabel={`Undo, ${label}`} onPress={() => undo(answer)} />
+        </Row>
+      )}
+      {!answer && isPicking && <AnotherDay after={person.lastContactDay} onLog={log} />}
+      {!answer && !isPicking && (
+        <Row gap="small" wrap>
+          {lastInTouchPresets(today, person.lastContactDay).map((preset) => (
+            <ChoicePill
+              key={preset.label}
+              label={preset.label}
+              spokenLabel={`${preset.label}, ${label}`}
+              onPress={() => log(today - preset.daysAgo)}
+            />
+          ))}
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+interface AnotherDayProps {
+  after: Day | null;
+  onLog: (day: Day) => Promise<void>;
+}
+
+/** A wheel passes many days on its way, so the one that it stops on is logged by a button. */
+function AnotherDay({ after, onLog }: AnotherDayProps): ReactNode {
+  const today = useToday();
+  const [day, setDay] = useState(today);
+  const [isOpen, setIsOpen] = useState(true);
+  const fault = lastInTouchFault(day, today, after);
+  return (
+    <Column gap="small">
+      {isOpen && (
+        <PastDayPicker
+          label="Last in touch"
+          value={day}
+          onChange={setDay}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+      {fault !== undefined && <FieldError message={fault} />}
+      <Button
+        label={`Log for ${formatShortDate(day, today)}`}
+        emphasis="quiet"
+        disabled={fault !== undefined}
+        onPress={() => onLog(day)}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: space.tiny, marginBottom: space.gap },
+});
