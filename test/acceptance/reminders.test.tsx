@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { changeInterval } from "@/actions/people/changeInterval";
 import { openApp, settle, tap, wait } from "../support/app";
 import { givenPerson } from "../support/builders";
 import { createTestServices } from "../support/services";
@@ -87,4 +88,35 @@ test("a tap for someone who has been deleted says so", async () => {
   await openApp(services);
 
   expect(screen.getByText("This person is no longer in your journal.")).toBeVisible();
+});
+
+describe("on her page", () => {
+  const openHerPage = () => openApp(services, { url: `/people/${maya}` });
+
+  test("with notifications denied, it says that only the badge will show", async () => {
+    services.reminders.setPermission("denied");
+
+    await openHerPage();
+
+    expect(screen.getByText(/only the Due badge will show/)).toBeVisible();
+    expect(screen.queryByText("Next reminder")).toBeNull();
+  });
+
+  test("a reminder a year away has its year", async () => {
+    await changeInterval(services, maya, 365);
+
+    await openHerPage();
+
+    expect(screen.getByText("March 9, 2028")).toBeVisible();
+  });
+
+  test("after a snooze in quiet hours, the message and the date agree", async () => {
+    services.clock.set("2027-04-09T21:30");
+    await openHerPage();
+
+    await tap("Snooze");
+
+    expect(screen.getByRole("alert", { name: "Snoozed until Tuesday, April 13" })).toBeVisible();
+    expect(screen.getByText("Tuesday, April 13")).toBeVisible();
+  });
 });

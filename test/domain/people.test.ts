@@ -1,7 +1,7 @@
 import { checked } from "@/domain/failures";
-import { initialsOf, personSchema } from "@/domain/people";
+import { personSchema } from "@/domain/people";
 import { arrangePeople } from "@/domain/peopleList";
-import { ago, aPerson, TODAY } from "../support/builders";
+import { aPerson, TODAY } from "../support/builders";
 
 const check = (details) => checked(personSchema(TODAY), aPerson(details));
 
@@ -26,24 +26,15 @@ test.each([
   expect(check(details)).toMatchObject(details);
 });
 
-test.each([
-  ["Amara Ngozi Okafor", "AO"],
-  ["émile", "É"],
-  ["Sam (work)", "SW"],
-  ["陈伟", "陈"],
-  ["🌻", "🌻"],
-])("the initials of %s are %s", (name, initials) => {
-  expect(initialsOf(name)).toBe(initials);
-});
-
 describe("the list", () => {
   const names = (people, filter, order) =>
     arrangePeople(people, filter, order).map(({ name }) => name);
   const people = [
-    { name: "Recent", stage: "active", score: 90, lastContactAt: ago(1) },
-    { name: "Gone", stage: "farewell", score: 5, lastContactAt: ago(400) },
-    { name: "Quiet", stage: "drifting", score: 20, lastContactAt: ago(80) },
-    { name: "New", stage: "active", score: 0, lastContactAt: null },
+    { name: "Recent", stage: "active", rest: null, score: 90, lastContactDay: TODAY - 1 },
+    { name: "Gone", stage: "farewell", rest: "farewell", score: 5, lastContactDay: TODAY - 400 },
+    { name: "Paused", stage: "steady", rest: "space", score: 9, lastContactDay: TODAY - 90 },
+    { name: "Quiet", stage: "drifting", rest: null, score: 20, lastContactDay: TODAY - 80 },
+    { name: "Unmet", stage: "active", rest: null, score: 0, lastContactDay: null },
   ];
 
   test("sorts names as the locale does", () => {
@@ -53,13 +44,17 @@ describe("the list", () => {
   });
 
   test.each(["lastContact", "score"])(
-    "by %s, puts the neediest first and farewell last",
+    "by %s, puts the neediest first and those at rest last",
     (order) => {
-      expect(names(people, "all", order)).toEqual(["New", "Quiet", "Recent", "Gone"]);
+      expect(names(people, "all", order)).toEqual(["Unmet", "Quiet", "Recent", "Paused", "Gone"]);
     },
   );
 
+  test("by name, also puts those at rest last", () => {
+    expect(names(people, "all", "name")).toEqual(["Quiet", "Recent", "Unmet", "Paused", "Gone"]);
+  });
+
   test("filters by stage", () => {
-    expect(names(people, "active", "name")).toEqual(["New", "Recent"]);
+    expect(names(people, "active", "name")).toEqual(["Recent", "Unmet"]);
   });
 });

@@ -1,0 +1,70 @@
+import { dayFromText } from "@/domain/days";
+import { describeDeletion } from "@/domain/personDeletion";
+import { birthdayToday, describeOverdue, formatDueDate, rowStatus } from "@/domain/personWording";
+import { ago, TODAY } from "../support/builders";
+
+test.each([
+  [{ rest: null }, ["24 days ago"]],
+  [{ rest: null, lastContactDay: null }, ["No contact yet"]],
+  [{ rest: "space" }, ["24 days ago", "Reminders paused"]],
+  [{ rest: "draft", hasDied: true }, ["24 days ago", "Reminders paused"]],
+  [{ rest: "farewell", hasDied: true }, ["In memory"]],
+  [{ rest: "farewell" }, []],
+])("the row of %j says %j", (person, status) => {
+  expect(rowStatus({ lastContactDay: TODAY - 24, ...person }, TODAY)).toEqual(status);
+});
+
+describe("a birthday", () => {
+  const on = (date, birthday, rest = null) => birthdayToday({ birthday, rest }, dayFromText(date));
+
+  test("gives the age when the year is known", () => {
+    expect(on("2027-03-10", "1991-03-10")).toBe("Birthday today, turning 36");
+  });
+
+  test("gives no age without a year", () => {
+    expect(on("2027-03-10", "--03-10")).toBe("Birthday today");
+  });
+
+  test("on 29 February is kept on the 28th in other years", () => {
+    expect(on("2027-02-28", "1992-02-29")).toBe("Birthday today, turning 35");
+  });
+
+  test("is not mentioned on another day", () => {
+    expect(on("2027-03-11", "1991-03-10")).toBeNull();
+  });
+
+  test("is not mentioned for someone at rest", () => {
+    expect(on("2027-03-10", "1991-03-10", "space")).toBeNull();
+  });
+});
+
+test("a reminder that is a day old was due yesterday", () => {
+  expect(describeOverdue({ dueAt: ago(1) }, TODAY)).toBe("Due yesterday");
+});
+
+test.each([
+  ["2027-01-22T12:00", "Friday, January 22"],
+  ["2028-01-08T12:00", "January 8, 2028"],
+])("on 8 January 2027, a reminder for %s reads %s", (dueAt, text) => {
+  expect(formatDueDate({ dueAt: new Date(dueAt) }, dayFromText("2027-01-08"))).toBe(text);
+});
+
+describe("the question before deleting someone", () => {
+  const ask = (atStake) => describeDeletion({ photos: 0, notes: 0, ...atStake });
+
+  test("counts the photos and notes that no archive holds", () => {
+    expect(ask({ photos: 2, notes: 1 })).toContain("2 photos and 1 note that no archive holds");
+  });
+
+  test("speaks of no archive when there is none, and nothing to lose", () => {
+    expect(ask({})).toBe("Their contacts, photos, trackers and reminder go with them.");
+  });
+
+  test("says that an archive stays", () => {
+    expect(ask({ hasArchive: true })).toContain("Each farewell archive stays");
+  });
+
+  test("says that a draft first takes in what finishing would", () => {
+    expect(ask({ hasDraft: true })).toContain("draft stays, and first takes in");
+  });
+});
