@@ -4,23 +4,24 @@ import type { ListedPerson } from "./peopleList";
 import { isDue } from "./reminders";
 import { formatShortDate } from "./wording";
 
-export interface DayPreset {
-  label: string;
-  daysAgo: number;
-}
-
-const PRESETS: DayPreset[] = [
-  { label: "Today", daysAgo: 0 },
-  { label: "A week ago", daysAgo: 7 },
-  { label: "A month ago", daysAgo: 30 },
-];
+const PRESETS = new Map([
+  [0, "Today"],
+  [7, "A week ago"],
+  [30, "A month ago"],
+]);
 
 /** The user has said only when, so the contact claims nothing about how. */
 export const UNDESCRIBED_CONTACT = { kind: "other", warmth: 3, note: "" } as const;
 
 /** The quick answers to "last in touch" that would be news: those later than the last contact. */
-export function lastInTouchPresets(today: Day, lastContactDay: Day | null): DayPreset[] {
-  return PRESETS.filter(({ daysAgo }) => today - daysAgo > (lastContactDay ?? -Infinity));
+export function lastInTouchPresets(today: Day, lastContactDay: Day | null): Day[] {
+  return [...PRESETS.keys()]
+    .map((daysAgo) => today - daysAgo)
+    .filter((day) => day > (lastContactDay ?? -Infinity));
+}
+
+export function nameLastInTouch(day: Day, today: Day): string {
+  return PRESETS.get(today - day) ?? formatShortDate(day, today);
 }
 
 export function lastInTouchSchema(today: Day, lastContactDay: Day | null): z.ZodType<Day, Day> {

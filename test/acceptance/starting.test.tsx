@@ -48,16 +48,16 @@ describe("adding people", () => {
   });
 
   test("last in touch can be any earlier day", async () => {
-    await tap("Another day…", "radio");
+    await tap("Last in touch: Another day…");
     await pick("Last in touch", "2027-02-26");
     await tap("Save");
 
     expect(screen.getByRole("button", { name: /^Maya, Active, 12 days ago/ })).toBeVisible();
   });
 
-  test("a second tap takes the answer back", async () => {
+  test("Not sure takes the answer back", async () => {
     await tap("A week ago", "radio");
-    await tap("A week ago", "radio");
+    await tap("Not sure", "radio");
     await tap("Save");
 
     expect(await lastContacts()).toEqual([["Maya", null]]);

@@ -71,11 +71,11 @@ describe("Catch up", () => {
   });
 
   test.each([
-    [null, ["Today", "A week ago", "A month ago"]],
-    [TODAY - 30, ["Today", "A week ago"]],
-    [TODAY - 7, ["Today"]],
-  ])("offers only the choices later than the last contact (%#)", (lastContactDay, labels) => {
-    expect(lastInTouchPresets(TODAY, lastContactDay).map(({ label }) => label)).toEqual(labels);
+    [null, [TODAY, TODAY - 7, TODAY - 30]],
+    [TODAY - 30, [TODAY, TODAY - 7]],
+    [TODAY - 7, [TODAY]],
+  ])("offers only the choices later than the last contact (%#)", (lastContactDay, days) => {
+    expect(lastInTouchPresets(TODAY, lastContactDay)).toEqual(days);
   });
 
   test("refuses a day that is not later than the last contact", async () => {

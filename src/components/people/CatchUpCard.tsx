@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { catchUpWith, type CaughtUp } from "@/actions/people/catchUpWith";
 import { undoCatchUp } from "@/actions/people/undoCatchUp";
 import type { Day } from "@/domain/days";
-import { lastInTouchFault, lastInTouchPresets } from "@/domain/lastInTouch";
+import { lastInTouchFault, lastInTouchPresets, nameLastInTouch } from "@/domain/lastInTouch";
 import type { ListedPerson } from "@/domain/peopleList";
 import { describeLastContact } from "@/domain/personWording";
 import { formatShortDate } from "@/domain/wording";
@@ -20,7 +20,7 @@ import { IconButton } from "@/ui/IconButton";
 import { Column, Row } from "@/ui/Layout";
 import { ListRow } from "@/ui/ListRow";
 import { Text } from "@/ui/Text";
-import { PastDayPicker } from "../common/PastDayPicker";
+import { DayPicker } from "../common/DayPicker";
 import { Avatar } from "./Avatar";
 
 interface Props {
@@ -74,12 +74,12 @@ export function CatchUpCard({ person, label = person.name, answer, onAnswer }: P
       {!answer && isPicking && <AnotherDay after={person.lastContactDay} onLog={log} />}
       {!answer && !isPicking && (
         <Row gap="small" wrap>
-          {lastInTouchPresets(today, person.lastContactDay).map((preset) => (
+          {lastInTouchPresets(today, person.lastContactDay).map((day) => (
             <ChoicePill
-              key={preset.label}
-              label={preset.label}
-              spokenLabel={`${preset.label}, ${label}`}
-              onPress={() => log(today - preset.daysAgo)}
+              key={day}
+              label={nameLastInTouch(day, today)}
+              spokenLabel={`${nameLastInTouch(day, today)}, ${label}`}
+              onPress={() => log(day)}
             />
           ))}
         </Row>
@@ -102,7 +102,7 @@ function AnotherDay({ after, onLog }: AnotherDayProps): ReactNode {
   return (
     <Column gap="small">
       {isOpen && (
-        <PastDayPicker
+        <DayPicker
           label="Last in touch"
           value={day}
           onChange={setDay}

@@ -6,19 +6,21 @@ import { useServices } from "@/state/ServicesProvider";
 interface Props {
   label: string;
   value: Day;
+  allowsFuture?: boolean | undefined;
   onChange: (day: Day) => void;
   onClose: () => void;
 }
 
-/** The system's date picker, for a day up to today. It is open for as long as it is mounted. */
-export function PastDayPicker({ value, onChange, ...props }: Props): ReactNode {
+/** The system's date picker, in whole days. It is open for as long as it is mounted. */
+export function DayPicker({ value, allowsFuture, onChange, ...props }: Props): ReactNode {
   const { DatePicker } = useServices();
+  const today = useToday();
   return (
     <DatePicker
       {...props}
       mode="date"
       value={noonOn(value)}
-      maximum={instantOn(useToday(), 23, 59)}
+      maximum={allowsFuture ? undefined : instantOn(today, 23, 59)}
       onChange={(picked) => onChange(dayOf(picked))}
     />
   );
