@@ -30,13 +30,6 @@ export function useOpenItems(personId: string): JournalQuery<TrackerItem[]> {
   return useJournalQuery(["open-items", personId], (tx) => listOpenItemsFor(tx, personId));
 }
 
-export function useUnsaidWords(personId: string): JournalQuery<string[]> {
-  return useJournalQuery(["unsaid-words", personId], async (tx) => {
-    const items = await listOpenItemsFor(tx, personId);
-    return items.filter(({ kind }) => kind === "words").map(({ text }) => text);
-  });
-}
-
 export function useComingUp(): JournalQuery<ComingItem[]> {
   return useJournalQuery(["coming-items"], (tx, now) => listComingUp(tx, dayOf(now)));
 }

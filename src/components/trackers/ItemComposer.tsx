@@ -9,7 +9,7 @@ import { radius } from "@/theme/metrics";
 import { FieldError } from "@/ui/Field";
 import { Footer } from "@/ui/Footer";
 import { IconButton } from "@/ui/IconButton";
-import { Row } from "@/ui/Layout";
+import { Column, Row } from "@/ui/Layout";
 import { TextBox } from "@/ui/TextField";
 
 const placeholders: Record<TrackerKind, string> = {
@@ -66,20 +66,22 @@ export function ItemComposer({ ref, tracker, onAdded }: Props): ReactNode {
     <Footer>
       {fault && <FieldError message={fault} />}
       <Row gap="small">
-        <TextBox
-          ref={input}
-          label="New item"
-          placeholder={placeholders[tracker.kind]}
-          value={typed}
-          onChangeText={setTyped}
-          isFaulty={Boolean(fault)}
-          // A one-line input would run pasted lines together.
-          multiline
-          submitBehavior="submit"
-          enterKeyHint="next"
-          onSubmitEditing={() => void add()}
-          style={styles.input}
-        />
+        <Column gap="tiny" grow>
+          <TextBox
+            ref={input}
+            label="New item"
+            placeholder={placeholders[tracker.kind]}
+            value={typed}
+            onChangeText={setTyped}
+            isFaulty={Boolean(fault)}
+            // A one-line input would run pasted lines together.
+            multiline
+            submitBehavior="submit"
+            enterKeyHint="next"
+            onSubmitEditing={() => void add()}
+            style={styles.input}
+          />
+        </Column>
         <IconButton
           icon="arrow-up"
           label="Add item"
@@ -93,5 +95,5 @@ export function ItemComposer({ ref, tracker, onAdded }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  input: { flex: 1, maxHeight: 140, borderRadius: radius.card },
+  input: { maxHeight: 140, borderRadius: radius.card },
 });

@@ -10,6 +10,7 @@ import { ROWS_AFTER_FOLDING, useRevealAdded } from "@/hooks/useRevealAdded";
 import { space } from "@/theme/metrics";
 import { TextButton } from "@/ui/Button";
 import { Column } from "@/ui/Layout";
+import { underTitle } from "@/ui/underTitle";
 import { ArchiveLink } from "../archives/ArchiveLink";
 import { ItemRow } from "./ItemRow";
 import { ProgressCard } from "./ProgressCard";
@@ -52,7 +53,8 @@ export function ItemList({ tracker, addedId, children }: Props): ReactNode {
       onContentSizeChange={followEnd}
       onScrollBeginDrag={stopFollowing}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      style={underTitle.scroller}
+      contentContainerStyle={[underTitle.content, styles.content]}
       ListHeaderComponent={
         <Column style={styles.header}>
           <ProgressCard tracker={tracker} />

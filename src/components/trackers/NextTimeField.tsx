@@ -34,13 +34,15 @@ export function NextTimeField({ value, error, onChange }: Props): ReactNode {
     <Field label={LABEL} error={error}>
       <Column gap="small">
         <Row gap="none" style={[field.box, Boolean(error) && field.faulty, styles.box]}>
-          <TextBox
-            label={LABEL}
-            placeholder="How the trip went"
-            value={value.text}
-            onChangeText={(text) => onChange({ ...value, text })}
-            style={styles.input}
-          />
+          <Column gap="tiny" grow>
+            <TextBox
+              label={LABEL}
+              placeholder="How the trip went"
+              value={value.text}
+              onChangeText={(text) => onChange({ ...value, text })}
+              style={styles.input}
+            />
+          </Column>
           <Touchable
             aria-label={day ? `When to ask: ${day}` : "Add a day"}
             aria-expanded={showsDays}
@@ -63,5 +65,5 @@ export function NextTimeField({ value, error, onChange }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   box: { paddingVertical: 0, paddingHorizontal: 0, paddingEnd: space.gap },
-  input: { flex: 1, minWidth: 0, borderWidth: 0, backgroundColor: "transparent" },
+  input: { borderWidth: 0, backgroundColor: "transparent" },
 });

@@ -1,11 +1,8 @@
-import { type ReactNode, useState } from "react";
-import { Keyboard } from "react-native";
-import { type Day, dayOf, noonOn } from "@/domain/days";
+import type { ReactNode } from "react";
+import type { Day } from "@/domain/days";
 import { plannedLabel } from "@/domain/itemWording";
 import { useToday } from "@/state/now";
-import { useServices } from "@/state/ServicesProvider";
-import { ChoicePill } from "@/ui/ChoicePill";
-import { Row } from "@/ui/Layout";
+import { DayChoices } from "../common/DayChoices";
 
 interface Props {
   label: string;
@@ -13,54 +10,8 @@ interface Props {
   onChange: (day: Day | null) => void;
 }
 
-/** No day, one of the nearest, or any other from the system's picker. */
-export function PlannedDayChoices({ label, value, onChange }: Props): ReactNode {
-  const { DatePicker } = useServices();
+export function PlannedDayChoices(props: Props): ReactNode {
   const today = useToday();
-  const [isPicking, setIsPicking] = useState(false);
-  const nearest = [null, today, today + 1];
   const nameOf = (day: Day | null): string => (day === null ? "No day" : plannedLabel(day, today));
-  const isOther = !nearest.includes(value);
-  const otherName = isOther ? nameOf(value) : "Another day…";
-
-  function choose(day: Day | null): void {
-    setIsPicking(false);
-    onChange(day);
-  }
-
-  function togglePicker(): void {
-    Keyboard.dismiss();
-    setIsPicking(!isPicking);
-  }
-
-  return (
-    <>
-      <Row role="radiogroup" aria-label={label} gap="small" wrap>
-        {nearest.map((day) => (
-          <ChoicePill
-            key={nameOf(day)}
-            role="radio"
-            label={nameOf(day)}
-            isChosen={day === value}
-            onPress={() => choose(day)}
-          />
-        ))}
-        <ChoicePill
-          label={otherName}
-          spokenLabel={`${label}: ${otherName}`}
-          isChosen={isOther}
-          onPress={togglePicker}
-        />
-      </Row>
-      {isPicking && (
-        <DatePicker
-          label={label}
-          mode="date"
-          value={noonOn(value ?? today)}
-          onChange={(picked) => onChange(dayOf(picked))}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
-    </>
-  );
+  return <DayChoices {...props} presets={[null, today, today + 1]} nameOf={nameOf} allowsFuture />;
 }

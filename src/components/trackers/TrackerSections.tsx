@@ -4,7 +4,7 @@ import type { Tracker, TrackerCount, TrackerStatus, WaitingItem } from "@/domain
 import { useLingering } from "@/hooks/useLingering";
 import { useToday } from "@/state/now";
 import { type ListSection, SectionedList } from "@/ui/SectionedList";
-import { RestFold } from "./RestFold";
+import { RestFold } from "../common/RestFold";
 import { TrackerCard } from "./TrackerCard";
 import { WaitingRow } from "./WaitingRow";
 
@@ -57,7 +57,15 @@ export function TrackerSections({ comingUp, trackers, counts, onEndReached }: Pr
   });
 
   const resting = cardsWhere(({ isAtRest }) => isAtRest);
-  const fold = <RestFold key="fold" isOpen={showsAtRest} onChange={setShowsAtRest} />;
+  const fold = (
+    <RestFold
+      key="fold"
+      noun="trackers"
+      detail="Kept as you left them"
+      isOpen={showsAtRest}
+      onChange={setShowsAtRest}
+    />
+  );
   const restRows = showsAtRest ? [fold, ...resting] : [fold];
 
   return (
