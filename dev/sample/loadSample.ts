@@ -3,6 +3,7 @@ import { updateDeviceState } from "@/db/deviceState";
 import type { Services } from "@/services/services";
 import { createMemoryScheduler } from "../standIns/memoryScheduler";
 import { addSampleArchives } from "./addSampleArchives";
+import { addSampleDetails } from "./addSampleDetails";
 import { addSamplePeople } from "./addSamplePeople";
 import { addSamplePhotos } from "./addSamplePhotos";
 import { addSampleTrackers } from "./addSampleTrackers";
@@ -26,6 +27,7 @@ export function loadSample(services: Services, findPicture: FindPicture): Promis
       },
     });
     await addSamplePeople(story);
+    await addSampleDetails(story);
     await addSampleTrackers(story);
     await addSamplePhotos(story, findPicture);
     await addSampleArchives(story);
