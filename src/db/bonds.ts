@@ -4,6 +4,7 @@ import { latestWeeksStart } from "@/domain/history";
 import { type Bond, GAPS_CONSIDERED } from "@/domain/reports/bond";
 import { gapsReach, packedContacts, scoringReach, unpackContactLog } from "./contactLogs";
 import type { Tx } from "./database";
+import { itemIs } from "./itemState";
 import { coverAndReminder } from "./people";
 import { latestStageChange } from "./placed";
 import { people, photos, reminders } from "./schema";
@@ -23,9 +24,10 @@ const hiddenNotes = sql`(
 )`.mapWith((json: string) => JSON.parse(json) as Bond["hiddenNotes"]);
 
 const oldestUnsaid = sql`(
-  select json_object('trackerId', tracker.id, 'writtenAt', min(item.created_at))
+  select json_object('trackerId', tracker.id, 'text', item.text, 'writtenAt', min(item.created_at))
   from trackers as tracker join tracker_items as item on item.tracker_id = tracker.id
-  where tracker.person_id = people.id and tracker.kind = 'words' and item.done_at is null
+  where tracker.person_id = people.id and tracker.kind = 'words' and not tracker.is_for_next_time
+    and ${itemIs("open", "item")}
   having count(*) > 0
 )`.mapWith((json: string) => JSON.parse(json) as Bond["oldestUnsaid"]);
 
@@ -35,7 +37,7 @@ export async function listBonds(
   { today, days, weeks }: Slice,
   whom?: Whom,
 ): Promise<Bond[]> {
-  const { id, name, stage, reminderDays, birthday, createdAt, firstContactDay } = people;
+  const { id, name, type, stage, reminderDays, birthday, createdAt, firstContactDay } = people;
   const firstMonday = latestWeeksStart(weeks, today);
   const finishedWeeks = sql`(
     select json_group_array(score) from (
@@ -48,6 +50,7 @@ export async function listBonds(
     .select({
       id,
       name,
+      type,
       stage,
       reminderDays,
       birthday,

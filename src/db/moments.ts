@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
-import type { Day } from "@/domain/days";
-import { type Moment, MOMENT_WARMTH } from "@/domain/reports/moments";
+import { type Day, lastCountedDay } from "@/domain/days";
+import { type Moment, MOMENT_WARMTH, TALKS_RECALLED } from "@/domain/reports/moments";
 import { compareNames } from "@/domain/text";
 import type { Tx } from "./database";
 import { atRest } from "./rest";
@@ -48,4 +48,20 @@ export async function listMoments(tx: Tx, from: Day, to: Day, limit: number): Pr
     words,
     names: (JSON.parse(names) as string[]).sort(compareNames),
   }));
+}
+
+/** The latest note among someone's last few contacts. */
+export async function findLatestNote(
+  tx: Tx,
+  personId: string | null,
+  today: Day,
+): Promise<string | null> {
+  const [row] = await tx.values<[note: string]>(sql`
+    select note from (
+      select * from interactions where person_id = ${personId} and day <= ${lastCountedDay(today)}
+      order by day desc, at desc, sequence desc limit ${TALKS_RECALLED}
+    ) as contact
+    where note <> '' and ${isQuotable} order by day desc, at desc, sequence desc limit 1
+  `);
+  return row?.[0] ?? null;
 }

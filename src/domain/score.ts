@@ -17,23 +17,29 @@ interface ExactScore extends ScoreParts {
 
 const NO_SCORE: ExactScore = { recency: 0, frequency: 0, warmth: 0, denominator: 1 };
 
+/** How many contacts lie after a day, which is also where those up to that day begin. */
+export function countAfter(day: Day, { contacts }: ContactLog): number {
+  const index = contacts.findIndex((contact) => contact.day <= day);
+  return index === -1 ? contacts.length : index;
+}
+
 export function exactScoreOn(day: Day, log: ContactLog, reminderDays: number): ExactScore {
-  const contacts = log.contacts.filter((contact) => contact.day <= day);
-  const latest = contacts[0];
+  const start = countAfter(day, log);
+  const latest = log.contacts[start];
   if (!latest || log.firstDay === null) return NO_SCORE;
 
   const recencyOutOf = 2 * reminderDays;
   const recency = Math.max(0, recencyOutOf - (day - latest.day));
 
   // Each contact covers one interval, and only the days since the first contact need covering.
-  const recent = contacts.filter((contact) => day - contact.day < FREQUENCY_WINDOW_DAYS);
+  const recent = countAfter(day - FREQUENCY_WINDOW_DAYS, log) - start;
   const frequencyOutOf = Math.max(
     reminderDays,
     Math.min(FREQUENCY_WINDOW_DAYS, day - log.firstDay),
   );
-  const frequency = Math.min(frequencyOutOf, recent.length * reminderDays);
+  const frequency = Math.min(frequencyOutOf, recent * reminderDays);
 
-  const sample = contacts.slice(0, WARMTH_SAMPLE_SIZE);
+  const sample = log.contacts.slice(start, start + WARMTH_SAMPLE_SIZE);
   const warmthOutOf = 4 * sample.length;
   const warmth = sample.reduce((sum, contact) => sum + contact.warmth - 1, 0);
 

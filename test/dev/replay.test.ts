@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-function replay(contact, zone = "UTC") {
+function replay(contact, zone = "UTC", ...options) {
   const folder = mkdtempSync(path.join(tmpdir(), "replay-"));
   const file = path.join(folder, "log.json");
   const person = {
@@ -13,10 +13,14 @@ function replay(contact, zone = "UTC") {
     contacts: [contact],
   };
   writeFileSync(file, JSON.stringify({ now: "2027-03-10T15:00", people: [person] }));
-  const result = spawnSync(process.execPath, ["--import", "tsx", "dev/scripts/replay.ts", file], {
-    encoding: "utf8",
-    env: { ...process.env, TZ: zone },
-  });
+  const result = spawnSync(
+    process.execPath,
+    ["--import", "tsx", "dev/scripts/replay.ts", file, ...options],
+    {
+      encoding: "utf8",
+      env: { ...process.env, TZ: zone },
+    },
+  );
   rmSync(folder, { recursive: true });
   return result;
 }
@@ -38,6 +42,22 @@ test.each(["America/Los_Angeles", "Pacific/Auckland"])(
     ]);
   },
 );
+
+test("with --summary it prints the Reports tab", () => {
+  const { stdout } = replay(
+    { at: "2027-02-10T12:00", kind: "call", warmth: 5 },
+    "UTC",
+    "--summary",
+  );
+
+  expect(JSON.parse(stdout)).toEqual({
+    average: 28,
+    change: -72,
+    needsAttention: ["Maya"],
+    noContactYet: [],
+    circlePatterns: [],
+  });
+});
 
 test("it names the person whose contact the app refuses", () => {
   const { status, stderr } = replay({ at: "2027-04-01T12:00", kind: "call", warmth: 5 });

@@ -7,14 +7,28 @@ import { formatMonthDay } from "@/domain/wording";
 import { useSummary } from "@/hooks/reports";
 import { useToday } from "@/state/now";
 import { Button } from "@/ui/Button";
+import { IconButton } from "@/ui/IconButton";
 import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { TabBody } from "@/ui/TabBody";
 
 export default function ReportsTab(): ReactNode {
+  const query = useSummary();
   return (
-    <Screen overline={`Week of ${formatMonthDay(mondayOf(useToday()))}`} title="Reports">
-      <Loaded query={useSummary()}>
+    <Screen
+      overline={`Week of ${formatMonthDay(mondayOf(useToday()))}`}
+      title="Reports"
+      trailing={
+        query.data?.hasEnoughContacts && (
+          <IconButton
+            icon="calendar-outline"
+            label="Look back"
+            onPress={() => router.navigate("/look-back")}
+          />
+        )
+      }
+    >
+      <Loaded query={query}>
         {(summary) =>
           summary.hasEnoughContacts ? <SummaryList summary={summary} /> : <TooFewContacts />
         }

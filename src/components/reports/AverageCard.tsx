@@ -2,13 +2,13 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { type Stage, stageLabels } from "@/domain/people";
-import type { Summary } from "@/domain/reports/summary";
+import { describeChange, type Summary } from "@/domain/reports/summary";
 import { describeTrend } from "@/domain/reports/trend";
 import { filterPeople } from "@/state/peopleView";
+import { space } from "@/theme/metrics";
 import { Card } from "@/ui/Card";
 import { Dot } from "@/ui/Chip";
 import { Column, Row } from "@/ui/Layout";
-import { ShareBar } from "@/ui/ShareBar";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 import { Sparkline } from "./Sparkline";
@@ -31,7 +31,6 @@ export function AverageCard({ summary }: { summary: Summary }): ReactNode {
           </Row>
         </Column>
       )}
-      <ShareBar shares={stageCounts.map(({ stage, count }) => ({ color: stage, count }))} />
       <Row gap="none" wrap style={styles.counts}>
         {stageCounts.map(({ stage, count }) => (
           <Touchable
@@ -56,12 +55,6 @@ function showPeopleAt(stage: Stage): void {
   router.navigate("/");
 }
 
-function describeChange(change: number | null): string {
-  if (change === null) return "Too early to compare";
-  if (change === 0) return "The same as four weeks ago";
-  return `${Math.abs(change)} ${change > 0 ? "higher" : "lower"} than four weeks ago`;
-}
-
 const styles = StyleSheet.create({
-  counts: { justifyContent: "space-between" },
+  counts: { justifyContent: "space-between", columnGap: space.gap, rowGap: space.tiny },
 });

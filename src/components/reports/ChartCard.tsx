@@ -1,16 +1,18 @@
 import { type ReactNode, useState } from "react";
 import { AccessibilityInfo } from "react-native";
+import type { Day } from "@/domain/days";
 import { HISTORY_WEEKS } from "@/domain/history";
-import { stageLabels } from "@/domain/people";
-import type { ChartWeek } from "@/domain/reports/personReport";
+import { type ChartWeek, describeWeek, explainChart } from "@/domain/reports/chartWeeks";
 import { TREND_WEEKS } from "@/domain/reports/trend";
-import { counted, formatShortMonthDay } from "@/domain/wording";
+import { formatShortMonthDay } from "@/domain/wording";
+import { useToday } from "@/state/now";
 import { Card } from "@/ui/Card";
 import { IconButton } from "@/ui/IconButton";
 import { Column, Row } from "@/ui/Layout";
 import { Segments } from "@/ui/Segments";
 import { Text } from "@/ui/Text";
 import { ScoreChart } from "./ScoreChart";
+import { WarmthLegend } from "./WarmthLegend";
 
 const RANGES = [
   { value: TREND_WEEKS, label: "12 weeks" },
@@ -18,7 +20,13 @@ const RANGES = [
   { value: HISTORY_WEEKS, label: "1 year" },
 ];
 
-export function ChartCard({ weeks }: { weeks: ChartWeek[] }): ReactNode {
+interface Props {
+  weeks: ChartWeek[];
+  firstContactDay: Day;
+}
+
+export function ChartCard({ weeks, firstContactDay }: Props): ReactNode {
+  const today = useToday();
   const [range, setRange] = useState(TREND_WEEKS);
   const [selected, setSelected] = useState(range - 1);
   const shown = weeks.slice(-range);
@@ -41,11 +49,13 @@ export function ChartCard({ weeks }: { weeks: ChartWeek[] }): ReactNode {
     <Card>
       <Segments label="Period" options={RANGES} value={range} onChange={showRange} />
       <ScoreChart weeks={shown} selected={selected} onSelect={setSelected} />
+      <WarmthLegend />
       <Row gap="none">
         <IconButton
           icon="chevron-back"
           label="Earlier week"
           look="bare"
+          repeats
           disabled={selected === 0}
           onPress={() => stepTo(selected - 1)}
         />
@@ -63,23 +73,18 @@ export function ChartCard({ weeks }: { weeks: ChartWeek[] }): ReactNode {
           icon="chevron-forward"
           label="Later week"
           look="bare"
+          repeats
           disabled={isThisWeek}
           onPress={() => stepTo(selected + 1)}
         />
       </Row>
+      <Text variant="caption" centered>
+        {explainChart(shown, firstContactDay, today)}
+      </Text>
     </Card>
   );
 }
 
 function nameOf({ monday }: ChartWeek): string {
   return `Week of ${formatShortMonthDay(monday)}`;
-}
-
-function describeWeek({ score, contacts, movedTo }: ChartWeek): string {
-  const facts =
-    score === null
-      ? ["Before the first contact"]
-      : [`Score ${score}`, counted(contacts, "contact")];
-  if (movedTo) facts.push(`moved to ${stageLabels[movedTo]}`);
-  return facts.join(" · ");
 }

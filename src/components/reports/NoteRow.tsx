@@ -1,53 +1,42 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { hideNote } from "@/actions/reports/hideNote";
-import { HIDDEN_FOR_DAYS, type NoteKind, type PatternNote } from "@/domain/reports/patternNotes";
-import { useNextStep } from "@/hooks/reports";
+import { hideNote, showNotesAgain } from "@/actions/reports/hideNote";
+import type { PatternNote } from "@/domain/reports/patternNotes";
+import type { PersonReport } from "@/domain/reports/personReport";
 import { useAction } from "@/hooks/useAction";
-import { showToast } from "@/state/toast";
+import { useNextStep } from "@/hooks/useNextStep";
+import { useReachOut } from "@/hooks/useReachOut";
 import { space } from "@/theme/metrics";
 import { TextButton } from "@/ui/Button";
-import { type IconName, IconTile } from "@/ui/Icon";
+import { IconTile } from "@/ui/Icon";
 import { Column, Row } from "@/ui/Layout";
 import { Text } from "@/ui/Text";
+import { HideButton } from "./HideButton";
+import { noteIcons } from "./noteIcons";
 
-export const noteIcons: Record<NoteKind, IconName> = {
-  "birthday-soon": "gift-outline",
-  "longest-quiet": "hourglass-outline",
-  "missed-birthday": "gift-outline",
-  drifting: "boat-outline",
-  cooling: "thermometer-outline",
-  "often-but-cool": "cloudy-outline",
-  "frequency-fell": "trending-down-outline",
-  "only-messages": "chatbubbles-outline",
-  "unsaid-words": "chatbox-ellipses-outline",
-  "interval-too-short": "timer-outline",
-  "back-in-touch": "trending-up-outline",
-  warming: "sunny-outline",
-};
+interface Props {
+  note: PatternNote;
+  person: PersonReport["person"];
+}
 
-export function NoteRow({ note }: { note: PatternNote }): ReactNode {
-  const takeStep = useNextStep();
-  const putAway = useAction(hideNote);
-
-  async function hide(): Promise<void> {
-    if ((await putAway(note.personId, note.kind)).ok)
-      showToast(`Hidden for ${HIDDEN_FOR_DAYS} days`);
-  }
-
+export function NoteRow({ note, person }: Props): ReactNode {
+  const hide = useAction(hideNote);
+  const showAgain = useAction(showNotesAgain);
   return (
     <Row style={styles.row}>
       <IconTile name={noteIcons[note.kind]} />
       <Column gap="none" grow>
         <Text variant="rowTitle">{note.title}</Text>
         <Text variant="caption">{note.evidence}</Text>
+        {note.step.does === "set-interval" && (
+          <Text variant="caption">A new interval redraws the chart.</Text>
+        )}
         <Row style={styles.actions}>
-          <TextButton label={note.step.label} color="text" onPress={() => takeStep(note)} />
-          <TextButton
-            label="Hide"
-            spokenLabel={`Hide: ${note.title}`}
-            color="caption"
-            onPress={hide}
+          <StepButtons note={note} person={person} />
+          <HideButton
+            title={note.title}
+            hide={() => hide(person.id, note.kind)}
+            undo={() => showAgain(person.id, note.kind)}
           />
         </Row>
       </Column>
@@ -55,7 +44,21 @@ export function NoteRow({ note }: { note: PatternNote }): ReactNode {
   );
 }
 
+function StepButtons({ note: { step }, person }: Props): ReactNode {
+  const takeStep = useNextStep(person);
+  const reachOut = useReachOut(person);
+  if (step.does !== "reach-out" || person.phone === "")
+    return <TextButton label={step.label} color="text" onPress={() => takeStep(step)} />;
+  return (
+    <Row gap="none" wrap grow style={styles.ways}>
+      <TextButton label="Call them" color="text" onPress={() => reachOut("call")} />
+      <TextButton label="Message" color="text" onPress={() => reachOut("message")} />
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { alignItems: "flex-start", paddingTop: space.gap },
   actions: { justifyContent: "space-between" },
+  ways: { columnGap: space.screen },
 });

@@ -1,20 +1,20 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { type Warmth, warmthLabels } from "@/domain/contacts";
 import type { PersonReport } from "@/domain/reports/personReport";
 import { counted } from "@/domain/wording";
 import { space } from "@/theme/metrics";
-import { themedStyles } from "@/theme/themed";
+import { useColors } from "@/theme/themed";
 import { Card } from "@/ui/Card";
 import { Figures } from "@/ui/Figures";
 import { Column, Row } from "@/ui/Layout";
 import { Text } from "@/ui/Text";
-import { KindMix } from "./KindMix";
+import { KindFeelings } from "./KindFeelings";
 
 export function RhythmCard({ report }: { report: PersonReport }): ReactNode {
-  const { usualGap, person, kindCounts, recentWarmths } = report;
+  const { usualGap, person, kinds, recentWarmths } = report;
   return (
-    <Card style={useStyles().card}>
+    <Card style={styles.card}>
       <Figures
         figures={[
           {
@@ -24,14 +24,14 @@ export function RhythmCard({ report }: { report: PersonReport }): ReactNode {
           { value: counted(person.reminderDays, "day"), label: "chosen interval" },
         ]}
       />
-      {kindCounts.length > 0 && (
+      {kinds.length > 0 && (
         <Column gap="small">
-          <Text variant="overline">In the last year</Text>
-          <KindMix counts={kindCounts} />
+          <Text variant="overline">How each kind felt, in the last year</Text>
+          <KindFeelings kinds={kinds} />
         </Column>
       )}
       <Column gap="small">
-        <Text variant="overline">Recent warmth, latest last</Text>
+        <Text variant="overline">The latest contacts, oldest first</Text>
         <WarmthBars warmths={recentWarmths} />
       </Column>
     </Card>
@@ -39,7 +39,7 @@ export function RhythmCard({ report }: { report: PersonReport }): ReactNode {
 }
 
 function WarmthBars({ warmths }: { warmths: Warmth[] }): ReactNode {
-  const styles = useStyles();
+  const colors = useColors();
   return (
     <Row
       gap="small"
@@ -50,7 +50,9 @@ function WarmthBars({ warmths }: { warmths: Warmth[] }): ReactNode {
     >
       {warmths.map((warmth, index) => (
         <Column key={index} gap="tiny" grow style={styles.column}>
-          <View style={[styles.bar, { height: warmth * 8, opacity: 0.25 + warmth * 0.15 }]} />
+          <View
+            style={[styles.bar, { height: warmth * 8, backgroundColor: colors[`warmth${warmth}`] }]}
+          />
           <Text variant="caption" centered>
             {warmth}
           </Text>
@@ -60,9 +62,9 @@ function WarmthBars({ warmths }: { warmths: Warmth[] }): ReactNode {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   card: { gap: space.screen },
   bars: { alignItems: "flex-end" },
   column: { maxWidth: 30 },
-  bar: { borderRadius: 6, backgroundColor: colors.active },
-}));
+  bar: { borderRadius: 6 },
+});

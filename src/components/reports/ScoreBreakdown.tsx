@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import type { PersonReport } from "@/domain/reports/personReport";
+import { timeAgo } from "@/domain/reports/phrases";
 import { FREQUENCY_WINDOW_DAYS, MAX_POINTS, type ScoreParts } from "@/domain/score";
-import { counted, daysAgo } from "@/domain/wording";
+import { counted } from "@/domain/wording";
 import { Card } from "@/ui/Card";
 import { Column, Row } from "@/ui/Layout";
 import { ProgressBar } from "@/ui/ProgressBar";
@@ -17,12 +18,12 @@ export function ScoreBreakdown({ parts, basis }: Props): ReactNode {
     {
       part: "recency",
       label: "Recency",
-      detail: `last contact ${daysAgo(basis.daysSinceContact)}`,
+      detail: `last contact ${timeAgo(basis.daysSinceContact)}`,
     },
     {
       part: "frequency",
       label: "Frequency",
-      detail: `${basis.recentContacts} in ${FREQUENCY_WINDOW_DAYS} days`,
+      detail: `${basis.recentContacts || "none"} in the last ${FREQUENCY_WINDOW_DAYS} days`,
     },
     { part: "warmth", label: "Warmth", detail: `over ${counted(basis.warmthsCounted, "contact")}` },
   ] as const;

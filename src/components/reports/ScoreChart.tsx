@@ -1,13 +1,14 @@
 import { type ReactNode, useState } from "react";
 import { type GestureResponderEvent, StyleSheet, View } from "react-native";
-import type { ChartWeek } from "@/domain/reports/personReport";
+import type { ChartWeek } from "@/domain/reports/chartWeeks";
 import { DRIFTING_BELOW } from "@/domain/reports/suggestions";
 import { describeTrend } from "@/domain/reports/trend";
 import { formatShortMonthDay } from "@/domain/wording";
 import { Column, Row } from "@/ui/Layout";
 import { Text } from "@/ui/Text";
+import { heightOfDots } from "./ContactDots";
 import { weekAtX, xOfWeek, yOfScore } from "./plot";
-import { BARS_HEIGHT, ScorePlot } from "./ScorePlot";
+import { ScorePlot } from "./ScorePlot";
 
 const LINE_HEIGHT = 140;
 const AXIS_WIDTH = 32;
@@ -44,6 +45,15 @@ export function ScoreChart({ weeks, selected, onSelect }: Props): ReactNode {
           {score}
         </Text>
       ))}
+      <Text
+        aria-hidden
+        variant="caption"
+        color="drifting"
+        maxFontSizeMultiplier={LABEL_GROWTH}
+        style={[styles.threshold, { top: yOfScore(DRIFTING_BELOW, box) + 2 }]}
+      >
+        May be drifting below here
+      </Text>
       <View
         accessible
         role="img"
@@ -52,7 +62,7 @@ export function ScoreChart({ weeks, selected, onSelect }: Props): ReactNode {
         onStartShouldSetResponder={() => true}
         onResponderGrant={select}
         onResponderMove={select}
-        style={styles.plot}
+        style={[styles.plot, { height: LINE_HEIGHT + heightOfDots(weeks) }]}
       >
         {width > 0 && <ScorePlot weeks={weeks} selected={selected} box={box} />}
       </View>
@@ -82,7 +92,8 @@ const styles = StyleSheet.create({
   chart: { paddingLeft: AXIS_WIDTH },
   scoreLabel: { position: "absolute", left: 0, width: AXIS_WIDTH - 5, textAlign: "right" },
   // A touch must land on this view itself, for its position to be measured from this view's edge.
-  plot: { height: LINE_HEIGHT + BARS_HEIGHT, pointerEvents: "box-only" },
+  plot: { pointerEvents: "box-only" },
+  threshold: { position: "absolute", left: AXIS_WIDTH + 10 },
   middleDate: { position: "absolute", left: 0 },
   dates: { justifyContent: "space-between" },
 });

@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
-import Svg, { Circle, Line, Polygon, Polyline, Rect } from "react-native-svg";
-import type { ChartWeek } from "@/domain/reports/personReport";
+import Svg, { Circle, Line, Polygon, Polyline } from "react-native-svg";
+import type { ChartWeek } from "@/domain/reports/chartWeeks";
 import { DRIFTING_BELOW } from "@/domain/reports/suggestions";
 import { useColors } from "@/theme/themed";
+import { ContactDots, heightOfDots } from "./ContactDots";
 import { type Box, plotTrend, svgPoints, xOfWeek, yOfScore } from "./plot";
-
-export const BARS_HEIGHT = 22;
 
 interface Props {
   weeks: ChartWeek[];
@@ -31,7 +30,7 @@ export function ScorePlot({ weeks, selected, box }: Props): ReactNode {
   });
 
   return (
-    <Svg width={box.width} height={box.height + BARS_HEIGHT}>
+    <Svg width={box.width} height={box.height + heightOfDots(weeks)}>
       <Line {...level(100)} stroke={colors.line} />
       <Line {...level(0)} stroke={colors.line} />
       <Line {...level(DRIFTING_BELOW)} stroke={colors.drifting} strokeDasharray="3 4" />
@@ -50,7 +49,7 @@ export function ScorePlot({ weeks, selected, box }: Props): ReactNode {
         </>
       )}
       <StageMarks weeks={weeks} box={box} />
-      <ContactBars weeks={weeks} box={box} />
+      <ContactDots weeks={weeks} box={box} />
       {selectedScore !== null && (
         <Circle cx={selectedX} cy={yOfScore(selectedScore, box)} r={5} fill={colors.text} />
       )}
@@ -71,25 +70,5 @@ function StageMarks({ weeks, box }: Omit<Props, "selected">): ReactNode {
       { x: x - 6, y },
     ];
     return <Polygon key={monday} points={svgPoints(diamond)} fill={colors[movedTo]} />;
-  });
-}
-
-function ContactBars({ weeks, box }: Omit<Props, "selected">): ReactNode {
-  const colors = useColors();
-  const busiest = Math.max(2, ...weeks.map((week) => week.contacts));
-  const width = Math.min(10, (0.6 * box.width) / weeks.length);
-  return weeks.map(({ monday, contacts }, week) => {
-    const height = 2 + ((BARS_HEIGHT - 4) * contacts) / busiest;
-    return (
-      <Rect
-        key={monday}
-        x={xOfWeek(week, weeks.length, box) - width / 2}
-        y={box.height + BARS_HEIGHT - height}
-        width={width}
-        height={height}
-        rx={width / 4}
-        fill={contacts > 0 ? colors.steady : colors.line}
-      />
-    );
   });
 }

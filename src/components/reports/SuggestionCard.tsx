@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { changeStage } from "@/actions/people/changeStage";
-import { declineSuggestion } from "@/actions/reports/declineSuggestion";
+import { confirmSuggestion, undoConfirm } from "@/actions/reports/confirmSuggestion";
+import { declineSuggestion, undoDecline } from "@/actions/reports/declineSuggestion";
 import { stageLabels } from "@/domain/people";
 import type { Suggestion } from "@/domain/reports/suggestions";
 import { usePersonReport } from "@/hooks/reports";
@@ -16,11 +16,26 @@ interface Props extends Suggestion {
 }
 
 export function SuggestionCard({ person, stage, reason }: Props): ReactNode {
-  const saveChange = useAction(changeStage);
-  const decline = useAction(declineSuggestion);
+  const move = useAction(confirmSuggestion);
+  const moveBack = useAction(undoConfirm);
+  const putOff = useAction(declineSuggestion);
+  const askAgain = useAction(undoDecline);
 
   async function confirm(): Promise<void> {
-    if ((await saveChange(person.id, stage)).ok) showToast(`Moved to ${stageLabels[stage]}`);
+    const moved = await move(person.id, stage);
+    if (!moved.ok) return;
+    showToast(`${person.name} moved to ${stageLabels[stage]}`, {
+      label: "Undo",
+      onPress: () => moveBack(person.id, moved.value),
+    });
+  }
+
+  async function decline(): Promise<void> {
+    if (!(await putOff(person.id)).ok) return;
+    showToast(`No suggestions for ${person.name} for four weeks`, {
+      label: "Undo",
+      onPress: () => askAgain(person.id),
+    });
   }
 
   return (
@@ -33,7 +48,7 @@ export function SuggestionCard({ person, stage, reason }: Props): ReactNode {
       </Column>
       <Row gap="small" wrap>
         <Button label="Confirm" icon="checkmark" emphasis="quiet" grow onPress={confirm} />
-        <Button label="Not now" emphasis="quiet" grow onPress={() => decline(person.id)} />
+        <Button label="Not now" emphasis="quiet" grow onPress={decline} />
       </Row>
     </Card>
   );

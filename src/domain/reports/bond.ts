@@ -1,34 +1,40 @@
 import type { ContactLog, DatedContact } from "../contacts";
-import type { Day, Placed } from "../days";
+import { type Day, dayOf, type Placed } from "../days";
 import type { Stage } from "../people";
 import type { PersonProfile } from "../peopleList";
+import { countAfter, WARMTH_SAMPLE_SIZE } from "../score";
 
 /** The most gaps that any rule looks at. */
 export const GAPS_CONSIDERED = 10;
+const STRAINED_UP_TO = 2;
+
+/** Enough of a person to name and picture them. */
+export type Face = Pick<PersonProfile, "id" | "name" | "coverPath">;
+
+/** The instant at which each kind of note or pattern was last hidden. */
+export type HiddenAt = Partial<Record<string, number>>;
 
 /** All that the reports know about one person. */
-export interface Bond extends Pick<
-  PersonProfile,
-  | "id"
-  | "name"
-  | "coverPath"
-  | "stage"
-  | "reminderDays"
-  | "birthday"
-  | "createdAt"
-  | "reminder"
-  | "rest"
-> {
+export interface Bond
+  extends
+    Face,
+    Pick<
+      PersonProfile,
+      "type" | "stage" | "reminderDays" | "birthday" | "createdAt" | "reminder" | "rest"
+    > {
   log: ContactLog;
   /** The recorded scores of the latest finished weeks, oldest first. */
   finishedWeeks: number[];
   /** When a stage change put them in the stage that they are in, if one did. */
   stageChange: Placed | null;
   suggestionDeclinedAt: Date | null;
-  /** The instant at which each kind of note was last hidden. */
-  hiddenNotes: Partial<Record<string, number>>;
-  /** The oldest open item in their Words trackers. */
-  oldestUnsaid: { trackerId: string; writtenAt: number } | null;
+  hiddenNotes: HiddenAt;
+  /** The oldest open item in their Words trackers, leaving out what is to be asked next time. */
+  oldestUnsaid: { trackerId: string; text: string; writtenAt: number } | null;
+}
+
+export function faceOf({ id, name, coverPath }: Face): Face {
+  return { id, name, coverPath };
 }
 
 export function isAtRest({ rest }: Bond): boolean {
@@ -41,48 +47,54 @@ export interface StageChange extends Placed {
   to: Stage;
 }
 
+export function placedAt(at: Date): Placed {
+  return { day: dayOf(at), at };
+}
+
+export function isSince(contact: DatedContact, { day, at }: Placed): boolean {
+  return contact.day === day ? contact.time > at.getTime() : contact.day > day;
+}
+
 /** The days between two neighbouring days that have a contact. */
 export interface Gap {
   days: number;
-  endedOn: Day;
+  endedBy: DatedContact;
 }
 
 /** Newest first. */
-export function gapsOf({ contacts }: ContactLog): Gap[] {
+export function latestGaps({ contacts }: ContactLog, count: number): Gap[] {
   const gaps: Gap[] = [];
-  contacts.forEach((contact, index) => {
-    const earlier = contacts[index + 1];
-    if (earlier && earlier.day < contact.day)
-      gaps.push({ days: contact.day - earlier.day, endedOn: contact.day });
-  });
+  let later: DatedContact | undefined;
+  for (const contact of contacts) {
+    if (gaps.length === count) break;
+    if (later && contact.day < later.day)
+      gaps.push({ days: later.day - contact.day, endedBy: later });
+    later = contact;
+  }
   return gaps;
 }
 
-/** The lengths of the latest gaps, newest first. */
+/** Newest first. */
 export function latestGapLengths(log: ContactLog, count: number): number[] {
-  return gapsOf(log)
-    .slice(0, count)
-    .map((gap) => gap.days);
+  return latestGaps(log, count).map((gap) => gap.days);
 }
 
 /** How many contacts were 0 to `days` - 1 days ago. */
-export function contactsInLast(days: number, { contacts }: ContactLog, today: Day): number {
-  return contacts.filter((contact) => today - contact.day < days).length;
+export function contactsInLast(days: number, log: ContactLog, today: Day): number {
+  return countAfter(today - days, log);
 }
 
-export function totalWarmth(contacts: readonly DatedContact[]): number {
-  return contacts.reduce((sum, contact) => sum + contact.warmth, 0);
+export type Felt = Pick<DatedContact, "warmth">;
+
+export function totalWarmth(contacts: readonly Felt[]): number {
+  return contacts.reduce((total, contact) => total + contact.warmth, 0);
 }
 
-/** Rounded to a whole number. Null for no values. */
-export function median(values: readonly number[]): number | null {
-  const sorted = [...values].sort((a, b) => a - b);
-  const middle = (sorted.length - 1) / 2;
-  return mean(sorted.slice(Math.floor(middle), Math.ceil(middle) + 1));
+export function meanWarmth(contacts: readonly Felt[]): number {
+  return totalWarmth(contacts) / contacts.length;
 }
 
-/** Rounded to a whole number. Null for no values. */
-export function mean(values: readonly number[]): number | null {
-  if (values.length === 0) return null;
-  return Math.round(values.reduce((sum, value) => sum + value, 0) / values.length);
+/** Whether the latest contacts felt cool or worse, on the whole. Nobody is urged towards that. */
+export function isStrained({ contacts }: ContactLog, latest = WARMTH_SAMPLE_SIZE): boolean {
+  return contacts.length > 0 && meanWarmth(contacts.slice(0, latest)) <= STRAINED_UP_TO;
 }

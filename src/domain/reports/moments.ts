@@ -15,3 +15,13 @@ export interface Moment {
 }
 
 export const MOMENT_WARMTH = 5;
+/** What was last talked about is looked for among this many of the latest contacts. */
+export const TALKS_RECALLED = 3;
+
+/** The user's own words on the Reports tab. */
+export interface Quotes {
+  /** From the last 7 days. */
+  moment: Moment | null;
+  /** What was last noted about the person to try next. */
+  lastTalkedAbout: string | null;
+}

@@ -1,7 +1,6 @@
-import { CONTACT_KINDS, type KindCount, type Warmth } from "../contacts";
-import { type Day, dayOf, mondayOf } from "../days";
-import { HISTORY_WEEKS, latestMondays } from "../history";
-import type { Stage } from "../people";
+import { CONTACT_KINDS, type ContactLog, type KindCount, type Warmth } from "../contacts";
+import { type Day, dayOf } from "../days";
+import { HISTORY_WEEKS, latestWeeksStart } from "../history";
 import {
   FREQUENCY_WINDOW_DAYS,
   scoreOn,
@@ -9,55 +8,84 @@ import {
   scorePartsOn,
   WARMTH_SAMPLE_SIZE,
 } from "../score";
+import type { TrackerKind } from "../trackers";
+import { median } from "./arithmetic";
 import {
   type Bond,
   contactsInLast,
+  type Face,
+  faceOf,
   GAPS_CONSIDERED,
+  isAtRest,
+  isStrained,
   latestGapLengths,
-  median,
+  meanWarmth,
   type StageChange,
 } from "./bond";
+import { type ChartWeek, chartWeeks } from "./chartWeeks";
+import { openingSentence } from "./opening";
 import { notesFor, type PatternNote } from "./patternNotes";
+import { howTheyFelt } from "./phrases";
+import { rhythmOf } from "./rhythm";
+import { concernAbout, isInDoubt } from "./standing";
 import { type Suggestion, suggestionFor } from "./suggestions";
-import { trendOf } from "./trend";
 
 /** A person's report judges no day further back than this. */
 export const REPORT_DAYS = 366;
 const RECENT_WARMTHS = 10;
 
-export interface ChartWeek {
-  monday: Day;
-  score: number | null;
-  contacts: number;
-  /** The last stage that they were moved to in this week. */
-  movedTo: Stage | null;
+/** What a note's next step needs to know. */
+export interface StepTargets {
+  phone: string;
+  /** The tracker of each kind that they already have. */
+  trackerIds: Partial<Record<TrackerKind, string>>;
+}
+
+export interface KindFeeling extends KindCount {
+  meanWarmth: number;
+  felt: string;
 }
 
 export interface PersonReport {
-  person: Pick<Bond, "id" | "name" | "stage" | "reminderDays" | "createdAt">;
+  person: Face & StepTargets & Pick<Bond, "stage" | "rest" | "reminderDays" | "createdAt">;
+  opening: string | null;
+  isStrained: boolean;
   score: number;
   parts: ScoreParts;
   /** What the three parts were worked out from. Null for someone with no contact. */
   basis: { daysSinceContact: number; recentContacts: number; warmthsCounted: number } | null;
+  firstContactDay: Day | null;
   weeks: ChartWeek[];
   notes: PatternNote[];
+  hiddenNoteCount: number;
+  /** Whether "Nothing stands out" would be true. */
+  isUneventful: boolean;
   suggestion: Suggestion | null;
   usualGap: number | null;
-  /** Over the last year, the commonest first. */
-  kindCounts: KindCount[];
+  /** Over the weeks of the chart, the commonest first. */
+  kinds: KindFeeling[];
   /** Oldest first. */
   recentWarmths: Warmth[];
   /** Newest first. */
   stageChanges: StageChange[];
 }
 
-export function reportOn(bond: Bond, stageChanges: StageChange[], now: Date): PersonReport {
-  const { id, name, stage, reminderDays, createdAt, log } = bond;
+export function reportOn(
+  bond: Bond & StepTargets,
+  stageChanges: StageChange[],
+  now: Date,
+): PersonReport {
+  const { stage, rest, reminderDays, createdAt, phone, trackerIds, log } = bond;
   const today = dayOf(now);
   const latest = log.contacts[0];
-  const thisYear = log.contacts.filter((contact) => today - contact.day < REPORT_DAYS);
+  const notes = notesFor(bond, now);
+  const suggestion = suggestionFor(bond, today);
+  const hasNews =
+    notes.length > 0 || suggestion !== null || concernAbout(bond, today, now) !== null;
   return {
-    person: { id, name, stage, reminderDays, createdAt },
+    person: { ...faceOf(bond), stage, rest, reminderDays, createdAt, phone, trackerIds },
+    opening: openingSentence(log, today),
+    isStrained: isStrained(log),
     score: scoreOn(today, log, reminderDays),
     parts: scorePartsOn(today, log, reminderDays),
     basis: latest
@@ -67,16 +95,14 @@ export function reportOn(bond: Bond, stageChanges: StageChange[], now: Date): Pe
           warmthsCounted: Math.min(WARMTH_SAMPLE_SIZE, log.contacts.length),
         }
       : null,
+    firstContactDay: log.firstDay,
     weeks: chartWeeks(bond, stageChanges, today),
-    notes: notesFor(bond, now),
-    suggestion: suggestionFor(bond, today),
-    usualGap: median(latestGapLengths(log, GAPS_CONSIDERED)),
-    kindCounts: CONTACT_KINDS.map((kind) => ({
-      kind,
-      count: thisYear.filter((contact) => contact.kind === kind).length,
-    }))
-      .filter(({ count }) => count > 0)
-      .sort((a, b) => b.count - a.count),
+    notes,
+    hiddenNoteCount: notesFor({ ...bond, hiddenNotes: {} }, now).length - notes.length,
+    isUneventful: latest !== undefined && !hasNews && !isAtRest(bond) && !isInDoubt(bond, today),
+    suggestion,
+    usualGap: rhythmOf(log, today)?.usualGap ?? median(latestGapLengths(log, GAPS_CONSIDERED)),
+    kinds: feelingsByKind(log, latestWeeksStart(HISTORY_WEEKS, today)),
     recentWarmths: log.contacts
       .slice(0, RECENT_WARMTHS)
       .map(({ warmth }) => warmth)
@@ -85,12 +111,15 @@ export function reportOn(bond: Bond, stageChanges: StageChange[], now: Date): Pe
   };
 }
 
-function chartWeeks(bond: Bond, stageChanges: StageChange[], today: Day): ChartWeek[] {
-  const trend = trendOf(bond, HISTORY_WEEKS, today);
-  return latestMondays(HISTORY_WEEKS, today).map((monday, week) => ({
-    monday,
-    score: trend[week] ?? null,
-    contacts: bond.log.contacts.filter((contact) => mondayOf(contact.day) === monday).length,
-    movedTo: stageChanges.find((change) => mondayOf(change.day) === monday)?.to ?? null,
-  }));
+function feelingsByKind(log: ContactLog, since: Day): KindFeeling[] {
+  return CONTACT_KINDS.flatMap((kind) => {
+    const ofKind = log.contacts.filter((contact) => contact.kind === kind && contact.day >= since);
+    if (ofKind.length === 0) return [];
+    return {
+      kind,
+      count: ofKind.length,
+      meanWarmth: meanWarmth(ofKind),
+      felt: howTheyFelt(ofKind),
+    };
+  }).sort((a, b) => b.count - a.count);
 }

@@ -1,8 +1,8 @@
 import { type Day, dayOf, isInLastDays } from "../days";
 import type { Stage } from "../people";
 import { exactScoreOn, scoreOn } from "../score";
-import { formatSpan } from "../wording";
-import { type Bond, isAtRest } from "./bond";
+import { type Bond, isAtRest, isSince, placedAt } from "./bond";
+import { formatSilence, timeAgo } from "./phrases";
 
 export const DRIFTING_BELOW = 40;
 const DRIFTING_FOR_DAYS = 14;
@@ -24,16 +24,16 @@ export function suggestionFor(bond: Bond, today: Day): Suggestion | null {
   const score = scoreOn(today, log, reminderDays);
 
   if (stage !== "distant" && (score < DISTANT_BELOW || restsOnWarmthAlone(bond, today))) {
-    const reason = `The score is ${score}, after ${formatSpan(today - latest.day)} without contact.`;
+    const reason = `The score is ${score}, after ${formatSilence(today - latest.day)} without contact.`;
     return { stage: "distant", reason };
   }
   if (stage === "active" || stage === "steady") {
-    const reason = `The score has been below ${DRIFTING_BELOW} for two weeks.`;
+    const reason = `The score has been below ${DRIFTING_BELOW} for at least two weeks.`;
     return hasStayedLow(bond, today) ? { stage: "drifting", reason } : null;
   }
-  const stageSetAt = bond.stageChange?.at ?? bond.createdAt;
-  if (score >= STEADY_FROM && latest.time > stageSetAt.getTime()) {
-    return { stage: "steady", reason: `You are in touch again, and the score is ${score}.` };
+  if (score >= STEADY_FROM && isSince(latest, bond.stageChange ?? placedAt(bond.createdAt))) {
+    const reason = `You were in touch ${timeAgo(today - latest.day)}, and the score is ${score}.`;
+    return { stage: "steady", reason };
   }
   return null;
 }

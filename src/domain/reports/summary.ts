@@ -1,96 +1,108 @@
 import { dayOf } from "../days";
+import { tellApart } from "../namesakes";
 import { type Stage, STAGES } from "../people";
-import { isDue } from "../reminders";
 import { compareNames } from "../text";
-import { capitalized, daysAgo } from "../wording";
-import { type Bond, mean } from "./bond";
-import { NOTE_KINDS, type PatternNote, summaryNoteFor } from "./patternNotes";
-import { type Suggestion, suggestionFor } from "./suggestions";
-import { type Trend, TREND_WEEKS, trendOf } from "./trend";
+import type { ComingItem } from "../trackers";
+import { mean } from "./arithmetic";
+import { type Bond, type Face, type HiddenAt, isAtRest } from "./bond";
+import type { CirclePattern } from "./circle/pattern";
+import type { Attendance } from "./circle/tallies";
+import { circlePatterns } from "./circlePatterns";
+import { type ComingEvent, comingUp } from "./comingUp";
+import { hidesAnything, isHidden } from "./hiding";
+import { groupNotes, type NoteGroup } from "./noteGroups";
+import { type Standing, standingOf } from "./standing";
+import type { Suggestion } from "./suggestions";
+import { type Trend, TREND_WEEKS } from "./trend";
+import { lastSevenDays, type Week } from "./week";
 
-/** The summary judges no day further back than this. */
-export const SUMMARY_DAYS = 28;
 const MIN_PEOPLE_WITH_CONTACT = 2;
-const CHANGE_OVER_WEEKS = 4;
 
-export interface Standing {
-  person: Pick<Bond, "id" | "name" | "coverPath" | "stage">;
-  trend: Trend;
-  /** Null for someone with no contact. */
-  score: number | null;
-  /** Why they need attention, if they do. */
-  concern: string | null;
-  suggestion: Suggestion | null;
-  note: PatternNote | null;
+/** All that the summary is worked out from. */
+export interface Circle {
+  bonds: readonly Bond[];
+  attendances: readonly Attendance[];
+  hiddenPatterns: HiddenAt;
+  comingItems: readonly ComingItem[];
 }
 
 export interface Summary {
   hasEnoughContacts: boolean;
+  week: Week;
+  tryNext: Standing | null;
   stageCounts: { stage: Stage; count: number }[];
   averageTrend: Trend;
   average: number | null;
   /** Among those who had a score four weeks ago, so that adding someone changes nothing. */
   averageChange: number | null;
+  isAllWell: boolean;
+  /** The closest lately first. */
   needAttention: Standing[];
-  suggestions: (Suggestion & Pick<Standing, "person">)[];
-  notes: PatternNote[];
+  /** Those who need attention and have no contact. */
+  noContactYet: Face[];
+  suggestions: (Suggestion & { person: Face })[];
+  patterns: CirclePattern[];
+  noteGroups: NoteGroup[];
+  comingUp: ComingEvent[];
   everyoneElse: Standing[];
 }
 
-export function summarize(bonds: readonly Bond[], now: Date): Summary {
-  const standings = bonds
-    .filter((bond) => bond.stage !== "farewell")
-    .map((bond) => standingOf(bond, now))
-    .sort((a, b) => compareNames(a.person.name, b.person.name));
-  const lowestFirst = [...standings].sort((a, b) => (a.score ?? 0) - (b.score ?? 0));
-
+export function summarize(circle: Circle, now: Date): Summary {
+  const today = dayOf(now);
+  const everyone = withTellingNames(circle.bonds).sort((a, b) => compareNames(a.name, b.name));
+  const bonds = everyone.filter((bond) => !isAtRest(bond));
+  const standings = bonds.map((bond) => standingOf(bond, today, now));
+  const closestFirst = [...standings].sort((a, b) => b.closeness - a.closeness);
+  const ofConcern = closestFirst.filter(({ concern }) => concern !== null);
+  const needAttention = ofConcern.filter(({ score }) => score !== null);
+  const patterns = circlePatterns(bonds, circle.attendances, today);
   const averageTrend = Array.from({ length: TREND_WEEKS }, (_, week) =>
-    mean(standings.map(({ trend }) => trend[week] ?? null).filter((score) => score !== null)),
+    meanOfKnown(standings.map(({ trend }) => trend[week] ?? null)),
   );
 
   return {
     hasEnoughContacts:
-      bonds.filter(({ log }) => log.firstDay !== null).length >= MIN_PEOPLE_WITH_CONTACT,
+      everyone.filter(({ log }) => log.firstDay !== null).length >= MIN_PEOPLE_WITH_CONTACT,
+    week: lastSevenDays(everyone, today),
+    tryNext: needAttention.find(({ isWorthTrying }) => isWorthTrying) ?? null,
     stageCounts: STAGES.map((stage) => ({
       stage,
-      count: bonds.filter((bond) => bond.stage === stage).length,
+      count: everyone.filter((bond) => bond.stage === stage).length,
     })),
     averageTrend,
     average: averageTrend.at(-1) ?? null,
-    averageChange: mean(standings.flatMap(({ trend }) => changeIn(trend) ?? [])),
-    needAttention: lowestFirst.filter(({ concern }) => concern !== null),
-    suggestions: lowestFirst.flatMap(({ person, suggestion }) =>
+    averageChange: meanOfKnown(standings.map(({ change }) => change)),
+    isAllWell:
+      standings.some(({ score }) => score !== null) &&
+      standings.every(({ isWell }) => isWell) &&
+      patterns.every(({ kind }) => kind === "warmer-kind") &&
+      !hidesAnything(circle.hiddenPatterns, today),
+    needAttention,
+    noContactYet: ofConcern.filter(({ score }) => score === null).map(({ person }) => person),
+    suggestions: closestFirst.flatMap(({ person, suggestion }) =>
       suggestion ? { ...suggestion, person } : [],
     ),
-    notes: lowestFirst
-      .flatMap(({ note }) => note ?? [])
-      .sort((a, b) => NOTE_KINDS.indexOf(a.kind) - NOTE_KINDS.indexOf(b.kind)),
+    patterns: patterns.filter(({ kind }) => !isHidden(kind, circle.hiddenPatterns, today)),
+    noteGroups: groupNotes(closestFirst.map(({ note }) => note).filter((note) => note !== null)),
+    comingUp: comingUp(bonds, circle.comingItems, today),
     everyoneElse: standings.filter(({ concern }) => concern === null),
   };
 }
 
-function changeIn(trend: Trend): number | null {
-  const [latest, earlier] = [trend.at(-1) ?? null, trend.at(-1 - CHANGE_OVER_WEEKS) ?? null];
-  return latest === null || earlier === null ? null : latest - earlier;
+function withTellingNames(bonds: readonly Bond[]): Bond[] {
+  const names = tellApart(bonds);
+  return bonds.map((bond) => {
+    const name = names.get(bond.id) ?? bond.name;
+    return name === bond.name ? bond : { ...bond, name };
+  });
 }
 
-function standingOf(bond: Bond, now: Date): Standing {
-  const { id, name, coverPath, stage } = bond;
-  const today = dayOf(now);
-  const trend = trendOf(bond, TREND_WEEKS, today);
-  return {
-    person: { id, name, coverPath, stage },
-    trend,
-    score: trend.at(-1) ?? null,
-    concern: concernAbout(bond, now),
-    suggestion: suggestionFor(bond, today),
-    note: summaryNoteFor(bond, now),
-  };
+function meanOfKnown(values: readonly (number | null)[]): number | null {
+  return mean(values.filter((value) => value !== null));
 }
 
-function concernAbout({ stage, reminder }: Bond, now: Date): string | null {
-  const concerns = [];
-  if (stage === "drifting") concerns.push("drifting");
-  if (isDue(reminder, now)) concerns.push(`due ${daysAgo(dayOf(now) - dayOf(reminder.dueAt))}`);
-  return concerns.length === 0 ? null : capitalized(concerns.join(" · "));
+export function describeChange(change: number | null): string {
+  if (change === null) return "Too early to compare";
+  if (change === 0) return "The same as four weeks ago";
+  return `${Math.abs(change)} ${change > 0 ? "higher" : "lower"} than four weeks ago`;
 }

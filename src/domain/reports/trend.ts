@@ -13,8 +13,9 @@ export function trendOf(
   weeks: number,
   today: Day,
 ): Trend {
-  const scores = log.firstDay === null ? [] : [...finishedWeeks, scoreOn(today, log, reminderDays)];
-  return [...Array<null>(weeks).fill(null), ...scores].slice(-weeks);
+  const blank: Trend = Array<null>(weeks).fill(null);
+  if (log.firstDay === null) return blank;
+  return blank.concat(finishedWeeks, scoreOn(today, log, reminderDays)).slice(-weeks);
 }
 
 /** What a screen reader says in place of the line. */

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { LoadedPage } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
 import { ChartCard } from "@/components/reports/ChartCard";
-import { NoteRow } from "@/components/reports/NoteRow";
+import { PersonNotes } from "@/components/reports/PersonNotes";
 import { RhythmCard } from "@/components/reports/RhythmCard";
 import { ScoreBreakdown } from "@/components/reports/ScoreBreakdown";
 import { StageHistory } from "@/components/reports/StageHistory";
@@ -12,13 +12,11 @@ import type { PersonReport } from "@/domain/reports/personReport";
 import { useRouteId } from "@/hooks/navigation";
 import { usePersonReport } from "@/hooks/reports";
 import { Button } from "@/ui/Button";
-import { RowCard } from "@/ui/Card";
-import { IconTile } from "@/ui/Icon";
 import { IconButton } from "@/ui/IconButton";
-import { ListRow } from "@/ui/ListRow";
 import { Notice } from "@/ui/Notice";
 import { ScrollBody } from "@/ui/ScrollBody";
 import { Section } from "@/ui/Section";
+import { Text } from "@/ui/Text";
 
 export default function HealthReport(): ReactNode {
   const id = useRouteId();
@@ -54,7 +52,7 @@ export default function HealthReport(): ReactNode {
 }
 
 function Report({ report }: { report: PersonReport }): ReactNode {
-  const { person, basis, notes, suggestion } = report;
+  const { person, opening, firstContactDay, basis, suggestion } = report;
   return (
     <ScrollBody
       footer={
@@ -65,8 +63,9 @@ function Report({ report }: { report: PersonReport }): ReactNode {
         />
       }
     >
-      {basis ? (
-        <ChartCard weeks={report.weeks} />
+      {opening !== null && <Text variant="letter">{opening}</Text>}
+      {firstContactDay !== null ? (
+        <ChartCard weeks={report.weeks} firstContactDay={firstContactDay} />
       ) : (
         <Notice
           icon="pulse-outline"
@@ -75,20 +74,7 @@ function Report({ report }: { report: PersonReport }): ReactNode {
         />
       )}
       {suggestion && <SuggestionCard {...suggestion} person={person} />}
-      <Section title="Patterns">
-        <RowCard>
-          {notes.map((note) => (
-            <NoteRow key={note.kind} note={note} />
-          ))}
-          {notes.length === 0 && (
-            <ListRow
-              leading={<IconTile name="checkmark-outline" />}
-              title="Nothing stands out"
-              detail="A change in your rhythm would show here."
-            />
-          )}
-        </RowCard>
-      </Section>
+      <PersonNotes report={report} />
       {basis && (
         <>
           <Section title={`Why ${report.score}`}>

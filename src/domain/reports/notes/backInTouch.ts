@@ -1,10 +1,20 @@
-import { formatShortMonthDay, formatSpan } from "../../wording";
-import { gapsOf } from "../bond";
+import type { ContactKind } from "../../contacts";
+import { formatShortDate, formatSpan } from "../../wording";
+import { contactsInLast, latestGaps } from "../bond";
+import { onDay } from "../phrases";
 import { MAKE_A_PLAN, type NoteRule } from "./note";
 
 const NEWS_FOR_DAYS = 28;
 const MIN_GAP_DAYS = 60;
 const MIN_GAP_INTERVALS = 2;
+
+const howItBegan: Record<ContactKind, string> = {
+  call: "A call",
+  message: "A message",
+  visit: "A visit",
+  letter: "A letter",
+  other: "In touch",
+};
 
 /** Whether a contact that ends a gap of so many days counts as finding each other again. */
 export function isLongGap(days: number, reminderDays: number): boolean {
@@ -12,15 +22,16 @@ export function isLongGap(days: number, reminderDays: number): boolean {
 }
 
 export const backInTouch: NoteRule = ({ name, log, reminderDays }, today) => {
-  const gap = gapsOf(log).find(
-    ({ days, endedOn }) => isLongGap(days, reminderDays) && today - endedOn < NEWS_FOR_DAYS,
+  const gap = latestGaps(log, contactsInLast(NEWS_FOR_DAYS, log, today)).find(
+    ({ days, endedBy }) => isLongGap(days, reminderDays) && today - endedBy.day < NEWS_FOR_DAYS,
   );
   if (!gap) return null;
 
+  const { day, kind } = gap.endedBy;
   return {
     title: `Back in touch after ${formatSpan(gap.days)}`,
     headline: `Back in touch with ${name}`,
-    evidence: `You talked on ${formatShortMonthDay(gap.endedOn)}, after ${formatSpan(gap.days)} without contact.`,
+    evidence: `${howItBegan[kind]} ${onDay(day, today)}, the first contact since ${formatShortDate(day - gap.days, today)}.`,
     step: MAKE_A_PLAN,
   };
 };

@@ -1,32 +1,44 @@
-import { latestBirthday, nextBirthday } from "../../birthdays";
-import { dayOf, DAYS_IN_WEEK } from "../../days";
 import {
-  counted,
-  daysAgo,
-  formatMonthDay,
-  formatShortMonthDay,
-  formatWeekday,
-} from "../../wording";
+  type Birthday,
+  birthdayToDay,
+  hasYear,
+  latestBirthday,
+  nextBirthday,
+} from "../../birthdays";
+import { type Day, dayOf, yearOf } from "../../days";
+import { formatMonthDay, formatShortDate } from "../../wording";
+import { onDay, timeAgo } from "../phrases";
 import { type NoteRule, REACH_OUT, WRITE_IT_DOWN } from "./note";
 
-const SOON_DAYS = 14;
+export const SOON_DAYS = 14;
 const GRACE_DAYS = 3;
 const NEWS_FOR_DAYS = 28;
 
-export const birthdaySoon: NoteRule = ({ name, birthday }, today) => {
+interface ComingBirthday {
+  day: Day;
+  /** Null when the year of birth is unknown, or it is the day of birth itself. */
+  age: number | null;
+}
+
+export function comingBirthday(birthday: Birthday | null, today: Day): ComingBirthday | null {
   if (birthday === null) return null;
   const day = nextBirthday(birthday, today);
-  const daysAhead = day - today;
-  if (daysAhead > SOON_DAYS) return null;
+  if (day - today > SOON_DAYS) return null;
+  const age = yearOf(day) - yearOf(birthdayToDay(birthday));
+  return { day, age: hasYear(birthday) && age > 0 ? age : null };
+}
 
-  const date = daysAhead < DAYS_IN_WEEK ? formatWeekday(day) : formatShortMonthDay(day);
-  const when = daysAhead === 0 ? "today" : `on ${date}`;
-  const wait = daysAhead === 0 ? "today" : `in ${counted(daysAhead, "day")}`;
+export const birthdaySoon: NoteRule = ({ name, birthday }, today) => {
+  const coming = comingBirthday(birthday, today);
+  if (!coming) return null;
+
+  const { day, age } = coming;
+  const event = age === null ? `${name}’s birthday is` : `${name} turns ${age}`;
   return {
-    title: `Birthday ${when}`,
-    headline: `${name} has a birthday ${when}`,
-    evidence: `${formatMonthDay(day)} is ${wait}.`,
-    step: daysAhead === 0 ? REACH_OUT : WRITE_IT_DOWN,
+    title: `Birthday ${onDay(day, today)}`,
+    headline: null,
+    evidence: `${event} ${day === today ? "today" : `on ${formatMonthDay(day)}`}.`,
+    step: day === today ? REACH_OUT : WRITE_IT_DOWN,
   };
 };
 
@@ -38,11 +50,11 @@ export const missedBirthday: NoteRule = ({ name, birthday, createdAt, log }, tod
   if (log.contacts.some((contact) => Math.abs(contact.day - day) <= GRACE_DAYS)) return null;
 
   const inTouchSince = log.contacts.some((contact) => contact.day > day);
+  const isNews = !inTouchSince && today - day <= NEWS_FOR_DAYS;
   return {
     title: `No contact ${inTouchSince ? "around" : "since"} the last birthday`,
-    headline: `No contact since ${name}’s birthday`,
-    evidence: `It was on ${formatShortMonthDay(day)}, ${daysAgo(today - day)}.`,
+    headline: isNews ? `No contact since ${name}’s birthday` : null,
+    evidence: `It was on ${formatShortDate(day, today)}, ${timeAgo(today - day)}.`,
     step: inTouchSince ? WRITE_IT_DOWN : REACH_OUT,
-    ownReportOnly: inTouchSince || today - day > NEWS_FOR_DAYS,
   };
 };

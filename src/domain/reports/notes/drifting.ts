@@ -1,4 +1,5 @@
-import { daysAgo, formatShortDate } from "../../wording";
+import { formatShortDate } from "../../wording";
+import { timeAgo } from "../phrases";
 import type { NoteRule } from "./note";
 
 export const drifting: NoteRule = ({ name, stage, stageChange, log }, today) => {
@@ -9,7 +10,7 @@ export const drifting: NoteRule = ({ name, stage, stageChange, log }, today) => 
     title: `Moved to drifting on ${date}`,
     headline: `${name} moved to drifting on ${date}`,
     evidence: latest
-      ? `Your last contact was ${daysAgo(today - latest.day)}.`
+      ? `You were last in touch ${timeAgo(today - latest.day)}.`
       : "No contact is logged yet.",
     step: { does: "change-stage", label: "Review the stage" },
   };

@@ -1,37 +1,35 @@
 import { REMINDER_DAYS } from "../../people";
-import { latestGapLengths, median } from "../bond";
+import { median } from "../arithmetic";
+import { latestGapLengths } from "../bond";
+import { joinedWithAnd } from "../names";
+import { areEven, describePace, hasEnded } from "../rhythm";
 import type { NoteRule } from "./note";
 
 const COMPARED_GAPS = 4;
 const OVERRUN = 1.5;
 
-const NAMED_RHYTHMS = [
-  { min: 7, max: 8, name: "weekly" },
-  { min: 13, max: 15, name: "every two weeks" },
-  { min: 27, max: 33, name: "monthly" },
-  { min: 56, max: 65, name: "every two months" },
-  { min: 85, max: 97, name: "every three months" },
-  { min: 350, max: 380, name: "yearly" },
-];
+const NAMED_INTERVALS: Partial<Record<number, string>> = {
+  7: "weekly",
+  14: "every 2 weeks",
+  30: "monthly",
+};
 
-export const intervalTooShort: NoteRule = ({ name, log, reminderDays }) => {
+export const intervalTooShort: NoteRule = ({ name, log, reminderDays }, today) => {
   const gaps = latestGapLengths(log, COMPARED_GAPS);
   const overruns = gaps.filter((gap) => gap > OVERRUN * reminderDays);
   const usual = overruns.length === COMPARED_GAPS ? median(gaps) : null;
-  if (usual === null || reminderDays >= REMINDER_DAYS.max) return null;
+  const latest = log.contacts[0];
+  if (!latest || usual === null || reminderDays >= REMINDER_DAYS.max) return null;
 
   const days = Math.min(usual, REMINDER_DAYS.max);
-  const mismatch = `about ${howOften(usual)}, but the reminder is ${howOften(reminderDays)}`;
+  const interval = NAMED_INTERVALS[reminderDays] ?? `every ${reminderDays} days`;
+  const verb = hasEnded(usual, today - latest.day) ? "were" : "are";
   return {
-    title: `You talk ${mismatch}`,
-    headline: `You and ${name} talk ${mismatch}`,
-    evidence: `The last ${COMPARED_GAPS} gaps were ${gaps.join(", ")} days.`,
+    title: areEven(gaps, usual)
+      ? `You ${verb} in touch ${describePace(usual)}, but the reminder is ${interval}`
+      : `The reminder is ${interval}, but your own pace has been slower`,
+    headline: `The reminder for ${name} runs ahead of your pace`,
+    evidence: `The last ${COMPARED_GAPS} gaps between contacts were ${joinedWithAnd(gaps.reverse())} days.`,
     step: { does: "set-interval", days, label: `Remind me every ${days} days` },
   };
 };
-
-function howOften(days: number): string {
-  return (
-    NAMED_RHYTHMS.find(({ min, max }) => days >= min && days <= max)?.name ?? `every ${days} days`
-  );
-}

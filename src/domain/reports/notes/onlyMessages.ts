@@ -15,7 +15,7 @@ export const onlyMessages: NoteRule = ({ name, log }, today) => {
   return {
     title: "Calls and visits have turned into messages",
     headline: `Only messages with ${name} lately`,
-    evidence: `The latest ${COMPARED_CONTACTS} were messages. Of the ${COMPARED_CONTACTS} before, ${spoken} were calls or visits.`,
+    evidence: `The last ${COMPARED_CONTACTS} contacts were messages. Of the ${COMPARED_CONTACTS} before, ${spoken === COMPARED_CONTACTS ? "all" : spoken} were calls or visits.`,
     step: MAKE_A_PLAN,
   };
 };

@@ -1,5 +1,4 @@
-import { dayOf } from "../../days";
-import { daysAgo } from "../../wording";
+import { isSince, placedAt } from "../bond";
 import type { NoteRule } from "./note";
 
 const MIN_AGE_DAYS = 60;
@@ -7,15 +6,17 @@ const MIN_CONTACTS_SINCE = 3;
 
 export const unsaidWords: NoteRule = ({ name, log, oldestUnsaid }, today) => {
   if (!oldestUnsaid) return null;
-  const { trackerId, writtenAt } = oldestUnsaid;
-  const age = today - dayOf(new Date(writtenAt));
-  const contactsSince = log.contacts.filter((contact) => contact.time > writtenAt).length;
-  if (age < MIN_AGE_DAYS || contactsSince < MIN_CONTACTS_SINCE) return null;
+  const { trackerId, text, writtenAt } = oldestUnsaid;
+  const written = placedAt(new Date(writtenAt));
+  const earliestNeeded = log.contacts[MIN_CONTACTS_SINCE - 1];
+  if (today - written.day < MIN_AGE_DAYS || !earliestNeeded || !isSince(earliestNeeded, written))
+    return null;
 
+  const title = `Still to say to ${name}`;
   return {
-    title: "Something is still unsaid",
-    headline: `Something is still unsaid to ${name}`,
-    evidence: `You wrote it down ${daysAgo(age)}, and have been in touch at least ${MIN_CONTACTS_SINCE} times since.`,
+    title,
+    headline: title,
+    evidence: `“${text}”`,
     step: { does: "open-tracker", trackerId, label: "Open the tracker" },
   };
 };

@@ -1,21 +1,23 @@
 import type { ContactLog, DatedContact } from "../../contacts";
 import type { Day } from "../../days";
 import { formatTenths } from "../../wording";
-import { contactsInLast, totalWarmth } from "../bond";
-import { MAKE_A_PLAN, type NoteRule, RECENT_DAYS, WRITE_IT_DOWN } from "./note";
+import { contactsInLast, isStrained, meanWarmth, totalWarmth } from "../bond";
+import { howTheyFelt } from "../phrases";
+import { MAKE_A_PLAN, type NoteRule, RECENT_DAYS, TAKE_SPACE, WRITE_IT_DOWN } from "./note";
 
 const COMPARED_CONTACTS = 3;
 const MIN_SHIFT = 4;
 const OFTEN_CONTACTS = 5;
-const COOL_AVERAGE = 2;
+/** After a silence this long, "often" is told in the past tense. */
+const STILL_OFTEN_DAYS = 28;
 
 export const cooling: NoteRule = ({ name, log }, today) => {
   const shift = warmthShift(log, today);
   if (!shift || shift.change > -MIN_SHIFT) return null;
   return {
     title: "Recent contacts felt cooler",
-    headline: `Contacts with ${name} felt cooler`,
-    evidence: `Warmth averaged ${average(shift.latest)}, down from ${average(shift.before)}.`,
+    headline: `It has felt cooler with ${name}`,
+    evidence: describeShift(shift),
     step: WRITE_IT_DOWN,
   };
 };
@@ -25,21 +27,24 @@ export const warming: NoteRule = ({ name, log }, today) => {
   if (!shift || shift.change < MIN_SHIFT) return null;
   return {
     title: "Recent contacts felt warmer",
-    headline: `Contacts with ${name} felt warmer`,
-    evidence: `Warmth averaged ${average(shift.latest)}, up from ${average(shift.before)}.`,
+    headline: `It has felt warmer with ${name}`,
+    evidence: describeShift(shift),
     step: MAKE_A_PLAN,
   };
 };
 
 export const oftenButCool: NoteRule = ({ name, log }, today) => {
   const count = contactsInLast(RECENT_DAYS, log, today);
+  if (count < OFTEN_CONTACTS || !isStrained(log)) return null;
+
+  const goesOn = contactsInLast(STILL_OFTEN_DAYS, log, today) > 0;
+  const [often, feels] = goesOn ? ["Often", "feels"] : ["You were often", "felt"];
   const latest = log.contacts.slice(0, OFTEN_CONTACTS);
-  if (count < OFTEN_CONTACTS || totalWarmth(latest) > COOL_AVERAGE * OFTEN_CONTACTS) return null;
   return {
-    title: "Often in touch, but it rarely feels warm",
-    headline: `Often in touch with ${name}, but it rarely feels warm`,
-    evidence: `${count} contacts in ${RECENT_DAYS} days. The latest ${OFTEN_CONTACTS} averaged a warmth of ${average(latest)}.`,
-    step: WRITE_IT_DOWN,
+    title: `${often} in touch, but it rarely ${feels} warm`,
+    headline: `${often} in touch with ${name}, but it rarely ${feels} warm`,
+    evidence: `${count} contacts in the last ${RECENT_DAYS} days. The latest ${OFTEN_CONTACTS} felt ${howTheyFelt(latest)}.`,
+    step: TAKE_SPACE,
   };
 };
 
@@ -57,6 +62,8 @@ function warmthShift(log: ContactLog, today: Day): WarmthShift | null {
   return { latest, before, change: totalWarmth(latest) - totalWarmth(before) };
 }
 
-function average(contacts: DatedContact[]): string {
-  return formatTenths(totalWarmth(contacts) / contacts.length);
+function describeShift({ latest, before }: WarmthShift): string {
+  const felt = (contacts: DatedContact[]): string =>
+    `${howTheyFelt(contacts)} (${formatTenths(meanWarmth(contacts))})`;
+  return `The last three felt ${felt(latest)}. The three before felt ${felt(before)}.`;
 }

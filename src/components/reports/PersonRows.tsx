@@ -1,0 +1,58 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { stageLabels } from "@/domain/people";
+import type { Face } from "@/domain/reports/bond";
+import type { Standing } from "@/domain/reports/standing";
+import { describeTrend } from "@/domain/reports/trend";
+import { Icon } from "@/ui/Icon";
+import { Row } from "@/ui/Layout";
+import { ListRow } from "@/ui/ListRow";
+import { Text } from "@/ui/Text";
+import { Avatar } from "../people/Avatar";
+import { Sparkline } from "./Sparkline";
+
+export function openReport(personId: string): void {
+  router.navigate(`/people/${personId}/report`);
+}
+
+export function StandingRow({ standing }: { standing: Standing }): ReactNode {
+  const { person, stage, concern, trend, score } = standing;
+  const detail = concern ?? (score === null ? "No contact yet" : stageLabels[stage]);
+  return (
+    <ListRow
+      leading={<Avatar person={person} size={40} />}
+      title={person.name}
+      detail={detail}
+      trailing={
+        score !== null && (
+          <Row gap="tiny">
+            <Sparkline trend={trend} color={concern ? "drifting" : "secondary"} />
+            <Text variant="rowTitle" style={styles.score}>
+              {score}
+            </Text>
+          </Row>
+        )
+      }
+      spokenLabel={`${person.name}, ${detail}. ${describeTrend(trend)}`}
+      onPress={() => openReport(person.id)}
+    />
+  );
+}
+
+/** One of the people behind a pattern. */
+export function EvidenceRow({ person, detail }: { person: Face; detail: string }): ReactNode {
+  return (
+    <ListRow
+      leading={<Avatar person={person} size={40} />}
+      title={person.name}
+      detail={detail}
+      trailing={<Icon name="chevron-forward" size={18} color="caption" />}
+      onPress={() => openReport(person.id)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  score: { minWidth: 30, textAlign: "right" },
+});
