@@ -1,0 +1,115 @@
+import { every, type SamplePerson } from "./people";
+
+export const FRIENDS: SamplePerson[] = [
+  {
+    name: "Maya",
+    type: "friend",
+    reminderDays: 14,
+    phone: "+1 202 555 0117",
+    notes: "Met in the first week of university. Moving to Lisbon in the spring.",
+    birthday: { inDays: 66, year: 1991 },
+    contacts: [
+      [24, "message", 3, "Between flights. She is flat-hunting in Lisbon next."],
+      [36, "call", 4, "She got the Lisbon offer."],
+      [40, "message", 3],
+      [43, "visit", 5, "Dumplings, then the long way home."],
+      [119, "call", 5, "Two hours, and I couldn’t tell you what about."],
+      [299, "visit", 5, "Her birthday. We were asked to leave the karaoke bar."],
+      ...every(15, [52, 380], ["call", 5], ["visit", 5], ["message", 4]),
+    ],
+  },
+  {
+    name: "Amara Okafor",
+    type: "friend",
+    reminderDays: 45,
+    move: { to: "steady", daysAgo: 200 },
+    contacts: [
+      [32, "call", 4, "The twins have started school."],
+      [66, "visit", 5, "The night market. We ate far too much."],
+      [114, "visit", 5, "The twins counted every step of the lighthouse, out loud."],
+      ...every(18, [48, 360], ["message", 3], ["call", 5]),
+    ],
+  },
+  {
+    name: "Jonas Berg",
+    type: "friend",
+    reminderDays: 30,
+    birthday: { inDays: -20 },
+    move: { to: "drifting", daysAgo: 16 },
+    contacts: [
+      [58, "message", 3, "Said we should find a date."],
+      [262, "visit", 5, "He drove three hours to help me move a piano."],
+      ...every(30, [120, 360], ["message", 3], ["visit", 4]),
+    ],
+  },
+  {
+    name: "Lena Fischer",
+    type: "friend",
+    reminderDays: 21,
+    contacts: [
+      [5, "message", 4, "Photos from her new studio."],
+      ...every(19, [21, 90], ["message", 4], ["message", 3]),
+      [101, "visit", 5, "She let me throw a pot. It is a bowl if you are generous."],
+      ...every(22, [121, 360], ["call", 4], ["visit", 4]),
+    ],
+  },
+  {
+    name: "Chen Wei",
+    type: "friend",
+    reminderDays: 30,
+    move: { to: "distant", daysAgo: 120 },
+    contacts: [
+      [4, "visit", 5, "Walked the whole canal."],
+      [22, "call", 5, "We finally talked about what happened. It was smaller than I remembered."],
+      [41, "message", 4, "He had heard about Grandma, and wrote."],
+      [210, "visit", 2, "Stiff. We both looked at the time."],
+      [280, "call", 3],
+      [345, "message", 3],
+    ],
+  },
+  {
+    name: "Ravi Menon",
+    type: "colleague",
+    reminderDays: 60,
+    move: { to: "steady", daysAgo: 250 },
+    contacts: [
+      [9, "visit", 5, "Coffee, as if no time had passed."],
+      ...every(55, [162, 360], ["message", 4], ["visit", 5]),
+    ],
+  },
+  {
+    name: "Marco Bellini",
+    type: "colleague",
+    reminderDays: 180,
+    move: { to: "distant", daysAgo: 90 },
+    contacts: every(95, [150, 360], ["message", 3]),
+  },
+  {
+    name: "Theo Lindqvist",
+    type: "colleague",
+    reminderDays: 30,
+    contacts: [
+      [315, "visit", 5, "His last day at the studio. He left me the good chair."],
+      [352, "visit", 5, "Argued about one comma for the whole of lunch."],
+      ...every(14, [327, 400], ["message", 4], ["visit", 4]),
+    ],
+  },
+  {
+    name: "Professor Adeyemi",
+    type: "mentor",
+    reminderDays: 60,
+    move: { to: "steady", daysAgo: 300 },
+    contacts: [
+      [40, "letter", 4, "Sent her the first chapter."],
+      [98, "call", 5, "She said to stop reading and start writing."],
+      ...every(58, [157, 380], ["letter", 4], ["call", 4]),
+    ],
+  },
+  {
+    name: "Ilse Krämer",
+    type: "other",
+    reminderDays: 30,
+    notes: "New neighbor on the second floor.",
+    contacts: [],
+  },
+];
