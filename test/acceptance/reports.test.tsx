@@ -1,6 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-import { openApp, relaunch, tap } from "../support/app";
-import { givenPerson, profileOf } from "../support/builders";
+import { screen } from "@testing-library/react-native";
+import { logContact } from "@/actions/contacts/logContact";
+import { readSettings } from "@/db/settings";
+import { doubleTap, openApp, tap } from "../support/app";
+import { evenly } from "../support/bonds";
+import { aContact, ago, givenPerson, profileOf } from "../support/builders";
 import { createTestServices } from "../support/services";
 
 let services;
@@ -8,19 +11,7 @@ beforeEach(async () => {
   services = await createTestServices({ now: "2027-03-10T12:00" });
 });
 
-async function openReports() {
-  await openApp(services);
-  await tap("Reports", "tab");
-}
-
-async function openReportOf(details) {
-  const id = await givenPerson(services, details);
-  await openApp(services, { url: `/people/${id}` });
-  await tap(/Health report/);
-  return id;
-}
-
-const chart = () => screen.getByRole("img", { name: /^Weekly score/ });
+const openReports = () => openApp(services, { url: "/reports" });
 
 test("with contacts for one person only, it asks for a few more", async () => {
   await givenPerson(services, { contactsAgo: [1, 2, 3] });
@@ -31,30 +22,65 @@ test("with contacts for one person only, it asks for a few more", async () => {
   expect(screen.getByText("Log a few contacts to see patterns")).toBeVisible();
 });
 
-test("when nobody is due or drifting, it says that all is well", async () => {
-  await givenPerson(services, { contactsAgo: [1] });
-  await givenPerson(services, { name: "Jonas", contactsAgo: [2] });
+describe("in a week with nothing logged, and nobody due", () => {
+  beforeEach(async () => {
+    await givenPerson(services, { contactsAgo: [7] });
+    await givenPerson(services, { name: "Jonas", contactsAgo: [8] });
+    await openReports();
+  });
 
-  await openReports();
+  test("it says that all is well", () => {
+    expect(screen.getByText("All is well")).toBeVisible();
+  });
 
-  expect(screen.getByText("All is well")).toBeVisible();
+  test("it offers Catch up", async () => {
+    await tap("Catch up");
+
+    expect(screen).toHavePathname("/catch-up");
+  });
+
+  test("the Sunday notification can be turned on at the foot", async () => {
+    await tap("A look each Sunday", "switch");
+
+    expect(await services.db.read(readSettings)).toMatchObject({ weeklyLook: true });
+  });
 });
 
 describe("with someone slipping away", () => {
   let jonas;
   beforeEach(async () => {
-    await givenPerson(services, { contactsAgo: [1], birthday: "--03-11" });
-    jonas = await givenPerson(services, { name: "Jonas", stage: "steady", contactsAgo: [70] });
+    const maya = await givenPerson(services);
+    jonas = await givenPerson(services, { name: "Jonas", stage: "steady" });
+    await logContact(
+      services,
+      maya,
+      aContact({ at: ago(2), warmth: 5, note: "The long way home" }),
+    );
+    await logContact(services, jonas, aContact({ at: ago(70), note: "His new job" }));
+  });
+
+  test("the week leads with the user's own words, and who to try next", async () => {
     await openReports();
+
+    expect(screen.getByRole("button", { name: /long way home/ })).toHaveTextContent(
+      /Maya · Monday/,
+    );
+    expect(screen.getByRole("button", { name: /Perhaps Jonas next/ })).toHaveTextContent(
+      /“His new job”/,
+    );
   });
 
   test("he needs attention, and his row leads to his report", async () => {
+    await openReports();
+
     await tap(/^Jonas, Due 40 days ago/);
 
     expect(screen.getByRole("heading", { name: "Why 22" })).toBeVisible();
   });
 
   test("a stage's count opens People, filtered to it", async () => {
+    await openReports();
+
     await tap("Steady: 1");
 
     expect(screen.getByRole("button", { name: /^Jonas, Due, Steady/ })).toBeVisible();
@@ -65,75 +91,72 @@ describe("with someone slipping away", () => {
     ["Confirm", "drifting"],
     ["Not now", "steady"],
   ])("%s ends the suggestion and leaves him %s", async (answer, stage) => {
-    await tap(answer);
+    await openReports();
+
+    await tap(`${answer}: Jonas`);
 
     expect(screen.queryByText("Move Jonas to Drifting?")).toBeNull();
     expect(await profileOf(services, jonas)).toMatchObject({ stage });
   });
 
-  test("the suggestion is on his page too", async () => {
-    await relaunch(services, { url: `/people/${jonas}` });
+  test.each(["Confirm", "Not now"])("%s can be undone", async (answer) => {
+    await openReports();
+    await tap(`${answer}: Jonas`);
+
+    await tap("Undo");
 
     expect(screen.getByText("Move Jonas to Drifting?")).toBeVisible();
   });
 
-  test("a note leads to the report that it comes from", async () => {
-    await tap(/Maya has a birthday on Thursday/);
+  test.each(["Confirm", "Not now"])(
+    "a double tap on %s spares the card beneath",
+    async (answer) => {
+      await givenPerson(services, { name: "Lena", contactsAgo: [70] });
+      await openReports();
 
-    expect(screen.getByText("Birthday on Thursday")).toBeVisible();
+      await doubleTap(`${answer}: Jonas`, "button", [`${answer}: Lena`, "button"]);
+
+      expect(screen.getByText(/^Move .* to Drifting/)).toHaveTextContent("Move Lena to Drifting?");
+    },
+  );
+
+  test("the suggestion is on his page too", async () => {
+    await openApp(services, { url: `/people/${jonas}` });
+
+    expect(screen.getByText("Move Jonas to Drifting?")).toBeVisible();
   });
 });
 
-describe("a person's report", () => {
-  test("shows the true decline after two months unopened", async () => {
-    const maya = await openReportOf({ contactsAgo: [0] });
-
-    services.clock.advanceDays(61);
-    await relaunch(services, { url: `/people/${maya}/report` });
-
-    expect(chart()).toHaveAccessibleName(/Over 10 weeks the score went from 92 to 24/);
+describe("with two friends gone quiet", () => {
+  beforeEach(async () => {
+    await givenPerson(services, { name: "Dad", type: "family", contactsAgo: evenly(0, 7, 16) });
+    for (const name of ["Amara", "Jonas"])
+      await givenPerson(services, { name, reminderDays: 90, contactsAgo: evenly(56, 7, 8) });
+    await openReports();
   });
 
-  test("can show a year", async () => {
-    await openReportOf({ contactsAgo: [0, 500] });
+  test("the circle pattern leads to the people behind it", async () => {
+    await tap("See who: Less time with friends lately");
 
-    await tap("1 year", "radio");
-
-    expect(chart()).toHaveAccessibleName(/Over 52 weeks/);
+    expect(screen.getByRole("heading", { name: "Who, 2" })).toBeVisible();
+    expect(screen.queryByText("Dad")).toBeNull();
   });
 
-  test("reads out the week that is touched", async () => {
-    await openReportOf({ contactsAgo: [10] });
-    fireEvent(chart(), "layout", { nativeEvent: { layout: { width: 234 } } });
+  test("the circle pattern can be hidden", async () => {
+    await tap("Hide: Less time with friends lately");
 
-    fireEvent(chart(), "responderGrant", { nativeEvent: { locationX: 187 } });
-
-    expect(screen.getByText("Week of Feb 22")).toBeVisible();
-    expect(screen.getByText("Score 96 · 1 contact")).toBeVisible();
+    expect(screen.queryByText("Less time with friends lately")).toBeNull();
   });
 
-  test("splits the score into parts that add up to it", async () => {
-    await openReportOf({ reminderDays: 14, contactsAgo: [24] });
+  test("their notes share a row, which opens to each one's evidence", async () => {
+    await tap(/Long quiet spells/);
 
-    expect(screen.getByRole("heading", { name: "Why 34" })).toBeVisible();
-    expect(screen.getAllByRole("progressbar").map((bar) => bar.props["aria-valuenow"])).toEqual([
-      8, 15, 11,
-    ]);
+    expect(screen.getAllByText("56 days. Since Nov 25, never more than 7.")).toHaveLength(2);
   });
+});
 
-  test("hides a note", async () => {
-    await openReportOf({ birthday: "--03-11" });
+test("a pattern that has passed says so", async () => {
+  await openApp(services, { url: "/patterns/fewer-visits" });
 
-    await tap("Hide: Birthday on Thursday");
-
-    expect(screen.getByText("Nothing stands out")).toBeVisible();
-  });
-
-  test("changes an interval that is too short in one tap", async () => {
-    const maya = await openReportOf({ reminderDays: 7, contactsAgo: [0, 30, 60, 90, 120] });
-
-    await tap("Remind me every 30 days");
-
-    expect(await profileOf(services, maya)).toMatchObject({ reminderDays: 30 });
-  });
+  expect(screen.getByText("No longer in your reports")).toBeVisible();
 });
