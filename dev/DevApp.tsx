@@ -1,12 +1,14 @@
 import { App } from "@/App";
 import type { Services } from "@/services/services";
 import { type ReactNode, useEffect, useState } from "react";
-import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Platform, View } from "react-native";
+import { SafeAreaProvider, useSafeAreaInsets } from "react-native-safe-area-context";
 import { type DevJournal, openDevJournal } from "./devJournal";
 import { DevPanel } from "./panel/DevPanel";
 
+const routes = require.context("../src/app");
 const opening = openDevJournal();
-const createServices = async (): Promise<Services> => (await opening).services;
+const openServices = async (): Promise<Services> => (await opening).services;
 
 export function DevApp(): ReactNode {
   const [journal, setJournal] = useState<DevJournal>();
@@ -22,7 +24,18 @@ export function DevApp(): ReactNode {
   return (
     <SafeAreaProvider>
       <DevPanel journal={isRunning ? journal : undefined} relaunchAfter={relaunchAfter} />
-      {isRunning && <App createServices={createServices} />}
+      {isRunning && <AppUnderPanel />}
     </SafeAreaProvider>
+  );
+}
+
+function AppUnderPanel(): ReactNode {
+  const { top } = useSafeAreaInsets();
+  // A phone measures the app's insets from where it starts. A browser repeats the window's.
+  const marginTop = Platform.OS === "web" ? -top : 0;
+  return (
+    <View style={{ flex: 1, marginTop }}>
+      <App routes={routes} openServices={openServices} />
+    </View>
   );
 }

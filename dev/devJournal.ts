@@ -32,6 +32,7 @@ export interface DevJournal {
   resetToFirstRun: () => Promise<void>;
   resetToSample: () => Promise<void>;
   resetToSeeded: (size: JournalSize) => Promise<void>;
+  damage: () => Promise<void>;
 }
 
 export async function openDevJournal(): Promise<DevJournal> {
@@ -77,8 +78,19 @@ export async function openDevJournal(): Promise<DevJournal> {
     await finishWelcome(services);
   }
 
-  if (saved === null) await resetToSample();
-  return { services, knobs, turn, resetToFirstRun, resetToSample, resetToSeeded };
+  function damage(): Promise<void> {
+    return services.db.read(async (tx) => {
+      await tx.run("pragma writable_schema = on");
+      await tx.run("update sqlite_schema set sql = 'damaged' where name = 'people'");
+      await tx.run("pragma writable_schema = reset");
+    });
+  }
+
+  if (saved === null) {
+    await services.db.open();
+    await resetToSample();
+  }
+  return { services, knobs, turn, resetToFirstRun, resetToSample, resetToSeeded, damage };
 }
 
 async function openHostServices(): Promise<Omit<Services, "clock" | "reminders">> {

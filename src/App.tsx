@@ -1,34 +1,37 @@
 import { useFonts } from "expo-font";
 import { ExpoRoot } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
-import { type ReactNode, useEffect, useState } from "react";
+import { type ComponentProps, type ReactNode, useCallback, useEffect, useState } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { OpeningFailed } from "@/components/common/OpeningFailed";
 import type { Services } from "@/services/services";
 import { ServicesProvider } from "@/state/ServicesProvider";
 import { fontFiles } from "@/theme/typography";
 
-const routes = require.context("./app");
-
 void SplashScreen.preventAutoHideAsync();
 
 type Opening = { services: Services } | { error: unknown };
 
 interface Props {
-  createServices: () => Promise<Services>;
+  routes: ComponentProps<typeof ExpoRoot>["context"];
+  /** Called at each mount, so it must hand back the same services every time. */
+  openServices: () => Promise<Services>;
 }
 
-export function App({ createServices }: Props): ReactNode {
+export function App({ routes, openServices }: Props): ReactNode {
   const [opening, setOpening] = useState<Opening>();
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const isReady = opening !== undefined && (fontsLoaded || fontError !== null);
 
-  useEffect(() => {
-    createServices().then(
-      (services) => setOpening({ services }),
-      (error: unknown) => setOpening({ error }),
-    );
-  }, [createServices]);
+  const open = useCallback(
+    () =>
+      openServices().then(
+        (services) => setOpening({ services }),
+        (error: unknown) => setOpening({ error }),
+      ),
+    [openServices],
+  );
+  useEffect(() => void open(), [open]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -38,7 +41,7 @@ export function App({ createServices }: Props): ReactNode {
   if ("error" in opening) {
     return (
       <SafeAreaProvider>
-        <OpeningFailed error={opening.error} />
+        <OpeningFailed error={opening.error} onRetry={open} />
       </SafeAreaProvider>
     );
   }

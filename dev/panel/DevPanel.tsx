@@ -84,7 +84,7 @@ function Key({ label, onPress }: { label: string; onPress: () => void }): ReactN
 }
 
 const styles = StyleSheet.create({
-  panel: { backgroundColor: darkColors.raised },
+  panel: { zIndex: 1, backgroundColor: darkColors.raised },
   strip: { alignItems: "center", padding: 6 },
   drawer: { maxHeight: 320 },
   content: { gap: 8, padding: 12 },

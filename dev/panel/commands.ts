@@ -13,6 +13,7 @@ export function commandsFor({ knobs, turn, ...journal }: DevJournal): Command[] 
     { label: "Load the sample", change: journal.resetToSample },
     { label: "Load 150 people", change: () => journal.resetToSeeded("usual") },
     { label: "Load 1,500 people", change: () => journal.resetToSeeded("large") },
+    { label: "Damage the journal", change: journal.damage },
     ...[1, 7, 30].map((days) => ({
       label: `Clock +${counted(days, "day")}`,
       change: () => turn({ daysAhead: knobs.daysAhead + days }),

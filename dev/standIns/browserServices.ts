@@ -1,28 +1,35 @@
-import { openDatabase } from "@/db/database";
+import { createDatabase } from "@/db/database";
 import { migrations } from "@/db/migrations";
 import { createCipher } from "@/platform/cipher";
-import { openSqliteDriver } from "@/platform/sqliteDriver";
+import { createSqliteDriver, DATABASE_FILE } from "@/platform/sqliteDriver";
 import { createErrorReporter } from "@/services/errorReporter";
 import type { Services } from "@/services/services";
 import { randomUUID } from "expo-crypto";
+import { deleteDatabaseAsync } from "expo-sqlite";
+import { openBrowserBackups } from "./browserBackups";
 import { browserPhotoLibrary, openBrowserPhotoStore } from "./browserPhotos";
 import { createBrowserPrinter } from "./browserPrinter";
 import { InputDatePicker } from "./InputDatePicker";
-import { createMemoryBackups } from "./memoryBackups";
 import { createMemoryCrashQueue } from "./memoryCrashQueue";
+import { createMemorySetAside } from "./memorySetAside";
 import { createQuietDevice } from "./quietDevice";
 
 export async function createBrowserServices(): Promise<Omit<Services, "clock" | "reminders">> {
   const photos = await openBrowserPhotoStore();
   const crashQueue = createMemoryCrashQueue();
   return {
-    db: await openDatabase(await openSqliteDriver("."), migrations),
+    db: createDatabase(createSqliteDriver("."), migrations),
     newId: randomUUID,
     photos,
     photoLibrary: browserPhotoLibrary,
-    backupFolders: createMemoryBackups(photos),
+    backupFolders: await openBrowserBackups(photos),
     crashQueue,
     errors: createErrorReporter(crashQueue),
+    setAside: createMemorySetAside(photos, async () => {
+      // A browser does not hand out the file's bytes.
+      await deleteDatabaseAsync(DATABASE_FILE, ".");
+      return new Uint8Array();
+    }),
     // A browser's keys hold no native memory to release.
     cipher: createCipher(() => {}),
     printer: createBrowserPrinter(photos),

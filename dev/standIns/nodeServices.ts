@@ -8,6 +8,7 @@ import { createMemoryCrashQueue } from "./memoryCrashQueue";
 import { createEmptyLibrary, createMemoryPhotoStore, type MemoryPhotoStore } from "./memoryPhotos";
 import { createMemoryPrinter, type MemoryPrinter } from "./memoryPrinter";
 import { createMemoryScheduler, type MemoryScheduler } from "./memoryScheduler";
+import { createMemorySetAside } from "./memorySetAside";
 import { createNodeCipher } from "./nodeCipher";
 import { createQuietDevice } from "./quietDevice";
 import { readMigrations } from "./readMigrations";
@@ -41,6 +42,11 @@ export async function createNodeServices(
     photos,
     photoLibrary: createEmptyLibrary(),
     backupFolders: createMemoryBackups(photos),
+    setAside: createMemorySetAside(photos, async () => {
+      const file = driver.exportBytes();
+      driver.replaceBytes();
+      return file;
+    }),
     cipher: createNodeCipher(),
     printer: createMemoryPrinter(photos),
     authenticator: { isAvailable: async () => true, authenticate: async () => true },

@@ -4,12 +4,15 @@ import type { Device } from "@/services/device";
 export function createQuietDevice(): Device {
   return {
     confirm: async () => true,
+    withdrawQuestions: () => {},
     openSettings: async () => {},
     openUrl: async () => {},
     keepAwake: async () => {},
     allowSleep: async () => {},
     lightHaptic: () => {},
     hideInSwitcher: async () => {},
+    noticeTimeZone: () => {},
+    uses24Hours: () => false,
     onUncaughtError: () => () => {},
   };
 }

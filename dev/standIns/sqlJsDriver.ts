@@ -4,11 +4,14 @@ import initSqlJs from "sql.js";
 export interface MemoryDriver extends SqlDriver {
   /** The database as a file would hold it. */
   exportBytes: () => Uint8Array;
+  /** Puts other bytes in place of the file, or none. */
+  replaceBytes: (bytes?: Uint8Array) => void;
 }
 
 /** Real SQLite in memory, for Node. */
 export async function openMemoryDriver(bytes?: Uint8Array): Promise<MemoryDriver> {
-  const database = new (await initSqlJs()).Database(bytes);
+  const { Database } = await initSqlJs();
+  let database = new Database(bytes);
   return {
     runScript: async (script) => void database.exec(script),
     async runQuery(source, values) {
@@ -22,6 +25,12 @@ export async function openMemoryDriver(bytes?: Uint8Array): Promise<MemoryDriver
         statement.free();
       }
     },
+    // Exporting closes the connection and opens a new one.
+    close: async () => void database.export(),
     exportBytes: () => database.export(),
+    replaceBytes(others) {
+      database.close();
+      database = new Database(others);
+    },
   };
 }

@@ -1,8 +1,9 @@
 import { type ReactNode, useState } from "react";
 import { finishWelcome } from "@/actions/settings/finishWelcome";
+import { RestoreInPlace } from "@/components/recovery/RestoreInPlace";
 import { useAllowNotifications } from "@/hooks/reminders";
 import { useAction } from "@/hooks/useAction";
-import { Button } from "@/ui/Button";
+import { Button, TextButton } from "@/ui/Button";
 import { IconTile } from "@/ui/Icon";
 import { Column } from "@/ui/Layout";
 import { ListRow } from "@/ui/ListRow";
@@ -10,15 +11,29 @@ import { Notice } from "@/ui/Notice";
 import { CenteredScreen } from "@/ui/Screen";
 
 export default function Welcome(): ReactNode {
-  const [hasBegun, setHasBegun] = useState(false);
+  const [step, setStep] = useState<"greeting" | "restore" | "notifications">("greeting");
+  const begin = (): void => setStep("notifications");
+
+  if (step === "restore")
+    return <RestoreInPlace warning={null} onDone={begin} onCancel={() => setStep("greeting")} />;
   return (
     <CenteredScreen>
-      {hasBegun ? <NotificationRequest /> : <Greeting onBegin={() => setHasBegun(true)} />}
+      {step === "greeting" ? (
+        <Greeting onBegin={begin} onRestore={() => setStep("restore")} />
+      ) : (
+        <NotificationRequest />
+      )}
     </CenteredScreen>
   );
 }
 
-function Greeting({ onBegin }: { onBegin: () => void }): ReactNode {
+function Greeting({
+  onBegin,
+  onRestore,
+}: {
+  onBegin: () => void;
+  onRestore: () => void;
+}): ReactNode {
   return (
     <Notice
       icon="heart-outline"
@@ -48,6 +63,7 @@ function Greeting({ onBegin }: { onBegin: () => void }): ReactNode {
         />
       </Column>
       <Button label="Begin" onPress={onBegin} />
+      <TextButton label="Restore a backup" onPress={onRestore} />
     </Notice>
   );
 }

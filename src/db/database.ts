@@ -1,6 +1,7 @@
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
+import { Damage } from "@/domain/failures";
 import type { SqlDriver, SqlValue } from "./driver";
-import { migrate } from "./migrate";
+import { migrate, readVersion } from "./migrate";
 import { createQueue } from "./queue";
 import { inTransaction } from "./transaction";
 
@@ -10,6 +11,14 @@ export type Tx = Omit<SqliteRemoteDatabase, "transaction" | "batch">;
 type Access = <Result>(work: (tx: Tx) => Promise<Result>) => Promise<Result>;
 
 export interface Database {
+  /** Whether the file is missing or empty. Asking leaves it so. */
+  isBlank: () => Promise<boolean>;
+  /** Brings the tables up to date and sets the connection up. It comes before any read or write. */
+  open: () => Promise<void>;
+  /** Lets go of the file. Nothing touches it until `meanwhile` has ended. */
+  close: (meanwhile?: () => Promise<void>) => Promise<void>;
+  /** Reads every page and index, and rejects if any is damaged. */
+  check: () => Promise<void>;
   /** Runs between writes, so it never sees half of one. */
   read: Access;
   /** Runs as one transaction: all of it is saved, or none. */
@@ -27,14 +36,13 @@ export async function openDatabase(
   driver: SqlDriver,
   migrations: readonly string[],
 ): Promise<Database> {
-  await migrate(driver, migrations);
-  await driver.runScript(`
-    pragma foreign_keys = on;
-    pragma journal_mode = wal;
-    pragma secure_delete = on;
-    pragma cache_size = -${MAX_CACHE_KIB};
-  `);
+  const db = createDatabase(driver, migrations);
+  await db.open();
+  return db;
+}
 
+/** Touches no file, so the services exist even when the journal cannot be opened. */
+export function createDatabase(driver: SqlDriver, migrations: readonly string[]): Database {
   const tx = drizzle(
     async (statement, values, method) => {
       const rows = await driver.runQuery(statement, values as SqlValue[]);
@@ -47,9 +55,28 @@ export async function openDatabase(
   );
   const inTurn = createQueue();
   return {
+    isBlank: () => inTurn(async () => (await readVersion(driver)) === 0),
+    open: () => inTurn(() => setUp(driver, migrations)),
+    close: (meanwhile) => inTurn(() => driver.close().then(meanwhile)),
+    check: () => inTurn(() => checkIntegrity(driver)),
     read: (work) => inTurn(() => work(tx)),
     write: (work) => inTurn(() => inTransaction(driver, () => work(tx))),
     vacuum: () => inTurn(() => driver.runScript("vacuum")),
     purgeLog: () => inTurn(() => driver.runScript("pragma wal_checkpoint(truncate)")),
   };
+}
+
+async function setUp(driver: SqlDriver, migrations: readonly string[]): Promise<void> {
+  await migrate(driver, migrations);
+  await driver.runScript(`
+    pragma foreign_keys = on;
+    pragma journal_mode = wal;
+    pragma secure_delete = on;
+    pragma cache_size = -${MAX_CACHE_KIB};
+  `);
+}
+
+async function checkIntegrity(driver: SqlDriver): Promise<void> {
+  const [row] = await driver.runQuery("pragma integrity_check(1)", []);
+  if (row?.[0] !== "ok") throw new Damage("The database failed its integrity check.");
 }

@@ -6,4 +6,6 @@ export interface SqlDriver {
   runScript: (script: string) => Promise<void>;
   /** Runs one statement, and returns each row as a list of its columns. */
   runQuery: (statement: string, values: SqlValue[]) => Promise<SqlValue[][]>;
+  /** Lets go of the file. The next statement opens it again, or makes a new one. */
+  close: () => Promise<void>;
 }

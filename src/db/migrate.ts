@@ -2,10 +2,15 @@ import { Refusal } from "@/domain/failures";
 import type { SqlDriver } from "./driver";
 import { inTransaction } from "./transaction";
 
+/** How many migrations the database has had. */
+export async function readVersion(driver: SqlDriver): Promise<number> {
+  const [row] = await driver.runQuery("pragma user_version", []);
+  return Number(row?.[0]);
+}
+
 /** Brings the database up to date, or leaves it as it was and throws. */
 export async function migrate(driver: SqlDriver, migrations: readonly string[]): Promise<void> {
-  const [row] = await driver.runQuery("pragma user_version", []);
-  const version = Number(row?.[0]);
+  const version = await readVersion(driver);
   if (version > migrations.length) {
     throw new Refusal("Your journal was saved by a newer Stillnear. Update the app to open it.");
   }

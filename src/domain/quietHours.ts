@@ -19,20 +19,30 @@ export function timeOfDayAt(instant: Date): TimeOfDay {
   return lightFormat(instant, "HH:mm");
 }
 
-const timeFormat = new Intl.DateTimeFormat(undefined, {
-  hour: "numeric",
-  minute: "2-digit",
-  timeZone: "UTC",
-});
-
-export function formatTimeOfDay(time: TimeOfDay): string {
-  return timeFormat.format(Date.UTC(2000, 0, 1, 0, minutesIntoDay(time)));
+function timeFormat(hourCycle: "h12" | "h23"): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat(undefined, {
+    hour: "numeric",
+    minute: "2-digit",
+    hourCycle,
+    timeZone: "UTC",
+  });
 }
 
-export function describeQuietHours({ quietStart, quietEnd }: QuietHours): string {
+const twelveHourFormat = timeFormat("h12");
+const twentyFourHourFormat = timeFormat("h23");
+
+export function formatTimeOfDay(time: TimeOfDay, uses24Hours = false): string {
+  const format = uses24Hours ? twentyFourHourFormat : twelveHourFormat;
+  return format.format(Date.UTC(2000, 0, 1, 0, minutesIntoDay(time)));
+}
+
+export function describeQuietHours(
+  { quietStart, quietEnd }: QuietHours,
+  uses24Hours = false,
+): string {
   return quietStart === quietEnd
     ? "None"
-    : `${formatTimeOfDay(quietStart)} to ${formatTimeOfDay(quietEnd)}`;
+    : `${formatTimeOfDay(quietStart, uses24Hours)} to ${formatTimeOfDay(quietEnd, uses24Hours)}`;
 }
 
 /** Moves an instant inside quiet hours forward to their end. */

@@ -1,33 +1,37 @@
-import { useCallback, useEffect, useRef, useSyncExternalStore } from "react";
-import { AppState, type AppStateStatus } from "react-native";
-import { requestEntry } from "@/actions/settings/requestEntry";
+import { useCallback, useEffect, useRef } from "react";
+import type { Entry } from "@/actions/settings/requestEntry";
+import type { Services } from "@/services/services";
 import { onSystemScreen, setLocked, useLockState } from "@/state/lock";
 import { useServices } from "@/state/ServicesProvider";
 import { showToast } from "@/state/toast";
+import { useIsInFront } from "@/ui/inFront";
 import { useAction } from "./useAction";
 
-const SYSTEM_SCREEN_GRACE_MS = 3 * 60_000;
-
-interface LockGate {
+export interface LockGate {
   isLocked: boolean;
   /** Also true while the app is in the switcher, or behind a prompt. */
   isCovered: boolean;
-  unlock: () => Promise<void>;
+  /** Says whether the user was let in. Like the prompt, it may never answer. */
+  unlock: () => Promise<boolean>;
 }
 
-export function useLockGate(isEnabled: boolean): LockGate {
-  const { device } = useServices();
-  const askForEntry = useAction(requestEntry);
+export function useLockGate(
+  isEnabled: boolean,
+  ask: (services: Services) => Promise<Entry>,
+): LockGate {
+  const { device, errors } = useServices();
+  const askForEntry = useAction(ask);
   const isLocked = useLockState((state) => state.isLocked) && isEnabled;
-  const isInFront = useLockOnLeaving();
+  const isInFront = useIsInFront();
   const hasPrompted = useRef(false);
 
   const unlock = useCallback(async () => {
     const outcome = await onSystemScreen(askForEntry);
-    if (!outcome.ok || outcome.value === "refused") return;
+    if (!outcome.ok || outcome.value === "refused") return false;
     setLocked(false);
     if (outcome.value === "lock-removed")
       showToast("App lock is off, because this phone no longer has a passcode.");
+    return true;
   }, [askForEntry]);
 
   // Once for each lock: a prompt that is cancelled brings the app to the front again.
@@ -39,44 +43,11 @@ export function useLockGate(isEnabled: boolean): LockGate {
   }, [isLocked, isInFront, unlock]);
 
   useEffect(() => {
-    device
-      .hideInSwitcher(isEnabled)
-      .catch(() => showToast("Stillnear could not change how it shows in the app switcher."));
-  }, [device, isEnabled]);
+    device.hideInSwitcher(isEnabled).catch((error: unknown) => {
+      errors.report(error);
+      showToast("Stillnear could not change how it shows in the app switcher.");
+    });
+  }, [device, errors, isEnabled]);
 
   return { isLocked, isCovered: isLocked || (isEnabled && !isInFront), unlock };
-}
-
-/** Locks when the app goes to the background. Returns whether it is in front. */
-function useLockOnLeaving(): boolean {
-  const { clock } = useServices();
-
-  useEffect(() => {
-    let excusedAt: Date | null = null;
-
-    function follow(state: AppStateStatus): void {
-      if (state === "background") {
-        if (useLockState.getState().systemScreens > 0) excusedAt ??= clock.now();
-        else setLocked(true);
-      } else if (state === "active" && excusedAt) {
-        const awayMs = Math.abs(clock.now().getTime() - excusedAt.getTime());
-        if (awayMs > SYSTEM_SCREEN_GRACE_MS) setLocked(true);
-        excusedAt = null;
-      }
-    }
-
-    const subscription = AppState.addEventListener("change", follow);
-    return () => {
-      subscription.remove();
-      // Behind the error screen nothing watches for the background, so assume that it happened.
-      setLocked(true);
-    };
-  }, [clock]);
-
-  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState === "active");
-}
-
-function subscribeToAppState(listener: () => void): () => void {
-  const subscription = AppState.addEventListener("change", listener);
-  return () => subscription.remove();
 }

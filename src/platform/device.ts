@@ -1,26 +1,39 @@
 import { impactAsync, ImpactFeedbackStyle } from "expo-haptics";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { openSettings, openURL } from "expo-linking";
+import { getCalendars } from "expo-localization";
 import { allowScreenCaptureAsync, preventScreenCaptureAsync } from "expo-screen-capture";
-import { Alert, AppState, Platform } from "react-native";
+import { Alert, Platform } from "react-native";
 import type { Device, Question } from "@/services/device";
 import { onUncaughtError } from "./uncaughtErrors";
 
+const openQuestions = new Set<(agreed: boolean) => void>();
+
 export const phoneDevice: Device = {
   confirm,
+  withdrawQuestions: () => openQuestions.forEach((answer) => answer(false)),
   openSettings,
   openUrl: async (url) => void (await openURL(url)),
   keepAwake: activateKeepAwakeAsync,
   allowSleep: deactivateKeepAwake,
   lightHaptic: () => void impactAsync(ImpactFeedbackStyle.Light),
   hideInSwitcher,
+  noticeTimeZone,
+  uses24Hours: () => getCalendars()[0].uses24hourClock === true,
   onUncaughtError,
 };
 
 // On iOS the lock's own cover is drawn before the switcher takes its picture.
 async function hideInSwitcher(isHidden: boolean): Promise<void> {
   if (Platform.OS !== "android") return;
-  await (isHidden ? preventScreenCaptureAsync() : allowScreenCaptureAsync());
+  // The module skips a request that it has seen, though a recreated activity's window has not.
+  await allowScreenCaptureAsync();
+  if (isHidden) await preventScreenCaptureAsync();
+}
+
+// Hermes keeps 32 spans of UTC offsets for as long as it runs. Twice as many years push them out.
+function noticeTimeZone(): void {
+  for (let year = 0; year < 64; year += 1) new Date(Date.UTC(1971 + year, 0)).getTimezoneOffset();
 }
 
 function confirm({
@@ -30,16 +43,12 @@ function confirm({
   cancelLabel = "Cancel",
 }: Question): Promise<boolean> {
   return new Promise((resolve) => {
-    // An alert stays above the app lock, so once the app has been left its answer must not count.
-    const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "background") answer(false);
-    });
-
     function answer(agreed: boolean): void {
-      subscription.remove();
+      openQuestions.delete(answer);
       resolve(agreed);
     }
 
+    openQuestions.add(answer);
     Alert.alert(
       title,
       message,

@@ -5,9 +5,9 @@ export interface DatePickerProps {
   mode: "date" | "time";
   value: Date;
   maximum?: Date | undefined;
-  /** May be called many times, as the user turns a wheel. */
+  /** Not called until the user picks something, and then for each turn of a wheel. */
   onChange: (value: Date) => void;
-  /** Called by a picker that closes itself, as Android's dialog does. */
+  /** Called when the user is done with the picker, or dismisses it. */
   onClose: () => void;
 }
 

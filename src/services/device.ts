@@ -10,6 +10,8 @@ export interface Question {
 export interface Device {
   /** Asks before something that cannot be undone. */
   confirm: (question: Question) => Promise<boolean>;
+  /** Answers each open question with no. It stays above the app lock, where anyone could agree. */
+  withdrawQuestions: () => void;
   openSettings: () => Promise<void>;
   /** Hands a `tel:` or `sms:` address to the phone. Rejects if no app takes it. */
   openUrl: (url: string) => Promise<void>;
@@ -18,6 +20,9 @@ export interface Device {
   allowSleep: (tag: string) => Promise<void>;
   lightHaptic: () => void;
   hideInSwitcher: (isHidden: boolean) => Promise<void>;
+  /** Has `Date` follow the phone's present time zone. */
+  noticeTimeZone: () => void;
+  uses24Hours: () => boolean;
   /** Reports errors and rejections that nothing caught. Returns how to stop. */
   onUncaughtError: (listener: (error: unknown) => void) => () => void;
 }

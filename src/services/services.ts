@@ -11,6 +11,7 @@ import type { PhotoLibrary } from "./photoLibrary";
 import type { PhotoStore } from "./photoStore";
 import type { Printer } from "./printer";
 import type { ReminderScheduler } from "./reminderScheduler";
+import type { SetAside } from "./setAside";
 
 /** All that the app needs from outside itself. An entry point builds it and hands it in. */
 export interface Services {
@@ -21,6 +22,7 @@ export interface Services {
   photos: PhotoStore;
   photoLibrary: PhotoLibrary;
   backupFolders: BackupFolders;
+  setAside: SetAside;
   cipher: Cipher;
   printer: Printer;
   authenticator: Authenticator;

@@ -1,6 +1,7 @@
 import { MutationCache, QueryCache, QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { createContext, type ReactNode, use, useState } from "react";
 import type { Services } from "@/services/services";
+import { readClock } from "./now";
 
 const ServicesContext = createContext<Services | null>(null);
 
@@ -25,10 +26,14 @@ export function useServices(): Services {
 }
 
 // Only this app writes to the journal, so a result stays fresh until an action invalidates it.
-function createQueryClient({ errors }: Services): QueryClient {
+function createQueryClient(services: Services): QueryClient {
+  const { errors } = services;
   return new QueryClient({
     queryCache: new QueryCache({ onError: errors.report }),
-    mutationCache: new MutationCache({ onError: errors.report }),
+    mutationCache: new MutationCache({
+      onError: errors.report,
+      onSettled: () => readClock(services),
+    }),
     defaultOptions: {
       mutations: { networkMode: "always", gcTime: 1000 },
       queries: { networkMode: "always", staleTime: Infinity, retry: false, gcTime: 0 },

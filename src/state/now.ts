@@ -1,16 +1,37 @@
-import { createContext, use } from "react";
+import { create } from "zustand";
 import { type Day, dayOf } from "@/domain/days";
-import { useServices } from "./ServicesProvider";
+import type { Services } from "@/services/services";
 
-/** Counts the times that the clock alone has changed what is shown: a new day, a reminder due. */
-export const ClockChanges = createContext(0);
+interface Time {
+  now: Date;
+  today: Day;
+  uses24Hours: boolean;
+}
 
-/** The time, for a component that must be drawn again when it comes to matter. */
+// The root layout reads the clock before it draws any screen.
+const useTime = create<Time>(() => ({ now: new Date(0), today: 0, uses24Hours: false }));
+
+/** Follows each action, and so the upkeep at midnight and when a reminder falls due. */
+export function readClock({ clock }: Services): void {
+  const now = clock.now();
+  useTime.setState({ now, today: dayOf(now) });
+}
+
+/** At launch and on each return: the phone may have a new time zone, or a new way to show times. */
+export function readClockAfresh(services: Services): void {
+  services.device.noticeTimeZone();
+  useTime.setState({ uses24Hours: services.device.uses24Hours() });
+  readClock(services);
+}
+
 export function useNow(): Date {
-  use(ClockChanges);
-  return useServices().clock.now();
+  return useTime((time) => time.now);
 }
 
 export function useToday(): Day {
-  return dayOf(useNow());
+  return useTime((time) => time.today);
+}
+
+export function useIs24Hours(): boolean {
+  return useTime((time) => time.uses24Hours);
 }

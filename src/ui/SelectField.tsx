@@ -1,10 +1,11 @@
 import { Picker } from "@react-native-picker/picker";
-import { type ReactNode, useEffect, useState } from "react";
-import { AppState, Keyboard, Platform, View } from "react-native";
+import { type ReactNode, useState } from "react";
+import { Keyboard, Platform, View } from "react-native";
 import { space } from "@/theme/metrics";
 import { themedStyles } from "@/theme/themed";
 import { typography } from "@/theme/typography";
 import { Field, FieldButton, useFieldStyles } from "./Field";
+import { useIsInFront } from "./inFront";
 import type { ChoiceProps } from "./options";
 
 /** The system's picker: a drop-down, or on iOS a wheel that opens beneath the field. */
@@ -17,13 +18,7 @@ export function SelectField<Value extends string>({
   const styles = useStyles();
   const field = useFieldStyles();
   const [isOpen, setIsOpen] = useState(false);
-
-  const [appState, setAppState] = useState(AppState.currentState);
-
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", setAppState);
-    return () => subscription.remove();
-  }, []);
+  const isInFront = useIsInFront();
 
   const pickerProps = {
     accessibilityLabel: label,
@@ -58,7 +53,7 @@ export function SelectField<Value extends string>({
     <Field label={label}>
       <View style={[field.box, styles.frame]}>
         {/* Remounting closes its list, which would show people's names above the app lock. */}
-        <Picker key={appState} {...pickerProps} mode="dropdown" style={styles.dropdown} />
+        <Picker key={String(isInFront)} {...pickerProps} mode="dropdown" style={styles.dropdown} />
       </View>
     </Field>
   );

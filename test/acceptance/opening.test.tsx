@@ -1,10 +1,11 @@
-import { render, screen } from "@testing-library/react-native";
-import { SafeAreaInsetsContext } from "react-native-safe-area-context";
-import { OpeningFailed } from "@/components/common/OpeningFailed";
-import { openDatabase } from "@/db/database";
-import { openApp } from "../support/app";
+import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
+import { chooseCover } from "@/actions/photos/chooseCover";
+import { openApp, settle, tap } from "../support/app";
 import { givenPerson } from "../support/builders";
-import { createTestServices, fillDisk } from "../support/services";
+import { exportCopy } from "../support/journal";
+import { givenPhotos } from "../support/photos";
+import { createTestServices, fillDisk, select } from "../support/services";
 
 let services;
 beforeEach(async () => {
@@ -12,13 +13,9 @@ beforeEach(async () => {
 });
 
 test("a journal from a newer version asks for an update", async () => {
-  const error = await openDatabase(services.driver, []).catch((cause) => cause);
+  await select(services, "pragma user_version = 1000");
 
-  render(
-    <SafeAreaInsetsContext value={{ top: 0, bottom: 0 }}>
-      <OpeningFailed error={error} />
-    </SafeAreaInsetsContext>,
-  );
+  await openApp(services);
 
   expect(await screen.findByText(/Update the app to open it/)).toBeVisible();
 });
@@ -46,4 +43,72 @@ test("a link that leads nowhere says so", async () => {
   await openApp(services, { url: "/nowhere" });
 
   expect(screen.getByText("That link does not lead anywhere in Stillnear.")).toBeVisible();
+});
+
+test("a journal that could not be opened on a full phone opens once there is room", async () => {
+  await givenPerson(services);
+  const freeSpace = fillDisk(services, /user_version/);
+  await openApp(services);
+  expect(screen.getByText(/storage is full/)).toBeVisible();
+  freeSpace();
+
+  await tap("Try again");
+
+  expect(screen.getByText("Maya")).toBeVisible();
+});
+
+describe("before the welcome", () => {
+  test.each(["/people/new", "/nowhere"])("a launch from %s shows the welcome", async (url) => {
+    await openApp(services, { url, firstRun: true });
+
+    expect(screen.getByText("Welcome to Stillnear")).toBeVisible();
+  });
+
+  test("a link that arrives while it shows leads on to People, with nothing behind", async () => {
+    await openApp(services, { firstRun: true });
+    act(() => router.navigate("/people/new"));
+    await settle();
+
+    await tap("Begin");
+    await tap("Not now");
+
+    expect(screen.getByText("Add someone who matters")).toBeVisible();
+    expect(router.canGoBack()).toBe(false);
+  });
+
+  test("a backup from another phone can be restored", async () => {
+    const oldPhone = await createTestServices();
+    await givenPerson(oldPhone);
+    await exportCopy(oldPhone);
+    for (const [path, file] of oldPhone.backupFolders.files)
+      services.backupFolders.files.set(path, file);
+    await openApp(services, { firstRun: true });
+
+    for (const button of [
+      "Restore a backup",
+      "Choose the folder",
+      "Restore this backup",
+      "Done",
+      "Not now",
+    ])
+      await tap(button);
+
+    expect(screen.getByText("Maya")).toBeVisible();
+  });
+});
+
+test("a backup can be reached when the People tab cannot be drawn", async () => {
+  jest.spyOn(console, "error").mockImplementation(() => {});
+  const [photo] = await givenPhotos(services, await givenPerson(services), 1);
+  await chooseCover(services, photo);
+  services.photos.uriOf = () => {
+    throw new Error("broken");
+  };
+  await openApp(services);
+  expect(screen.getByText("Something went wrong")).toBeVisible();
+
+  await tap("Settings", "tab");
+  await tap(/Save a backup/);
+
+  expect(screen.getByRole("heading", { name: "Save a backup" })).toBeVisible();
 });

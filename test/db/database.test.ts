@@ -80,5 +80,5 @@ test("the user's own words are not mistaken for the cause", async () => {
 
   const error = await db.write((tx) => addParent(tx, 1, "my disk is full")).catch((cause) => cause);
 
-  expect(explainFailure(error)).toMatch("could not write");
+  expect(explainFailure(error)).toMatch("Something went wrong");
 });

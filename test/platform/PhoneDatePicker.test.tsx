@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { render, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { PhoneDatePicker } from "@/platform/PhoneDatePicker";
 
@@ -8,6 +8,7 @@ jest.mock("@react-native-community/datetimepicker", () => ({
   default: jest.fn(),
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock("expo-localization", () => ({ getLocales: () => [{ languageTag: "th-TH" }] }));
 
 const systemPicker = Platform.select({ android: DateTimePickerAndroid.open, ios: DateTimePicker });
 const props = {
@@ -46,4 +47,22 @@ test("being drawn again opens no second dialog", () => {
   screen.rerender(<PhoneDatePicker {...props} onClose={() => {}} />);
 
   expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(Platform.select({ android: 1, ios: 0 }));
+});
+
+test("opening it picks nothing", () => {
+  expect(props.onChange).not.toHaveBeenCalled();
+});
+
+test("the day that it opens on can be picked", () => {
+  if (Platform.OS === "ios") fireEvent.press(screen.getByRole("button", { name: "Done" }));
+  else systemPicker.mock.lastCall[0].onValueChange({}, props.value);
+
+  expect(props.onChange).toHaveBeenCalledWith(new Date("2027-03-10T12:00"));
+  expect(props.onClose).toHaveBeenCalledTimes(1);
+});
+
+test("iOS's wheels are asked for the Gregorian calendar, in the phone's language", () => {
+  expect(systemPicker.mock.lastCall[0].locale).toBe(
+    Platform.select({ ios: "th-TH@calendar=gregorian" }),
+  );
 });

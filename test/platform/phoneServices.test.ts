@@ -21,8 +21,9 @@ let services, driver, openStatements;
 beforeEach(async () => {
   driver = await openMemoryDriver();
   openStatements = 0;
-  openDatabaseAsync.mockResolvedValue({
+  openDatabaseAsync.mockReset().mockResolvedValue({
     execAsync: driver.runScript,
+    closeAsync: driver.close,
     async prepareAsync(source) {
       openStatements += 1;
       return {
@@ -35,6 +36,7 @@ beforeEach(async () => {
     },
   });
   services = await createPhoneServices();
+  await services.db.open();
 });
 
 test("the database has its own connection, in the folder that is kept out of backups", () => {
@@ -62,4 +64,18 @@ test("a statement that fails is finalized, and its cause comes through", async (
 
   expect(explanation).toMatch("storage is full");
   expect(openStatements).toBe(0);
+});
+
+test("every statement shares one connection", async () => {
+  await givenPerson(services);
+
+  expect(openDatabaseAsync).toHaveBeenCalledTimes(1);
+});
+
+test("after closing, the file is opened anew", async () => {
+  await services.db.close();
+
+  await services.db.open();
+
+  expect(openDatabaseAsync).toHaveBeenCalledTimes(2);
 });

@@ -44,8 +44,19 @@ afterAll(() => rmSync(project, { recursive: true }));
 describe("on iOS", () => {
   test("the journal's folder is excluded from backups before the app starts", () => {
     expect(generated(APP_DELEGATE)).toMatch(
-      /didFinishLaunching.*"journal".*isExcludedFromBackup = true.*startReactNative/s,
+      /didFinishLaunching.*"journal".*isExcludedFromBackup = true.*ExpoReactNativeFactory\(/s,
     );
+  });
+
+  test("the app declares a scene, which iOS 27 requires", () => {
+    expect(generated("ios/Stillnear/Info.plist")).toMatch(
+      /UIApplicationSceneManifest.*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/s,
+    );
+  });
+
+  test("the app's delegate leaves starting React Native to that scene", () => {
+    expect(generated(APP_DELEGATE)).toMatch("ExpoAppDelegate, ExpoReactNativeFactoryProvider");
+    expect(generated(APP_DELEGATE)).not.toMatch("startReactNative");
   });
 
   test("the release writes its source map apart from the bytecode", () => {
@@ -71,7 +82,10 @@ describe("on iOS", () => {
 
   test("the build fails if the exclusion has nowhere to go", () => {
     const original = generated(APP_DELEGATE);
-    writeFileSync(path.join(project, APP_DELEGATE), "class AppDelegate {}");
+    writeFileSync(
+      path.join(project, APP_DELEGATE),
+      original.replace("didFinishLaunchingWithOptions launchOptions", "renamed launchOptions"),
+    );
 
     expect(() => prebuild("--platform", "ios", "--no-clean")).toThrow(
       "exclude the journal from iCloud",

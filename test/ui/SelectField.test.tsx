@@ -1,5 +1,6 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { AppState, Platform } from "react-native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { InFront } from "@/ui/inFront";
 import { optionsOf } from "@/ui/options";
 import { SelectField } from "@/ui/SelectField";
 
@@ -26,10 +27,11 @@ test("the system's picker hands back the value that is chosen", async () => {
 });
 
 test("no drop-down outlives leaving the app", () => {
-  render(<SelectField label="Person" options={optionsOf({ maya: "Maya" })} value="maya" />);
+  const field = <SelectField label="Person" options={optionsOf({ maya: "Maya" })} value="maya" />;
+  render(<InFront value={true}>{field}</InFront>);
   const before = screen.queryAllByLabelText("Person");
 
-  act(() => AppState.addEventListener.mock.lastCall[1]("background"));
+  screen.rerender(<InFront value={false}>{field}</InFront>);
 
   expect(before).toHaveLength(Platform.select({ android: 1, ios: 0 }));
   expect(screen.queryAllByLabelText("Person").some((picker) => before.includes(picker))).toBe(

@@ -17,16 +17,28 @@ export async function deleteWithFiles(
   const paths = (await commit(services, deleteRows)).map((photo) => photo.fileUri);
   await retriedLater(
     services,
-    withPhotoFiles(() => deleteUnusedFiles(services, paths)),
+    withPhotoFiles(async () => removeEach(services, await unusedAmong(services, paths))),
   );
 }
 
-/** Deletes every file that no row shows. */
+/** Deletes every file that no row shows, but never on the word of a damaged database. */
 export function sweepPhotoFiles(services: Services): Promise<void> {
-  return withPhotoFiles(async () => deleteUnusedFiles(services, await services.photos.list()));
+  return withPhotoFiles(async () => {
+    const strays = await unusedAmong(services, await services.photos.list());
+    if (strays.length === 0) return;
+    await services.db.check();
+    await removeEach(services, strays);
+  });
 }
 
-async function deleteUnusedFiles({ db, photos }: Services, paths: string[]): Promise<void> {
+async function unusedAmong({ db }: Services, paths: string[]): Promise<string[]> {
   const inUse = new Set(await db.read((tx) => listFilesInUse(tx, paths)));
-  for (const path of paths) if (!inUse.has(path)) await photos.remove(path);
+  return paths.filter((path) => !inUse.has(path));
+}
+
+/** A file that refuses to go does not keep the others. */
+async function removeEach({ photos }: Services, paths: string[]): Promise<void> {
+  const failures: unknown[] = [];
+  for (const path of paths) await photos.remove(path).catch((error) => failures.push(error));
+  if (failures.length > 0) throw failures[0];
 }

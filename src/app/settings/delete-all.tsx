@@ -1,60 +1,102 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { deleteAllData } from "@/actions/settings/deleteAllData";
 import { Page } from "@/components/common/Page";
+import { Working } from "@/components/settings/Working";
 import { tidyLine } from "@/domain/text";
 import { useCloseScreen } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
-import { showToast } from "@/state/toast";
+import { useForgetJournal } from "@/hooks/useForgetJournal";
+import { useStayAwake } from "@/hooks/useStayAwake";
+import { useStayWhile } from "@/hooks/useStayWhile";
+import { hideToast, showToast } from "@/state/toast";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
+import { Notice } from "@/ui/Notice";
 import { ScrollBody } from "@/ui/ScrollBody";
 import { Text } from "@/ui/Text";
 import { TextField } from "@/ui/TextField";
 
-export default function DeleteAllData(): ReactNode {
-  const [typed, setTyped] = useState("");
-  const remove = useAction(deleteAllData);
-  const close = useCloseScreen();
-  const isConfirmed = tidyLine(typed) === "DELETE";
+type Phase = "asking" | "working" | "deleted" | "files-remain";
 
-  async function deleteAndLeave(): Promise<void> {
-    if (!(await remove()).ok) return;
+export default function DeleteAllData(): ReactNode {
+  const [phase, setPhase] = useState<Phase>("asking");
+  const remove = useAction(deleteAllData);
+  const forgetJournal = useForgetJournal();
+  const close = useEffectEvent(useCloseScreen());
+  useStayWhile(phase === "working");
+  useStayAwake(phase === "working");
+
+  // Only once the screen has been drawn again does its guard let it close.
+  useEffect(() => {
+    if (phase !== "deleted") return;
     showToast("All data has been deleted");
     close();
+  }, [phase]);
+
+  async function deleteEverything(): Promise<void> {
+    // An Undo that is still on offer could bring something back.
+    hideToast();
+    setPhase("working");
+    const outcome = await remove();
+    if (outcome.ok) forgetJournal();
+    setPhase(outcome.ok ? outcome.value : phase);
   }
 
   return (
     <Page overline="Settings" title="Delete all data">
-      <ScrollBody
-        footer={
-          <Button
-            label="Delete everything"
-            icon="trash-outline"
-            emphasis="danger"
-            disabled={!isConfirmed}
-            onPress={deleteAndLeave}
-          />
-        }
-      >
-        <Card>
-          <Text variant="heading">This cannot be undone</Text>
-          <Text color="secondary">
-            Every person, contact, tracker, archive, draft and photo in Stillnear is deleted from
-            this phone, and the settings are reset.
-          </Text>
-          <Text color="secondary">
-            The app lock, your phone’s photo library and any backups that you saved stay as they
-            are.
-          </Text>
-        </Card>
-        <TextField
-          label="Type DELETE to confirm"
-          autoCapitalize="characters"
-          autoCorrect={false}
-          value={typed}
-          onChangeText={setTyped}
-        />
-      </ScrollBody>
+      {phase === "asking" ? (
+        <Confirmation onConfirm={deleteEverything} />
+      ) : (
+        <ScrollBody>
+          {phase === "files-remain" ? (
+            <Notice
+              icon="alert-circle-outline"
+              title="Some files are still on this phone"
+              message="Your journal has been emptied, but at least one photo or damaged file could not be deleted. Restarting the phone may free it."
+            >
+              <Button label="Try again" onPress={deleteEverything} />
+            </Notice>
+          ) : (
+            <Working title="Deleting everything" />
+          )}
+        </ScrollBody>
+      )}
     </Page>
+  );
+}
+
+function Confirmation({ onConfirm }: { onConfirm: () => unknown }): ReactNode {
+  const [typed, setTyped] = useState("");
+  return (
+    <ScrollBody
+      footer={
+        <Button
+          label="Delete everything"
+          icon="trash-outline"
+          emphasis="danger"
+          disabled={tidyLine(typed) !== "DELETE"}
+          onPress={onConfirm}
+        />
+      }
+    >
+      <Card>
+        <Text variant="heading">This cannot be undone</Text>
+        <Text color="secondary">
+          Every person, contact, tracker, archive, draft and photo in Stillnear is deleted from this
+          phone, with any damaged files that were set aside. The settings are reset.
+        </Text>
+        <Text color="secondary">
+          The app lock, your phone’s photo library, and any backups or readable copies that you
+          saved stay as they are.
+        </Text>
+      </Card>
+      <TextField
+        label="Type DELETE to confirm"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        value={typed}
+        onChangeText={setTyped}
+      />
+    </ScrollBody>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { isGeneralFailure } from "@/domain/failures";
 import { hideToast, type Offer, type Toast, useToast } from "@/state/toast";
 import { radius, space, tabBarHeight } from "@/theme/metrics";
 import { themedStyles } from "@/theme/themed";
@@ -17,9 +18,11 @@ function durationOf({ message, offers }: Toast): number {
   return BASE_MS + message.length * MS_PER_CHARACTER + (offers.length > 0 ? OFFER_MS : 0);
 }
 
-export function ToastHost(): ReactNode {
+/** While the app is covered, a toast that may quote the journal waits, unseen and unspoken. */
+export function ToastHost({ isCovered }: { isCovered: boolean }): ReactNode {
   const styles = useStyles();
-  const { toast } = useToast();
+  const { toast: latest } = useToast();
+  const toast = latest && (!isCovered || isGeneralFailure(latest.message)) ? latest : null;
   const offset = useTabBarOffset();
 
   useEffect(() => {
@@ -47,7 +50,7 @@ export function ToastHost(): ReactNode {
       ]}
     >
       <Row gap="none" wrap style={styles.toast}>
-        <Text role="alert" color="onAction" style={styles.message}>
+        <Text role="alert" color="onAction" style={[styles.message, offers.length > 1 && styles.ownLine]}>
           {message}
         </Text>
         {offers.map((offer) => (
@@ -76,4 +79,5 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: `0 6px 18px ${colors.shadow}`,
   },
   message: { flexGrow: 1, flexBasis: 140, paddingVertical: space.gap },
+  ownLine: { flexBasis: "100%", paddingBottom: 0 },
 }));

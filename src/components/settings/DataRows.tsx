@@ -1,13 +1,16 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { dayOf } from "@/domain/days";
+import { describeSetAside } from "@/domain/setAside";
 import { formatFullDate } from "@/domain/wording";
+import { useSetAside } from "@/hooks/setAside";
 import { useDeviceState } from "@/hooks/settings";
 import { RowCard } from "@/ui/Card";
 import { LinkRow } from "@/ui/LinkRow";
 
 export function DataRows(): ReactNode {
   const lastBackupAt = useDeviceState().data?.lastBackupAt;
+  const setAside = useSetAside().data;
   return (
     <RowCard>
       <LinkRow
@@ -19,10 +22,23 @@ export function DataRows(): ReactNode {
         onPress={() => router.navigate("/settings/backup")}
       />
       <LinkRow
+        icon="document-text-outline"
+        title="Export a readable copy"
+        onPress={() => router.navigate("/settings/export")}
+      />
+      <LinkRow
         icon="folder-open-outline"
         title="Restore a backup"
         onPress={() => router.navigate("/settings/restore")}
       />
+      {setAside && (
+        <LinkRow
+          icon="bandage-outline"
+          title="Damaged files"
+          detail={`${describeSetAside(setAside)}, set aside`}
+          onPress={() => router.navigate("/settings/damaged-files")}
+        />
+      )}
       <LinkRow
         icon="trash-outline"
         title="Delete all data"

@@ -1,14 +1,13 @@
 import { type ReactNode, useEffect } from "react";
 import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
 import { useAndroidBack } from "@/hooks/navigation";
+import type { LockGate } from "@/hooks/useLockGate";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { Backdrop, CenteredScreen } from "@/ui/Screen";
+import { ToastHost } from "../common/ToastHost";
 
-interface Props {
-  isLocked: boolean;
-  isCovered: boolean;
-  unlock: () => Promise<void>;
+interface Props extends LockGate {
   children: ReactNode;
 }
 
@@ -28,6 +27,7 @@ export function LockCover({ isLocked, isCovered, unlock, children }: Props): Rea
           {isLocked ? <Locked unlock={unlock} /> : <Backdrop />}
         </View>
       )}
+      <ToastHost isCovered={isCovered} />
     </>
   );
 }
@@ -44,7 +44,8 @@ function Locked({ unlock }: Pick<Props, "unlock">): ReactNode {
         title="Stillnear is locked"
         message="Use your face, fingerprint or passcode to open your journal."
       >
-        <Button label="Unlock" onPress={unlock} />
+        {/* Not awaited: a prompt that never answers would leave the button busy for good. */}
+        <Button label="Unlock" onPress={() => void unlock()} />
       </Notice>
     </CenteredScreen>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { instantOn } from "@/domain/days";
 import { formatTimeOfDay, minutesIntoDay, type TimeOfDay, timeOfDayAt } from "@/domain/quietHours";
-import { useToday } from "@/state/now";
+import { useIs24Hours, useToday } from "@/state/now";
 import { PickerField } from "../common/PickerField";
 
 interface Props {
@@ -15,7 +15,7 @@ export function TimeField({ label, value, onChange }: Props): ReactNode {
     <PickerField
       label={label}
       mode="time"
-      text={formatTimeOfDay(value)}
+      text={formatTimeOfDay(value, useIs24Hours())}
       value={instantOn(useToday(), 0, minutesIntoDay(value))}
       onChange={(picked) => onChange(timeOfDayAt(picked))}
     />

@@ -1,0 +1,15 @@
+import { lightFormat } from "date-fns/lightFormat";
+import { PHOTO_FOLDER } from "./photos";
+import { counted } from "./wording";
+
+export function exportFolderName(now: Date, index: number): string {
+  const name = `Stillnear damaged files ${lightFormat(now, "yyyy-MM-dd HH.mm.ss")}`;
+  return index === 0 ? name : `${name} (${index + 1})`;
+}
+
+export function describeSetAside(journals: { paths: string[] }[]): string {
+  const photos = journals
+    .flatMap(({ paths }) => paths)
+    .filter((path) => path.startsWith(PHOTO_FOLDER));
+  return `${counted(journals.length, "journal")} and ${counted(photos.length, "photo")}`;
+}

@@ -1,0 +1,49 @@
+import { useCallback, useEffect, useSyncExternalStore } from "react";
+import { AppState } from "react-native";
+import type { Services } from "@/services/services";
+import { lockIfAwayTooLong, lockOnLeaving, setLocked } from "@/state/lock";
+import { readClockAfresh } from "@/state/now";
+import { useServices } from "@/state/ServicesProvider";
+
+const returnListeners = new Set<() => void>();
+
+/** The app's one listener to its comings and goings. Returns whether it is in front. */
+export function useAppStateWatch(): boolean {
+  const services = useServices();
+  const subscribe = useCallback((onChange: () => void) => watch(services, onChange), [services]);
+  return useSyncExternalStore(subscribe, () => AppState.currentState === "active");
+}
+
+/** Calls the listener on each return to the front, once the time zone has been read again. */
+export function useOnReturn(listener: () => void): void {
+  useEffect(() => {
+    returnListeners.add(listener);
+    return () => void returnListeners.delete(listener);
+  }, [listener]);
+}
+
+function watch(services: Services, onChange: () => void): () => void {
+  readClockAfresh(services);
+  const subscription = AppState.addEventListener("change", (state) => {
+    if (state === "background") leave(services);
+    if (state === "active") comeBack(services);
+    onChange();
+  });
+  return () => {
+    subscription.remove();
+    // Nothing watches for the background from here on, so assume that it happens.
+    leave(services);
+    setLocked(true);
+  };
+}
+
+function leave({ clock, device }: Services): void {
+  device.withdrawQuestions();
+  lockOnLeaving(clock.now());
+}
+
+function comeBack(services: Services): void {
+  readClockAfresh(services);
+  lockIfAwayTooLong(services.clock.now());
+  for (const listener of returnListeners) listener();
+}

@@ -1,0 +1,169 @@
+import { sweepPhotoFiles } from "@/actions/photos/photoFiles";
+import { exportSetAside } from "@/actions/recovery/exportSetAside";
+import { openJournal, reopenJournal } from "@/actions/recovery/openJournal";
+import { startNewJournal } from "@/actions/recovery/startNewJournal";
+import { readSettings } from "@/db/settings";
+import { isDamage } from "@/domain/failures";
+import { givenPerson, launch } from "../support/builders";
+import { damageFile, damageTable, emptied, PAGE_BYTES, withPageZeroed } from "../support/damage";
+import { snapshotOf } from "../support/faults";
+import { dumpJournal, exportCopy, givenFullJournal, restore } from "../support/journal";
+import { givenPhotos } from "../support/photos";
+import { countRows, createTestServices, fillDisk, select } from "../support/services";
+
+let services;
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+async function launchNoticesDamage(phone) {
+  const errors = [];
+  phone.errors.onError((error) => errors.push(error));
+  await openJournal(phone)
+    .then(() => launch(phone))
+    .catch(phone.errors.report);
+  return errors.some(isDamage);
+}
+
+describe("a full journal", () => {
+  beforeEach(() => givenFullJournal(services));
+
+  test("that is sound launches with no word of damage", async () => {
+    expect(await launchNoticesDamage(services)).toBe(false);
+  });
+
+  test.each([
+    ["cut in half", (file) => file.slice(0, file.length / 2)],
+    ["without its header", (file) => file.fill(0, 0, 100)],
+    ["emptied", emptied],
+    ["missing", () => undefined],
+  ])("whose file is %s is noticed at launch", async (_how, harm) => {
+    damageFile(services, harm);
+
+    expect(await launchNoticesDamage(services)).toBe(true);
+  });
+
+  test("is noticed and comes back from a backup, whichever page is zeroed", async () => {
+    await exportCopy(services);
+    await restore(services);
+    const changedByRecovery = ["lock_enabled", "names_in_notifications"];
+    const journal = await dumpJournal(services, changedByRecovery);
+    const openCopy = snapshotOf(services);
+    const pages = services.driver.exportBytes().length / PAGE_BYTES;
+
+    for (let page = 1; page <= pages; page += 1) {
+      const phone = await openCopy();
+      damageFile(phone, withPageZeroed(page));
+      const isNoticed = await launchNoticesDamage(phone);
+      await startNewJournal(phone);
+      await restore(phone);
+
+      expect([page, isNoticed, await dumpJournal(phone, changedByRecovery)]).toEqual([
+        page,
+        true,
+        journal,
+      ]);
+    }
+  });
+
+  test("with a damaged page that opening does not read still fails a second try", async () => {
+    await damageTable(services, "archive_notes");
+
+    expect(await reopenJournal(services).catch(isDamage)).toBe(true);
+  });
+});
+
+test("an empty database with no photos is a first run", async () => {
+  damageFile(services, emptied);
+
+  expect(await launchNoticesDamage(services)).toBe(false);
+});
+
+test("a user's own words about damage are not taken for it", async () => {
+  fillDisk(services, /insert into "people"/);
+
+  const saving = givenPerson(services, { notes: "database disk image is malformed" });
+
+  expect(await saving.catch(isDamage)).toBe(false);
+});
+
+describe("with 40 photos", () => {
+  let photos;
+  beforeEach(async () => {
+    await givenPhotos(services, await givenPerson(services), 40);
+    photos = new Map(services.photos.files);
+  });
+
+  test("launching twice on an emptied database keeps them all", async () => {
+    damageFile(services, emptied);
+
+    await launchNoticesDamage(services);
+    await launchNoticesDamage(services);
+
+    expect(services.photos.files.size).toBe(40);
+  });
+
+  test("the sweep keeps those that a damaged database has lost the rows of", async () => {
+    await select(services, "delete from photos");
+    await damageTable(services, "archive_notes");
+
+    await Promise.allSettled([sweepPhotoFiles(services)]);
+
+    expect(services.photos.files.size).toBe(40);
+  });
+
+  describe("starting a new journal", () => {
+    let damagedFile;
+    beforeEach(async () => {
+      await damageTable(services, "people");
+      damagedFile = services.driver.exportBytes();
+      await startNewJournal(services);
+    });
+
+    test("opens an empty one", async () => {
+      expect([await countRows(services, "people"), services.photos.files.size]).toEqual([0, 0]);
+    });
+
+    test("turns the lock on, and names in notifications off", async () => {
+      expect(await services.db.read(readSettings)).toMatchObject({
+        lockEnabled: true,
+        namesInNotifications: false,
+      });
+    });
+
+    test("cancels the old journal's notifications", () => {
+      expect(services.reminders.pending()).toEqual([]);
+    });
+
+    test("keeps every file through a launch, and exports them as they were", async () => {
+      await launch(services);
+
+      await exportSetAside(services, services.backupFolders.folder);
+
+      const { "journal.db": database, ...others } = Object.fromEntries(
+        services.backupFolders.files,
+      );
+      expect(Buffer.from(database).equals(damagedFile)).toBe(true);
+      expect(others).toEqual({ ".nomedia": new Uint8Array(), ...Object.fromEntries(photos) });
+    });
+
+    test("leaves no half of an export that fails", async () => {
+      const [journal] = await services.setAside.list();
+      jest.spyOn(journal, "read").mockRejectedValue(new Error("no space left on device"));
+
+      await expect(exportSetAside(services, services.backupFolders.folder)).rejects.toThrow(
+        "has no room",
+      );
+
+      expect(services.backupFolders.files.size).toBe(0);
+    });
+  });
+});
+
+test("on a phone with no passcode a new journal starts unlocked", async () => {
+  jest.spyOn(services.authenticator, "isAvailable").mockResolvedValue(false);
+
+  await startNewJournal(services);
+
+  expect(await services.db.read(readSettings)).toMatchObject({ lockEnabled: false });
+});

@@ -1,0 +1,30 @@
+import { select } from "./services";
+
+export const PAGE_BYTES = 4096;
+
+/** Replaces the database's file with what `harm` makes of it. */
+export function damageFile({ driver }, harm) {
+  driver.replaceBytes(harm(driver.exportBytes()));
+}
+
+export const emptied = () => new Uint8Array();
+
+export const withPageZeroed = (page) => (file) =>
+  file.fill(0, (page - 1) * PAGE_BYTES, page * PAGE_BYTES);
+
+/** Zeroes the first page of a table or an index. */
+export async function damageTable(services, name) {
+  const [[page]] = await select(
+    services,
+    "select rootpage from sqlite_schema where name = ?",
+    name,
+  );
+  damageFile(services, withPageZeroed(page));
+}
+
+/** Makes one photo's file refuse to be deleted. Returns how to let it go. */
+export function holdFile({ photos }, held) {
+  const { remove } = photos;
+  photos.remove = (path) => (path === held ? Promise.reject(new Error("in use")) : remove(path));
+  return () => (photos.remove = remove);
+}
