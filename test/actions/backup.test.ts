@@ -1,13 +1,15 @@
 import { getTableColumns } from "drizzle-orm";
 import { array, assert, asyncProperty, nat, record, string } from "fast-check";
+import { startArchive } from "@/actions/archives/startArchive";
 import { deleteAllData } from "@/actions/settings/deleteAllData";
 import { savePreferences } from "@/actions/settings/savePreferences";
 import { setLock } from "@/actions/settings/setLock";
 import { readRecords, TABLES } from "@/db/records";
 import { readSettings } from "@/db/settings";
 import { LIST_NAMES, RECORDS } from "@/domain/backup/format";
+import { dumpSettled } from "../support/backups";
 import { givenPerson, profileOf } from "../support/builders";
-import { backUp, dumpJournal, givenFullJournal, restore } from "../support/journal";
+import { backUp, givenFullJournal, restore } from "../support/journal";
 import { givenPhotos } from "../support/photos";
 import { createTestServices } from "../support/services";
 
@@ -15,11 +17,12 @@ let services, ids;
 beforeEach(async () => {
   services = await createTestServices();
   ids = await givenFullJournal(services);
+  // A draft with nothing in it yet, which a launch would delete.
+  await startArchive(services, null);
   await backUp(services);
 });
 
-// Rows are numbered afresh, in the same order.
-const dump = () => dumpJournal(services, ["sequence"]);
+const dump = () => dumpSettled(services);
 
 test("the journal that these tests use has a row in every table", async () => {
   expect(Object.values(await dump())).not.toContainEqual([]);
@@ -73,7 +76,7 @@ test("backup, delete all and restore give back every record and every photo's by
         quietStart: "11:00",
         quietEnd: "13:00",
         slideSeconds: 8,
-        weeklyLook: true,
+        birthdayNotices: true, weeklyLook: true,
       });
       for (const details of parts) await givenFullJournal(services, details);
       const before = await dump();

@@ -1,10 +1,10 @@
 import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
 import { deleteAllData } from "@/actions/settings/deleteAllData";
-import { edited } from "../support/backups";
+import { dumpSettled, edited } from "../support/backups";
 import {
   checkFolder,
-  dumpJournal,
+ 
   exportCopy,
   givenFullJournal,
   restore,
@@ -19,7 +19,7 @@ beforeEach(async () => {
   await exportCopy(services);
 });
 
-const dump = () => dumpJournal(services, ["sequence"]);
+const dump = () => dumpSettled(services);
 const savedText = () => Buffer.from(services.backupFolders.files.get("journal.json")).toString();
 
 test("a file of version 1 restores whole", async () => {

@@ -1,4 +1,6 @@
+import { syncNotifications } from "@/actions/notifications/syncNotifications";
 import { Cancelled } from "@/domain/backup/steps";
+import { dumpJournal } from "./journal";
 import { createTestServices } from "./services";
 
 /** For `rewriteBackup`: changes a file as parsed JSON. */
@@ -19,3 +21,9 @@ export async function newPhoneWithFolderOf({ backupFolders }) {
 export const cancellingAt = (name) => (step) => {
   if (step.name === name && step.progress?.current !== 1) throw new Cancelled();
 };
+
+/** The journal once its notifications are in line. A restore numbers rows afresh, in the same order. */
+export async function dumpSettled(services) {
+  await syncNotifications(services);
+  return dumpJournal(services, ["sequence"]);
+}

@@ -13,10 +13,11 @@ import { tickItem } from "@/actions/trackers/tickItem";
 import { givenArchive, someWords } from "./archives";
 import { givenPerson } from "./builders";
 import { givenPhotos } from "./photos";
+import { givenRarerFields } from "./rarerFields";
 import { select } from "./services";
-import { givenTracker } from "./trackers";
+import { givenLetGoTracker, givenTracker } from "./trackers";
 
-/** Puts something in every table, with `text` wherever the user can type. */
+/** Puts something in every table and field, with `text` wherever the user can type. */
 export async function givenFullJournal(
   services,
   { text = "Some words", contactsAgo = [3, 40] } = {},
@@ -46,8 +47,10 @@ export async function givenFullJournal(
   await saveArchiveWords(services, archive, someWords({ title: "", letter: text }), "letter");
   const { id: draft } = await startArchive(services, await givenPerson(services, { name: "Rosa" }));
   await saveArchiveWords(services, draft, someWords({ letter: ` ${text}\r\n` }), "letter");
+  const lettingGo = await givenLetGoTracker(services, text);
+  await givenRarerFields(services, text);
 
-  return { maya, photo, tracker: tracker.id, openItem: tracker.itemIds[1], archive, draft };
+  return { maya, photo, tracker: tracker.id, openItem: tracker.itemIds[1], archive, draft, lettingGo };
 }
 
 /** Every row and every photo's bytes, less any columns that are named. */
