@@ -2,9 +2,11 @@ import { assert, asyncProperty, integer, record, uniqueArray } from "fast-check"
 import { deleteContact } from "@/actions/contacts/deleteContact";
 import { editContact } from "@/actions/contacts/editContact";
 import { logContact } from "@/actions/contacts/logContact";
-import { listContactPage } from "@/db/contacts";
+import { listContactPage, readRecentContacts } from "@/db/contacts";
+import { dayFromText, dayToText } from "@/domain/days";
 import { aContact, ago, givenPerson, launch, profileOf } from "../support/builders";
 import { countRows, createTestServices, select } from "../support/services";
+import { givenTracker } from "../support/trackers";
 
 let services, maya;
 beforeEach(async () => {
@@ -59,22 +61,114 @@ test("a contact dated tomorrow is refused", async () => {
   await expect(logOn("2027-03-11T00:01")).rejects.toThrow("Choose today or an earlier day.");
 });
 
-test("a contact ahead of a clock that was set back scores as today's", async () => {
-  await logOn("2027-03-10T12:00", { warmth: 5 });
-  services.clock.set("2027-02-01T12:00");
+describe("a contact that lies ahead of the clock", () => {
+  const recentOn = (date) =>
+    services.db.read((tx) => readRecentContacts(tx, maya, dayFromText(date)));
 
-  await launch(services);
+  test.each([
+    ["by a day scores as today's", "2027-03-09T12:00", 100],
+    ["by more counts for nothing yet", "2027-03-08T12:00", 0],
+  ])("%s", async (_name, now, score) => {
+    await logOn("2027-03-10T12:00", { warmth: 5 });
+    services.clock.set(now);
 
-  expect(await profileOf(services, maya)).toMatchObject({ score: 100 });
+    await launch(services);
+
+    expect(await profileOf(services, maya)).toMatchObject({ score });
+  });
+
+  test("shows under its own date, but is not the last time", async () => {
+    await logOn("2027-01-20T12:00", { note: "Behind" });
+    await logOn("2027-03-10T12:00", { note: "Ahead" });
+
+    expect(await recentOn("2027-02-01")).toMatchObject({
+      lastTime: { note: "Behind" },
+      others: [{ note: "Ahead", day: dayFromText("2027-03-10") }],
+    });
+  });
+
+  test("can still be edited", async () => {
+    const call = await logOn("2027-03-10T12:00");
+    services.clock.set("2027-02-01T12:00");
+
+    await editContact(services, call.id, { note: "Corrected" });
+
+    expect(await wholeTimeline()).toMatchObject([{ note: "Corrected" }]);
+  });
 });
 
-test("a contact ahead of a clock that was set back can still be edited", async () => {
+test("editing one contact leaves the others alone", async () => {
   const call = await logOn("2027-03-10T12:00");
-  services.clock.set("2027-02-01T12:00");
+  await logOn("2027-03-01T12:00", { note: "Long walk" });
 
-  await editContact(services, call.id, aContact({ note: "Corrected" }));
+  await editContact(services, call.id, { kind: "letter", note: "A card" });
 
-  expect(await wholeTimeline()).toMatchObject([{ note: "Corrected" }]);
+  expect(await wholeTimeline()).toMatchObject([
+    { kind: "letter", note: "A card" },
+    { kind: "call", note: "Long walk" },
+  ]);
+});
+
+test("a change of warmth alone changes the score", async () => {
+  const call = await logOn("2027-03-10T12:00", { warmth: 5 });
+
+  await editContact(services, call.id, { warmth: 1 });
+
+  expect(await profileOf(services, maya)).toMatchObject({ score: 85 });
+});
+
+test("an edit that keeps the day keeps the time", async () => {
+  const call = await logOn("2027-03-08T09:30");
+
+  await editContact(services, call.id, { day: dayFromText("2027-03-08"), note: "Early" });
+
+  expect(await wholeTimeline()).toMatchObject([{ at: new Date("2027-03-08T09:30") }]);
+});
+
+test("deleting a contact moves the phone's notification", async () => {
+  const call = await logOn("2027-03-10T12:00");
+  await logOn("2027-03-01T12:00");
+
+  await deleteContact(services, call.id);
+
+  expect(services.reminders.pending()).toMatchObject([{ dueAt: new Date("2027-03-15T12:00") }]);
+});
+
+describe("an item ticked in a contact", () => {
+  let call;
+  const tickDays = async () =>
+    (await select(services, "select done_on from tracker_items order by position"))
+      .flat()
+      .map(dayToText);
+
+  beforeEach(async () => {
+    const { itemIds } = await givenTracker(services, {
+      personId: maya,
+      items: ["Thanks", "Sorry"],
+    });
+    call = await logContact(services, maya, aContact(), [itemIds[0]]);
+    await logContact(services, maya, aContact(), [itemIds[1]]);
+  });
+
+  test("follows it to another day, and an item ticked in another does not", async () => {
+    await editContact(services, call.id, { day: dayFromText("2027-01-02") });
+
+    expect(await tickDays()).toEqual(["2027-01-02", "2027-03-10"]);
+  });
+
+  test("stays ticked when it is deleted", async () => {
+    await deleteContact(services, call.id);
+
+    expect(await tickDays()).toEqual(["2027-03-10", "2027-03-10"]);
+  });
+});
+
+test("a refused question for next time logs no contact either", async () => {
+  const nextTime = { text: "a".repeat(281), plannedOn: null };
+
+  await expect(logOn("2027-03-10T12:00", { nextTime })).rejects.toThrow("280 characters");
+
+  expect(await wholeTimeline()).toEqual([]);
 });
 
 test("of contacts at the same instant, the one logged later counts as later", async () => {
