@@ -22,8 +22,9 @@ test("a large sideways photo is stored upright at 1536 × 2048, and outlives a r
   await (
     await chooser
   ).setFiles({ name: "tall.jpg", mimeType: "image/jpeg", buffer: await sidewaysJpeg(page) });
-  await button(page, "Photo 1").click();
-  await expect(field(page, "Caption")).toBeVisible();
+  // The photo appears under the pointer, where a quick second click would be a double tap.
+  await button(page, "Photo 1").click({ delay: 450 });
+  await expect(button(page, "Edit photo")).toBeVisible();
 
   await page.reload();
 

@@ -1,0 +1,92 @@
+import { editPhoto } from "@/actions/photos/editPhoto";
+import { orderPhotos } from "@/actions/photos/orderPhotos";
+import { listPhotos } from "@/db/photos";
+import { givenArchive } from "../support/archives";
+import { givenPerson } from "../support/builders";
+import { backUp, restore } from "../support/journal";
+import { givenPhotos } from "../support/photos";
+import { createTestServices } from "../support/services";
+
+let services;
+beforeEach(async () => {
+  services = await createTestServices();
+});
+
+const photosOf = (owner) => services.db.read((tx) => listPhotos(tx, owner));
+const idsOf = async (owner) => (await photosOf(owner)).map(({ id }) => id);
+
+describe("a caption and a date", () => {
+  const BEACH = { caption: "The beach", takenAt: "2019-07-14" };
+  const NONE = { caption: "", takenAt: null };
+  let maya, hers, archive, copy;
+  beforeEach(async () => {
+    maya = await givenPerson(services);
+    const photoIds = await givenPhotos(services, maya, 2);
+    archive = await givenArchive(services, { personId: maya, photoIds });
+    [hers] = photoIds;
+    [copy] = await idsOf(archive);
+  });
+
+  test("on a person's photo reach the archive's copy of it, and no other", async () => {
+    await editPhoto(services, hers, BEACH);
+
+    expect(await photosOf(archive)).toMatchObject([BEACH, NONE]);
+  });
+
+  test.each([{ caption: "Our last summer" }, { takenAt: "2001-01-01" }])(
+    "leave the copy its own %j",
+    async (own) => {
+      await editPhoto(services, copy, { ...NONE, ...own });
+
+      await editPhoto(services, hers, BEACH);
+
+      expect(await photosOf(archive)).toMatchObject([{ ...BEACH, ...own }, NONE]);
+    },
+  );
+
+  test("on an archive's copy stay in that archive", async () => {
+    const second = await givenArchive(services, { personId: maya, photoIds: [hers] });
+
+    await editPhoto(services, copy, BEACH);
+
+    expect([(await photosOf(maya))[0], (await photosOf(second))[0]]).toMatchObject([NONE, NONE]);
+  });
+
+  test("on a photo that is gone are refused", async () => {
+    await expect(editPhoto(services, "gone", BEACH)).rejects.toThrow("no longer in your journal");
+  });
+});
+
+describe("an archive's photos, put in order,", () => {
+  let archive, a, b, c;
+  beforeEach(async () => {
+    archive = await givenArchive(services);
+    [a, b, c] = await givenPhotos(services, archive, 3, "archive");
+    await orderPhotos(services, archive, [c, a, b]);
+  });
+
+  test("are listed so", async () => {
+    expect(await idsOf(archive)).toEqual([c, a, b]);
+  });
+
+  test("are followed by one added later", async () => {
+    const [later] = await givenPhotos(services, archive, 1, "archive");
+
+    expect(await idsOf(archive)).toEqual([c, a, b, later]);
+  });
+
+  test("stay so when another archive is put in order", async () => {
+    await orderPhotos(services, await givenArchive(services), [b, a, c]);
+
+    expect(await idsOf(archive)).toEqual([c, a, b]);
+  });
+
+  test("come back so from a backup", async () => {
+    await backUp(services);
+    await orderPhotos(services, archive, [a, b, c]);
+
+    await restore(services);
+
+    expect(await idsOf(archive)).toEqual([c, a, b]);
+  });
+});
