@@ -1,5 +1,12 @@
 export type Bytes = Uint8Array<ArrayBuffer>;
 
+// Hermes has the encoder and Expo installs the decoder, but neither declares its type.
+declare const TextEncoder: new () => { encode: (text: string) => Bytes };
+declare const TextDecoder: new (
+  encoding: "utf-8",
+  options: { fatal: true },
+) => { decode: (bytes: Bytes) => string };
+
 export function toUtf8(text: string): Bytes {
   return new TextEncoder().encode(text);
 }

@@ -76,7 +76,8 @@ test("backup, delete all and restore give back every record and every photo's by
         quietStart: "11:00",
         quietEnd: "13:00",
         slideSeconds: 8,
-        birthdayNotices: true, weeklyLook: true,
+        birthdayNotices: true,
+        weeklyLook: true,
       });
       for (const details of parts) await givenFullJournal(services, details);
       const before = await dump();

@@ -116,9 +116,7 @@ describe.each([
 
     await restore(services);
 
-    expect(await select(services, "select text from tracker_items")).toEqual([
-      ["a".repeat(279)],
-    ]);
+    expect(await select(services, "select text from tracker_items")).toEqual([["a".repeat(279)]]);
   });
 
   test("can be saved elsewhere from a phone that is full", async () => {

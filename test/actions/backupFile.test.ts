@@ -4,7 +4,6 @@ import { deleteAllData } from "@/actions/settings/deleteAllData";
 import { dumpSettled, edited } from "../support/backups";
 import {
   checkFolder,
- 
   exportCopy,
   givenFullJournal,
   restore,

@@ -50,7 +50,15 @@ export async function givenFullJournal(
   const lettingGo = await givenLetGoTracker(services, text);
   await givenRarerFields(services, text);
 
-  return { maya, photo, tracker: tracker.id, openItem: tracker.itemIds[1], archive, draft, lettingGo };
+  return {
+    maya,
+    photo,
+    tracker: tracker.id,
+    openItem: tracker.itemIds[1],
+    archive,
+    draft,
+    lettingGo,
+  };
 }
 
 /** Every row and every photo's bytes, less any columns that are named. */

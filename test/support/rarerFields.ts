@@ -9,10 +9,11 @@ import { chooseCover } from "@/actions/photos/chooseCover";
 import { editPhoto } from "@/actions/photos/editPhoto";
 import { orderPhotos } from "@/actions/photos/orderPhotos";
 import { declineSuggestion } from "@/actions/reports/declineSuggestion";
+import { addItems } from "@/actions/trackers/addItems";
 import { editItem } from "@/actions/trackers/editItem";
 import { letOpenItemsGo } from "@/actions/trackers/letOpenItemsGo";
 import { savePrivateNote } from "@/actions/trackers/privateNote";
-import { givenArchive } from "./archives";
+import { archiveOf, givenArchive } from "./archives";
 import { aContact, givenPerson, TODAY } from "./builders";
 import { givenPhotos } from "./photos";
 import { select } from "./services";
@@ -35,7 +36,9 @@ export async function givenRarerFields(services, text) {
 async function givenGathering(services, people, text) {
   const item = await givenItem(services, { personId: people[0] });
   const nextTime = { text: `Ask ${text}`, plannedOn: TODAY + 5 };
-  await logContact(services, people, aContact({ warmth: 5, note: `Dinner ${text}`, nextTime }), [item]);
+  await logContact(services, people, aContact({ warmth: 5, note: `Dinner ${text}`, nextTime }), [
+    item,
+  ]);
   await editItem(services, item, { outcome: `Glad ${text}` });
 }
 
@@ -43,6 +46,7 @@ async function givenKeptArchive(services, personId, text) {
   const unsaid = await givenTracker(services, { personId, items: ["Sorry"] });
   await savePrivateNote(services, unsaid.itemIds[0], text);
   await letOpenItemsGo(services, unsaid.id, text);
+  await addItems(services, unsaid.id, "Thank you");
 
   const archive = await givenArchive(services, { personId });
   const [photo] = await givenPhotos(services, archive, 1, "archive");
@@ -50,7 +54,11 @@ async function givenKeptArchive(services, personId, text) {
   await chooseCover(services, photo);
   await orderPhotos(services, archive, [photo]);
   await addMoment(services, archive, { date: "1994", text: `The pier ${text}` });
-  await changeKeyDates(services, archive, { add: { label: "Born", date: "--06-10", isRemembered: true } });
-  await closeItem(services, archive, { tracker: 1, item: 0 }, { kind: "done", on: "2027-03-10" });
+  await changeKeyDates(services, archive, {
+    add: { label: "Born", date: "--06-10", isRemembered: true },
+  });
+  const { trackerSnapshot } = await archiveOf(services, archive);
+  const tracker = trackerSnapshot.findIndex(({ items }) => items.length === 2);
+  await closeItem(services, archive, { tracker, item: 1 }, { kind: "done", on: "2027-03-10" });
   await coverArchive(services, archive, true);
 }

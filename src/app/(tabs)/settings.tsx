@@ -13,6 +13,7 @@ import { RowCard } from "@/ui/Card";
 import { LinkRow } from "@/ui/LinkRow";
 import { Screen } from "@/ui/Screen";
 import { Section } from "@/ui/Section";
+import { SwitchRow } from "@/ui/SwitchRow";
 import { TabBody } from "@/ui/TabBody";
 
 const editReminders = (): void => router.navigate("/settings/reminders");

@@ -50,7 +50,11 @@ export function ToastHost({ isCovered }: { isCovered: boolean }): ReactNode {
       ]}
     >
       <Row gap="none" wrap style={styles.toast}>
-        <Text role="alert" color="onAction" style={[styles.message, offers.length > 1 && styles.ownLine]}>
+        <Text
+          role="alert"
+          color="onAction"
+          style={[styles.message, offers.length > 1 && styles.ownLine]}
+        >
           {message}
         </Text>
         {offers.map((offer) => (

@@ -16,7 +16,7 @@ export function LastInTouchField({ value, onChange }: Props): ReactNode {
   const today = useToday();
   return (
     <Field label={LABEL} error={value === null ? undefined : lastInTouchFault(value, today, null)}>
-      <DayChoices
+      <DayChoices<Day | null>
         label={LABEL}
         presets={[...lastInTouchPresets(today, null), null]}
         nameOf={(day) => (day === null ? "Not sure" : nameLastInTouch(day, today))}
