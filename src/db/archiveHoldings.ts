@@ -1,4 +1,4 @@
-import { and, desc, eq, ne } from "drizzle-orm";
+import { and, desc, eq, ne, type SQL, sql } from "drizzle-orm";
 import {
   type ContactNote,
   defaultsToTake,
@@ -8,6 +8,7 @@ import {
 } from "@/domain/archiveDefaults";
 import type { ListedArchive } from "@/domain/archives";
 import type { Day } from "@/domain/days";
+import type { Unarchived } from "@/domain/personDeletion";
 import { findDraftWorthKeeping } from "./archiveDrafts";
 import { listArchiveMoments } from "./archiveMoments";
 import { listArchives } from "./archives";
@@ -17,12 +18,12 @@ import { listPhotos } from "./photos";
 import { interactions } from "./schema";
 
 /** A person's contacts that have a note, newest first. */
-function listContactNotes(tx: Tx, personId: string): Promise<ContactNote[]> {
+function listContactNotes(tx: Tx, personId: string, only?: SQL): Promise<ContactNote[]> {
   const { id, day, kind, warmth, note } = interactions;
   return tx
     .select({ id, day, kind, warmth, note })
     .from(interactions)
-    .where(and(eq(interactions.personId, personId), ne(note, "")))
+    .where(and(eq(interactions.personId, personId), ne(note, ""), only))
     .orderBy(desc(day), desc(interactions.at), desc(interactions.sequence));
 }
 
@@ -40,18 +41,19 @@ export async function readHoldings(
   };
 }
 
-export interface Unarchived {
-  photos: number;
-  notes: number;
-  hasArchive: boolean;
-  hasDraft: boolean;
-}
+export type { Unarchived };
+
+// A gathering's note stays with the others who were there.
+const isTheirsAlone = sql`not exists (
+  select 1 from interactions as other
+  where other.gathering_id = interactions.gathering_id and other.id <> interactions.id
+)`;
 
 /** Counts the photos and contact notes that would go with a person. What a draft will take stays. */
 export async function countUnarchived(tx: Tx, personId: string, today: Day): Promise<Unarchived> {
   const theirArchives = await listArchives(tx, personId);
   let photos = await listPhotos(tx, personId);
-  let notes = await listContactNotes(tx, personId);
+  let notes = await listContactNotes(tx, personId, isTheirsAlone);
   for (const { id } of theirArchives) {
     photos = photosNotHeld(photos, await listPhotos(tx, id));
     notes = notesNotHeld(notes, await listArchiveMoments(tx, id));
@@ -66,6 +68,7 @@ export async function countUnarchived(tx: Tx, personId: string, today: Day): Pro
   return {
     photos: photos.length,
     notes: notes.length,
+    hasOwnNotes: Boolean((await findProfile(tx, personId))?.notes),
     hasArchive: theirArchives.some(({ finishedAt }) => finishedAt !== null),
     hasDraft: draft !== undefined,
   };

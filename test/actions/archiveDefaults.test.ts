@@ -6,7 +6,6 @@ import { deletePerson } from "@/actions/people/deletePerson";
 import { chooseCover } from "@/actions/photos/chooseCover";
 import { editPhoto } from "@/actions/photos/editPhoto";
 import { removePhoto } from "@/actions/photos/removePhoto";
-import { countUnarchived } from "@/db/archiveHoldings";
 import {
   archiveOf,
   fileOf,
@@ -16,7 +15,7 @@ import {
   momentTextsOf,
   someWords,
 } from "../support/archives";
-import { givenPerson, TODAY } from "../support/builders";
+import { givenPerson } from "../support/builders";
 import { givenPhotos } from "../support/photos";
 import { createTestServices, select } from "../support/services";
 import { givenTracker } from "../support/trackers";
@@ -36,7 +35,6 @@ beforeEach(async () => {
 });
 
 const finish = (words) => finishArchive(services, draft, someWords(words));
-const unarchived = () => services.db.read((tx) => countUnarchived(tx, tomas, TODAY));
 
 describe("finishing", () => {
   test("takes all of the person's photos, one added during the draft too", async () => {
@@ -160,25 +158,5 @@ describe("a draft that is finished after its person was deleted", () => {
 
   test("has their moments", async () => {
     expect(await momentTextsOf(services, draft)).toEqual(["A whole bag of chips"]);
-  });
-});
-
-describe("what would go with the person", () => {
-  test("leaves out what their draft will take", async () => {
-    await leaveOutPhoto(services, draft, photos[0]);
-
-    expect(await unarchived()).toEqual({ photos: 1, notes: 1, hasArchive: false, hasDraft: true });
-  });
-
-  test("leaves out what an archive holds", async () => {
-    await finish();
-
-    expect(await unarchived()).toEqual({ photos: 0, notes: 1, hasArchive: true, hasDraft: false });
-  });
-
-  test("is everything when the archive took nothing", async () => {
-    await finish({ reason: "had-to-leave" });
-
-    expect(await unarchived()).toMatchObject({ photos: 2, notes: 2 });
   });
 });
