@@ -1,5 +1,5 @@
 import { and, desc, eq, getTableColumns, isNull, sql } from "drizzle-orm";
-import type { Archive, ListedArchive } from "@/domain/archives";
+import type { Archive, ListedArchive, Writing } from "@/domain/archives";
 import { freezeTrackers, type TrackerSnapshot } from "@/domain/archiveSnapshots";
 import type { Tx } from "./database";
 import { archives } from "./schema";
@@ -30,6 +30,16 @@ export function listArchives(tx: Tx, ofPerson?: string): Promise<ListedArchive[]
 export function findArchive(tx: Tx, archiveId: string): Promise<Archive | undefined> {
   return tx
     .select({ ...getTableColumns(archives), cover })
+    .from(archives)
+    .where(eq(id, archiveId))
+    .get();
+}
+
+/** What saving a keystroke needs. It leaves out the snapshot, which can be large. */
+export function findWriting(tx: Tx, archiveId: string): Promise<Writing | undefined> {
+  const { letter, draftChoices } = archives;
+  return tx
+    .select({ title, personName, reason, letter, isCovered, draftChoices, finishedAt })
     .from(archives)
     .where(eq(id, archiveId))
     .get();

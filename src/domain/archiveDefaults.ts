@@ -1,5 +1,5 @@
 import type { ArchiveMoment } from "./archiveMoments";
-import type { Archive, FarewellReason } from "./archives";
+import type { Archive, FarewellReason, Writing } from "./archives";
 import type { Contact } from "./contacts";
 import { type Day, lastCountedDay } from "./days";
 import type { Photo } from "./photos";
@@ -57,8 +57,12 @@ export function notesNotHeld(theirs: ContactNote[], held: ArchiveMoment[]): Cont
   return theirs.filter(({ id }) => !sources.has(id));
 }
 
-/** Whether the archive is covered once it has this reason. The user's own choice comes first. */
-export function isCoveredFor(archive: Archive, reason: FarewellReason): boolean {
+/**
+ * Whether the archive is covered once it has this reason. The user's own choice comes first, and
+ * only that uncovers a finished archive.
+ */
+export function isCoveredFor(archive: Writing, reason: FarewellReason): boolean {
   if (reason === archive.reason) return archive.isCovered;
+  if (archive.finishedAt !== null && archive.isCovered) return true;
   return archive.draftChoices.covered ?? reason === "had-to-leave";
 }

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { CONTACT_NOTE_LIMIT, type ContactKind, contactKindLabels } from "./contacts";
 import { type Day, dayToText, isDateText } from "./days";
 import { dotted } from "./itemWording";
-import { byDate, dayOrYear, formatKeyDate, type KeyDate } from "./keyDates";
+import { byDate, dayOrYear, formatKeyDate, type KeyDate, notTooLongAgo } from "./keyDates";
 import { longText } from "./text";
 
 export interface MomentDetails {
@@ -30,7 +30,7 @@ export function momentSchema(
   today: Day,
   savedDate?: string,
 ): z.ZodType<MomentDetails, MomentDetails> {
-  const date = momentFields.shape.date.refine(
+  const date = notTooLongAgo(momentFields.shape.date).refine(
     (text) => text <= dayToText(today) || text === savedDate,
     "That is still to come. Choose an earlier day or year.",
   );

@@ -1,3 +1,4 @@
+import type { FarewellReason } from "./archives";
 import type { Closing } from "./closings";
 import type { KindCount } from "./contacts";
 import { type DateText, dayToText } from "./days";
@@ -117,11 +118,10 @@ export function withClosing(
   }));
 }
 
-const GROUPS: Record<string, (item: KeptItem) => boolean> = {
+const SETTLED: Record<string, (item: KeptItem) => boolean> = {
   "What was said": (item) => item.kind === "words" && stateOf(item) === "done",
   "What was shared": (item) => item.kind === "experiences" && stateOf(item) === "done",
   "What was let go": (item) => stateOf(item) === "letGo",
-  "Still with you": wasLeftOpen,
 };
 
 export interface SnapshotGroup {
@@ -130,9 +130,10 @@ export interface SnapshotGroup {
 }
 
 /** The snapshot as the keepsake tells it. An empty group is left out. */
-export function groupSnapshot(snapshot: TrackerSnapshot): SnapshotGroup[] {
+export function groupSnapshot(snapshot: TrackerSnapshot, reason?: FarewellReason): SnapshotGroup[] {
   const all = keptItems(snapshot);
-  return Object.entries(GROUPS)
+  const unfinished = reason === "had-to-leave" ? "Left unfinished" : "Still with you";
+  return Object.entries({ ...SETTLED, [unfinished]: wasLeftOpen })
     .map(([heading, belongs]) => ({ heading, items: all.filter(belongs) }))
     .filter(({ items }) => items.length > 0);
 }

@@ -50,6 +50,8 @@ export interface Archive extends ListedArchive, ArchiveWords {
   pendingWords: ArchiveWords | null;
 }
 
+export type Writing = ArchiveWords & Pick<Archive, "isCovered" | "draftChoices" | "finishedAt">;
+
 export interface ArchiveNoteDetails {
   date: DateText;
   text: string;
@@ -72,16 +74,14 @@ export const archiveNoteSchema = z.object({
   text: longText(ARCHIVE_NOTE_LIMIT).refine((text) => text !== "", "Write a few words first."),
 });
 
-export type WordFaults = Partial<Record<keyof ArchiveWords, string | undefined>>;
-
-export function faultsIn(words: ArchiveWords): WordFaults {
-  const issues = archiveWordsSchema.safeParse(words).error?.issues ?? [];
-  return Object.fromEntries(issues.map(({ path, message }) => [String(path[0]), message]));
+/** Why this text could not be saved in a finished archive, if it could not. */
+export function faultIn(part: keyof ArchiveWords, text: string): string | undefined {
+  return archiveWordsSchema.shape[part].safeParse(text).error?.issues[0]?.message;
 }
 
-export function stepWithFault({ title, personName, letter }: WordFaults): DraftStep | null {
-  if (title || personName) return "title";
-  return letter ? "letter" : null;
+export function stepWithFault({ title, personName, letter }: ArchiveWords): DraftStep | null {
+  if (faultIn("title", title) || faultIn("personName", personName)) return "title";
+  return faultIn("letter", letter) ? "letter" : null;
 }
 
 function wordsOf({ title, personName, reason, letter }: ArchiveWords): ArchiveWords {
@@ -96,11 +96,21 @@ export function latestWords(archive: Archive): ArchiveWords {
 /** Where the editor opens: on a fault, else on what a waiting edit changed, else on the letter. */
 export function stepOfEdit(archive: Archive): DraftStep {
   const changed = archive.pendingWords?.letter === archive.letter ? "title" : "letter";
-  return stepWithFault(faultsIn(latestWords(archive))) ?? changed;
+  return stepWithFault(latestWords(archive)) ?? changed;
 }
 
 export function areSameWords(a: ArchiveWords, b: ArchiveWords): boolean {
-  return JSON.stringify(wordsOf(a)) === JSON.stringify(wordsOf(b));
+  return (
+    a.title === b.title &&
+    a.personName === b.personName &&
+    a.reason === b.reason &&
+    a.letter === b.letter
+  );
+}
+
+/** True where the text stands on a line of its own, not merely within a sentence. */
+export function hasParagraph(letter: string, text: string): boolean {
+  return `\n${letter}\n`.includes(`\n${text}\n`);
 }
 
 /** Puts paragraphs into a letter at the cursor, which then stands after them. */

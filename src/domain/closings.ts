@@ -11,8 +11,9 @@ export interface Closing {
   on: DateText;
 }
 
-export const closingsFor: Record<TrackerKind, ClosingKind[]> = {
-  words: ["said", "done", "let-go"],
+/** The two that an open item offers at once. Its own page has all three. */
+export const likelyClosings: Record<TrackerKind, ClosingKind[]> = {
+  words: ["said", "let-go"],
   experiences: ["done", "let-go"],
 };
 

@@ -28,9 +28,13 @@ export function dedicationOf({ reason, personName }: ArchiveWords): string {
   return personName.trim() === "" ? alone : `${toSomeone} ${personName}`;
 }
 
-/** Someone who had to leave owes the other no "Dear". */
-export function letterOpening(reason: FarewellReason): string {
-  return reason === "had-to-leave" ? "To them, or to yourself…" : "Dear…";
+type Placeholders = Record<"title" | "letter" | "note", string>;
+
+/** Someone who had to leave owes the other no "Dear", and no news. */
+export function placeholdersFor(reason: FarewellReason): Placeholders {
+  return reason === "had-to-leave"
+    ? { title: "The year I left", letter: "To them, or to yourself…", note: "How you are today" }
+    : { title: "The garden years", letter: "Dear…", note: "What you would tell them today" };
 }
 
 export const letterPrompts: Record<FarewellReason, string[]> = {

@@ -1,12 +1,14 @@
 import { z } from "zod";
 import { formatBirthday, hasYear, isBirthday, nextBirthday } from "./birthdays";
-import { type Day, yearOf } from "./days";
+import { type Day, isDateText, yearOf } from "./days";
 import { readWholeNumber, requiredLine } from "./text";
 import { counted } from "./wording";
 
 const LABEL_LIMIT = 80;
 // A farewell can be written before the move that it is for.
 const YEARS_AHEAD = 10;
+// Persian and Islamic years lie below this, and would be sorted centuries away.
+const FIRST_YEAR = 1500;
 
 export interface KeyDate {
   label: string;
@@ -34,9 +36,17 @@ export const keyDateFields = z.object({
   isRemembered: z.boolean().optional(),
 });
 
+/** For a date that is entered now. */
+export function notTooLongAgo(date: z.ZodType<string, string>): z.ZodType<string, string> {
+  return date.refine(
+    (text) => (yearIn(text) ?? FIRST_YEAR) >= FIRST_YEAR,
+    "That is too long ago. Enter the Gregorian year, such as 1978.",
+  );
+}
+
 export function keyDateSchema(today: Day): z.ZodType<KeyDate, KeyDate> {
   const lastYear = yearOf(today) + YEARS_AHEAD;
-  const date = keyDateFields.shape.date.refine(
+  const date = notTooLongAgo(keyDateFields.shape.date).refine(
     (text) => (yearIn(text) ?? 0) <= lastYear,
     `That is too far ahead. Choose a year up to ${lastYear}.`,
   );
@@ -47,7 +57,20 @@ export function keyDateSchema(today: Day): z.ZodType<KeyDate, KeyDate> {
     );
 }
 
-export function isYearOnly(date: string): boolean {
+export type Precision = "date" | "year" | "yearless";
+
+export function precisionOf(date: string): Precision {
+  if (isYearOnly(date)) return "year";
+  return hasYear(date) ? "date" : "yearless";
+}
+
+/** The part of a full date that is wanted. Anything less than a full date gives null. */
+export function narrowedTo(precision: Precision, date: string): string | null {
+  if (!isDateText(date)) return null;
+  return { date, year: date.slice(0, 4), yearless: `--${date.slice(5)}` }[precision];
+}
+
+function isYearOnly(date: string): boolean {
   return /^\d{4}$/.test(date);
 }
 

@@ -1,24 +1,27 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { useNavigation } from "expo-router";
 import { useEffect, useState } from "react";
+import { createStore, type StoreApi, useStore } from "zustand";
 import { closeWriter } from "@/actions/archives/closeWriter";
 import { saveArchiveWords } from "@/actions/archives/saveArchiveWords";
 import { type Archive, type ArchiveWords, type DraftStep, latestWords } from "@/domain/archives";
 import { showToast } from "@/state/toast";
 import { useAction } from "./useAction";
-import { useAutosave } from "./useAutosave";
+import { type Progress, useSaver } from "./useAutosave";
 import { useDiscardGuard } from "./useDiscardGuard";
 
 export interface ArchiveWriter {
-  words: ArchiveWords;
+  /** A store, so that a keystroke redraws only the parts that show what it changed. */
+  words: StoreApi<ArchiveWords>;
+  progress: StoreApi<Progress>;
   step: DraftStep;
-  isSaving: boolean;
   /** Why the latest change is not saved, if it is not. */
   failure: string | null;
   write: (changes: Partial<ArchiveWords>) => void;
   goTo: (step: DraftStep) => void;
   retry: () => Promise<unknown>;
   /** Runs work that a keystroke still on its way must not overwrite. */
-  afterSaving: <Result>(work: () => Promise<Result>) => Promise<Result>;
+  afterSaving: <Result>(work: (words: ArchiveWords) => Promise<Result>) => Promise<Result>;
   /** Leaves without asking about a change that is not saved. */
   leave: (navigate: () => void) => void;
 }
@@ -26,9 +29,11 @@ export interface ArchiveWriter {
 /** Holds an archive's words and saves them as they are typed, so that being killed loses none. */
 export function useArchiveWriter(archive: Archive, firstStep: DraftStep): ArchiveWriter {
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const close = useAction(closeWriter);
-  const { save, flush, status, failure } = useAutosave(saveArchiveWords);
-  const [words, setWords] = useState(() => latestWords(archive));
+  const { save, flush, progress } = useSaver(saveArchiveWords);
+  const failure = useStore(progress, (state) => state.failure);
+  const [words] = useState(() => createStore(() => latestWords(archive)));
   const [step, setStep] = useState(firstStep);
   const leave = useDiscardGuard(failure !== null);
 
@@ -45,21 +50,23 @@ export function useArchiveWriter(archive: Archive, firstStep: DraftStep): Archiv
     return navigation.addListener("beforeRemove", () => void saveAndClose());
   }, [navigation, flush, close, archive.id, failure]);
 
-  function change(nextWords: ArchiveWords, nextStep: DraftStep): void {
-    setWords(nextWords);
-    setStep(nextStep);
-    save(archive.id, nextWords, nextStep);
-  }
-
   return {
     words,
+    progress,
     step,
-    isSaving: status === "saving",
     failure,
-    write: (changes) => change({ ...words, ...changes }, step),
-    goTo: (nextStep) => change(words, nextStep),
+    write(changes) {
+      words.setState(changes);
+      save(archive.id, words.getState(), step);
+      // A reason can cover the archive, which the screen has to read.
+      if (changes.reason) void flush().then(() => queryClient.invalidateQueries());
+    },
+    goTo(nextStep) {
+      setStep(nextStep);
+      save(archive.id, words.getState(), nextStep);
+    },
     retry: flush,
-    afterSaving: (work) => flush().then(work),
+    afterSaving: (work) => flush().then(() => work(words.getState())),
     leave,
   };
 }

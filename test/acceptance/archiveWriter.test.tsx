@@ -87,6 +87,17 @@ describe("the letter", () => {
     expect(screen.getByRole("alert", { name: /It is 10 over/ })).toBeVisible();
   });
 
+  test("redraws neither the page nor its prompt at a keystroke", async () => {
+    const drawn = () =>
+      ["Your letter", "If the words won’t come"].map((text) => screen.getByText(text).props);
+    const [title, prompt] = drawn();
+
+    await type("Letter", "x".repeat(10_000));
+
+    expect(drawn()[0]).toBe(title);
+    expect(drawn()[1]).toBe(prompt);
+  });
+
   test("says when it could not be saved", async () => {
     fillDisk(services);
 
@@ -158,7 +169,7 @@ describe("the key dates", () => {
   test("take one with only a year", async () => {
     await tap("Add a date");
     await type("What happened", "Married");
-    await tap("I only know the year", "checkbox");
+    await tap("Year only", "radio");
     await type("Year", "1978");
 
     await tap("Save");

@@ -95,6 +95,7 @@ describe("a moment", () => {
     [{ text: " " }, "Write what you remember."],
     [{ date: "94" }, "a year with four digits"],
     [{ date: "2027-02-30" }, "Choose a date"],
+    [{ date: "۱۳۷۳" }, "Enter the Gregorian year"],
     [{ date: "2028" }, "still to come"],
     [{ date: "2027-03-11" }, "still to come"],
   ])("with %j is refused", async (fault, message) => {

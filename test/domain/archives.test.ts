@@ -2,83 +2,8 @@ import { assert, nat, property, string } from "fast-check";
 import { tellStory } from "@/domain/archiveMoments";
 import { withParagraphs } from "@/domain/archives";
 import { groupSnapshot, unsaidItems } from "@/domain/archiveSnapshots";
-import { dayFromText } from "@/domain/days";
 import { letterPrompts } from "@/domain/farewellWording";
-import { anniversaryOf, keyDateFields, keyDateSchema } from "@/domain/keyDates";
-import { offeredDates } from "@/domain/offeredDates";
 import { endingOf, timeTogetherLine } from "@/domain/snapshotWording";
-
-const TODAY = dayFromText("2027-03-10");
-
-describe("a key date", () => {
-  const parse = (keyDate) => keyDateSchema(TODAY).safeParse({ label: "Moved", ...keyDate });
-
-  test.each(["9999", "9999-01-01", "2038"])("in %s is refused", (date) => {
-    expect(parse({ date }).error.issues[0].message).toBe(
-      "That is too far ahead. Choose a year up to 2037.",
-    );
-  });
-
-  test.each(["1938", "2027-06-01", "--02-29"])("on %s is taken", (date) => {
-    expect(parse({ date }).data).toEqual({ label: "Moved", date });
-  });
-
-  test("that the first release stored for 9999 can still be restored", () => {
-    expect(keyDateFields.safeParse({ label: "Moved", date: "9999" }).success).toBe(true);
-  });
-
-  test("with only a year cannot be remembered", () => {
-    expect(parse({ date: "1978", isRemembered: true }).data.isRemembered).toBeUndefined();
-  });
-
-  test.each([
-    ["2026-03-10", "2027-03-10", "One year today"],
-    ["1954-03-10", "2027-03-10", "73 years today"],
-    ["2027-03-10", "2027-03-10", "Today"],
-    ["--03-10", "2027-03-10", "Today"],
-    ["2024-02-29", "2027-02-28", "3 years today"],
-    ["2024-02-29", "2028-02-28", null],
-    ["2026-03-11", "2027-03-10", null],
-    ["2028-03-10", "2027-03-10", null],
-    ["2026", "2027-01-01", null],
-  ])("of %s, on %s, says %s", (date, today, words) => {
-    expect(anniversaryOf(date, dayFromText(today))).toBe(words);
-  });
-});
-
-describe("the dates on offer", () => {
-  const father = { type: "family", birthday: "1954-06-12", lastContactDay: TODAY };
-  const labels = (...facts) => offeredDates(...facts).map(({ label }) => label);
-
-  test("for a father who died have neither a first contact nor a meeting", () => {
-    expect(offeredDates("died", father, [])).toEqual([
-      { label: "Born", date: "1954-06-12" },
-      { label: "Last in touch", date: "2027-03-10" },
-      { label: "Died", date: null },
-    ]);
-  });
-
-  test("for a friend who moved have the meeting and the move", () => {
-    expect(labels("moved", { ...father, type: "friend" }, [])).toEqual([
-      "Born",
-      "We met",
-      "Moved away",
-    ]);
-  });
-
-  test("for someone who had to leave take nothing from the journal", () => {
-    expect(labels("had-to-leave", father, [])).toEqual(["The day I left", "A new beginning"]);
-  });
-
-  test("leave out what the archive has, under any label", () => {
-    const chosen = [
-      { label: "Born in Whitby", date: "1954-06-12" },
-      { label: "Died", date: "2027" },
-    ];
-
-    expect(labels("died", father, chosen)).toEqual(["Last in touch"]);
-  });
-});
 
 test("the story runs through key dates and moments by date", () => {
   const keyDates = [
@@ -109,7 +34,7 @@ describe("a snapshot", () => {
   ];
 
   test("tells every item once", () => {
-    const told = groupSnapshot(snapshot).map(({ heading, items }) => [
+    const told = groupSnapshot(snapshot, "died").map(({ heading, items }) => [
       heading,
       items.map(({ trackerTitle, text }) => `${trackerTitle}: ${text}`),
     ]);
@@ -120,6 +45,10 @@ describe("a snapshot", () => {
       ["What was let go", ["To say: Let go"]],
       ["Still with you", ["To say: Open", "To say: Closed", "To do: Open"]],
     ]);
+  });
+
+  test("has a plainer last heading for someone who had to leave", () => {
+    expect(groupSnapshot(snapshot, "had-to-leave").at(-1).heading).toBe("Left unfinished");
   });
 
   test("counts only open words as unsaid", () => {

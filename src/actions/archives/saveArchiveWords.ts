@@ -1,4 +1,4 @@
-import { findArchive, isArchiveBegun, updateArchive } from "@/db/archives";
+import { findWriting, isArchiveBegun, updateArchive } from "@/db/archives";
 import { isCoveredFor } from "@/domain/archiveDefaults";
 import { type ArchiveWords, areSameWords, type DraftStep } from "@/domain/archives";
 import { existing } from "@/domain/failures";
@@ -24,14 +24,14 @@ export async function saveArchiveWords(
   const save = isBegun ? commitQuietly : commit;
   await save(services, async (change) => {
     const { tx } = change;
-    const archive = existing(await findArchive(tx, archiveId), "archive");
+    const archive = existing(await findWriting(tx, archiveId), "archive");
+    const isCovered = isCoveredFor(archive, words.reason);
     if (archive.finishedAt !== null) {
       const pendingWords = areSameWords(words, archive) ? null : words;
-      return updateArchive(tx, archiveId, { pendingWords });
+      return updateArchive(tx, archiveId, { pendingWords, isCovered });
     }
-    const isCovered = isCoveredFor(archive, words.reason);
     await updateArchive(tx, archiveId, { ...words, draftStep, isCovered });
-    await beginDraft(change, archiveId);
+    if (!isBegun) await beginDraft(change, archiveId);
   });
 }
 

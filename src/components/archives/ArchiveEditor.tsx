@@ -1,8 +1,8 @@
-import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
+import { useStore } from "zustand";
 import { applyArchiveEdit, discardArchiveEdit } from "@/actions/archives/archiveEdits";
 import { deleteArchive } from "@/actions/archives/deleteArchive";
-import { type Archive, areSameWords, faultsIn, stepOfEdit, stepWithFault } from "@/domain/archives";
+import { type Archive, areSameWords, stepOfEdit, stepWithFault } from "@/domain/archives";
 import { goBack, useCloseScreensOf } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
 import { useArchiveWriter } from "@/hooks/useArchiveWriter";
@@ -26,14 +26,12 @@ const PARTS = optionsOf({
 });
 
 export function ArchiveEditor({ archive }: { archive: Archive }): ReactNode {
-  const { part } = useLocalSearchParams<{ part?: string }>();
-  const askedFor = PARTS.find(({ value }) => value === part)?.value;
-  const writer = useArchiveWriter(archive, askedFor ?? stepOfEdit(archive));
+  const writer = useArchiveWriter(archive, stepOfEdit(archive));
   const apply = useAction(applyArchiveEdit);
   const discard = useAction(discardArchiveEdit);
   const remove = useAction(deleteArchive);
   const closeArchive = useCloseScreensOf(archive.id);
-  const faults = faultsIn(writer.words);
+  const isEdited = useStore(writer.words, (words) => !areSameWords(words, archive));
 
   const askAndDelete = useConfirmedDelete({
     noun: "archive",
@@ -49,12 +47,12 @@ export function ArchiveEditor({ archive }: { archive: Archive }): ReactNode {
   });
 
   async function finish(): Promise<void> {
-    const faultyStep = stepWithFault(faults);
+    const faultyStep = stepWithFault(writer.words.getState());
     if (faultyStep) {
       writer.goTo(faultyStep);
       return revealFirstError();
     }
-    const outcome = await writer.afterSaving(() => apply(archive.id, writer.words));
+    const outcome = await writer.afterSaving((words) => apply(archive.id, words));
     if (outcome.ok) writer.leave(goBack);
   }
 
@@ -66,15 +64,12 @@ export function ArchiveEditor({ archive }: { archive: Archive }): ReactNode {
       <WriterBody
         archive={archive}
         writer={writer}
-        faults={faults}
         header={
           <Segments label="Part" options={PARTS} value={writer.step} onChange={writer.goTo} />
         }
         footer={
           <Row gap="small" wrap>
-            {!areSameWords(writer.words, archive) && (
-              <Button label="Discard edit" emphasis="quiet" onPress={askAndDiscard} />
-            )}
+            {isEdited && <Button label="Discard edit" emphasis="quiet" onPress={askAndDiscard} />}
             <Button label="Done" grow onPress={finish} />
           </Row>
         }

@@ -3,7 +3,7 @@ import { Controller } from "react-hook-form";
 import { closeItem } from "@/actions/archives/closeItem";
 import type { Archive } from "@/domain/archives";
 import type { KeptItem } from "@/domain/archiveSnapshots";
-import { closingSchema, closingsFor } from "@/domain/closings";
+import { CLOSING_KINDS, closingSchema } from "@/domain/closings";
 import { dayToText } from "@/domain/days";
 import { closingLabel } from "@/domain/snapshotWording";
 import { goBack } from "@/hooks/navigation";
@@ -25,7 +25,7 @@ export function ClosingForm({ archive, item }: { archive: Archive; item: KeptIte
     initial: item.closing ?? { kind: "done", on: dayToText(today) },
     save: (closing) => close(archive.id, item.place, closing),
   });
-  const options = closingsFor[item.kind].map((value) => ({
+  const options = CLOSING_KINDS.map((value) => ({
     value,
     label: closingLabel(value, archive.reason),
   }));
@@ -35,7 +35,7 @@ export function ClosingForm({ archive, item }: { archive: Archive; item: KeptIte
   }
 
   return (
-    <Page overline="Still with you" title="How it ended">
+    <Page title="How it ended">
       <ScrollBody footer={<Button label="Save" onPress={form.submit} />}>
         <Quote words={item.text} source={item.trackerTitle} color="farewell" />
         <Controller

@@ -1,13 +1,7 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { finishArchive } from "@/actions/archives/finishArchive";
-import {
-  type Archive,
-  DRAFT_STEPS,
-  type DraftStep,
-  faultsIn,
-  stepWithFault,
-} from "@/domain/archives";
+import { type Archive, DRAFT_STEPS, type DraftStep, stepWithFault } from "@/domain/archives";
 import { useAndroidBack, useCloseScreen } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
 import { useArchiveWriter } from "@/hooks/useArchiveWriter";
@@ -56,8 +50,6 @@ export function DraftWriter({ archive }: { archive: Archive }): ReactNode {
 
   const index = DRAFT_STEPS.indexOf(writer.step);
   const [previous, next] = [DRAFT_STEPS[index - 1], DRAFT_STEPS[index + 1]];
-  const faults = faultsIn(writer.words);
-  const titleCanWait = !hasTriedToFinish && writer.words.title.trim() === "";
 
   const stepBack = (): void => (previous ? writer.goTo(previous) : close());
   useAndroidBack(stepBack);
@@ -65,12 +57,12 @@ export function DraftWriter({ archive }: { archive: Archive }): ReactNode {
   function goTo(step: DraftStep): void {
     if (step !== "review") return writer.goTo(step);
     setHasTriedToFinish(true);
-    writer.goTo(stepWithFault(faults) ?? step);
+    writer.goTo(stepWithFault(writer.words.getState()) ?? step);
     revealFirstError();
   }
 
   async function finish(): Promise<void> {
-    const outcome = await writer.afterSaving(() => complete(archive.id, writer.words));
+    const outcome = await writer.afterSaving((words) => complete(archive.id, words));
     if (outcome.ok) writer.leave(() => router.replace(`/archives/${archive.id}`));
   }
 
@@ -84,7 +76,7 @@ export function DraftWriter({ archive }: { archive: Archive }): ReactNode {
       <WriterBody
         archive={archive}
         writer={writer}
-        faults={titleCanWait ? { ...faults, title: undefined } : faults}
+        mayLackTitle={!hasTriedToFinish}
         header={
           <>
             <StepMarks reached={index + 1} total={DRAFT_STEPS.length} />

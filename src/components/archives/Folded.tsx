@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { TextButton } from "@/ui/Button";
 
 const SHOWN_PER_STEP = 50;
+const TOO_FEW_TO_FOLD = 3;
 
 interface Props<Item> {
   all: Item[];
@@ -12,12 +13,15 @@ interface Props<Item> {
 /** Draws the start of a long list, and more of it when asked. */
 export function Folded<Item>({ all, atFirst, children }: Props<Item>): ReactNode {
   const [limit, setLimit] = useState(atFirst);
-  const more = Math.min(all.length - limit, SHOWN_PER_STEP);
+  const upTo = (count: number): Item[] =>
+    all.length - count <= TOO_FEW_TO_FOLD ? all : all.slice(0, count);
+  const shown = upTo(limit);
+  const more = upTo(limit + SHOWN_PER_STEP).length - shown.length;
   return (
     <>
-      {children(all.slice(0, limit))}
+      {children(shown)}
       {more > 0 && (
-        <TextButton label={`Show ${more} more`} onPress={() => setLimit(limit + more)} />
+        <TextButton label={`Show ${more} more`} onPress={() => setLimit(limit + SHOWN_PER_STEP)} />
       )}
     </>
   );

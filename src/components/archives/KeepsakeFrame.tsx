@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Archive } from "@/domain/archives";
 import { dedicationOf } from "@/domain/farewellWording";
 import { useCloseScreen } from "@/hooks/navigation";
 import { space, touchSize } from "@/theme/metrics";
-import { themedStyles } from "@/theme/themed";
+import { EdgeFade } from "@/ui/EdgeFade";
 import { IconButton } from "@/ui/IconButton";
 import { Column, Row } from "@/ui/Layout";
 import { Backdrop } from "@/ui/Screen";
@@ -14,7 +14,7 @@ import { Text } from "@/ui/Text";
 import { ArchiveCover } from "./ArchiveCover";
 
 const COVER_HEIGHT = 244;
-const BAR_HEIGHT = touchSize + 2 * space.gap;
+const BAR_HEIGHT = touchSize + space.gap + space.small;
 
 interface Props {
   archive: Archive;
@@ -23,9 +23,9 @@ interface Props {
 
 /** A page that opens on the archive's cover. Once that has scrolled away, a title bar takes over. */
 export function KeepsakeFrame({ archive, children }: Props): ReactNode {
-  const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const [isPastCover, setIsPastCover] = useState(false);
+  const [height, setHeight] = useState(0);
   const close = useCloseScreen();
   const look = isPastCover ? "card" : "raised";
   return (
@@ -35,6 +35,7 @@ export function KeepsakeFrame({ archive, children }: Props): ReactNode {
         testID="keepsake"
         style={{ marginTop: top }}
         contentContainerStyle={{ paddingBottom: bottom }}
+        onLayout={({ nativeEvent }) => setHeight(top + nativeEvent.layout.height)}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) =>
           setIsPastCover(nativeEvent.contentOffset.y > COVER_HEIGHT - BAR_HEIGHT)
@@ -51,10 +52,10 @@ export function KeepsakeFrame({ archive, children }: Props): ReactNode {
           {children}
         </Column>
       </ScrollView>
-      <Row
-        testID="keepsake-bar"
-        style={[styles.bar, { paddingTop: top + space.gap }, isPastCover && styles.solid]}
-      >
+      {isPastCover && (
+        <EdgeFade edge="top" covers={top + BAR_HEIGHT} fades={space.gap} screenHeight={height} />
+      )}
+      <Row style={[styles.bar, { paddingTop: top + space.gap }, isPastCover && styles.solid]}>
         <IconButton icon="chevron-back" label="Back" look={look} onPress={close} />
         {isPastCover && (
           <Column aria-hidden gap="none" grow>
@@ -77,7 +78,7 @@ export function KeepsakeFrame({ archive, children }: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   cover: { height: COVER_HEIGHT },
   content: { padding: space.screen },
   bar: {
@@ -86,13 +87,8 @@ const useStyles = themedStyles((colors) => ({
     right: 0,
     justifyContent: "space-between",
     paddingHorizontal: space.screen,
-    paddingBottom: space.gap,
+    paddingBottom: space.small,
     pointerEvents: "box-none",
   },
-  solid: {
-    backgroundColor: colors.base,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.line,
-    pointerEvents: "auto",
-  },
-}));
+  solid: { pointerEvents: "auto" },
+});

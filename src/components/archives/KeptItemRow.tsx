@@ -1,10 +1,10 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { closeItem } from "@/actions/archives/closeItem";
-import type { Archive } from "@/domain/archives";
+import type { FarewellReason } from "@/domain/archives";
 import { type KeptItem, wasLeftOpen } from "@/domain/archiveSnapshots";
-import { type ClosingKind, closingsFor } from "@/domain/closings";
+import { type ClosingKind, likelyClosings } from "@/domain/closings";
 import { dayToText } from "@/domain/days";
 import { closingLabel, endingOf } from "@/domain/snapshotWording";
 import { useAction } from "@/hooks/useAction";
@@ -18,62 +18,64 @@ import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 
 interface Props {
-  archive: Archive;
+  archiveId: string;
+  reason: FarewellReason;
   item: KeptItem;
 }
 
-export function KeptItemRow({ archive, item }: Props): ReactNode {
+// Nothing else of an item can change.
+const looksTheSame = (a: Props, b: Props): boolean =>
+  a.reason === b.reason && a.item.closing === b.item.closing;
+
+export const KeptItemRow = memo(function KeptItemRow(props: Props): ReactNode {
+  const { archiveId, reason, item } = props;
   const { text, privateNote, closing, place } = item;
-  const ending = endingOf(item, archive.reason);
+  const ending = endingOf(item, reason);
   const words = (
-    <Column gap="none">
-      <Text variant="letter">{text}</Text>
+    <Column gap="none" grow>
+      <Text>{text}</Text>
       {privateNote ? <Text color="secondary">{privateNote}</Text> : null}
       {ending !== "" && <Text variant="caption">{ending}</Text>}
     </Column>
   );
 
-  if (!closing) {
-    return (
-      <Column gap="small" style={styles.row}>
-        {words}
-        {wasLeftOpen(item) && <ClosingOffers archive={archive} item={item} />}
-      </Column>
-    );
-  }
+  if (!wasLeftOpen(item)) return <Row style={styles.row}>{words}</Row>;
   return (
-    <Touchable
-      accessibilityHint="Changes how it ended, or opens it again"
-      onPress={() =>
-        router.navigate(
-          `/archives/${archive.id}/closing?tracker=${place.tracker}&item=${place.item}`,
-        )
-      }
-    >
-      <Row style={styles.row}>
-        <Column grow>{words}</Column>
-        <Icon name="chevron-forward" size={18} color="caption" />
-      </Row>
-    </Touchable>
+    <>
+      <Touchable
+        accessibilityHint="Sets how and when it ended"
+        onPress={() =>
+          router.navigate(
+            `/archives/${archiveId}/closing?tracker=${place.tracker}&item=${place.item}`,
+          )
+        }
+      >
+        <Row style={styles.row}>
+          {words}
+          <Icon name="chevron-forward" size={18} color="caption" />
+        </Row>
+      </Touchable>
+      {!closing && <ClosingOffers {...props} />}
+    </>
   );
-}
+}, looksTheSame);
 
-function ClosingOffers({ archive: { id, reason }, item }: Props): ReactNode {
+function ClosingOffers({ archiveId, reason, item }: Props): ReactNode {
   const today = useToday();
   const close = useAction(closeItem);
 
   async function closeAs(kind: ClosingKind): Promise<void> {
     const closing = { kind, on: dayToText(today) };
-    if (!(await close(id, item.place, closing)).ok) return;
-    showToast("Kept with today’s date.", {
+    if (!(await close(archiveId, item.place, closing)).ok) return;
+    showToast("Closed with today’s date.", {
       label: "Undo",
-      onPress: () => close(id, item.place, null),
+      onPress: () => close(archiveId, item.place, null),
     });
   }
 
   return (
-    <Row gap="small" wrap>
-      {closingsFor[item.kind].map((kind) => (
+    <Row gap="small" wrap style={styles.offers}>
+      {likelyClosings[item.kind].map((kind) => (
         <ChoicePill
           key={kind}
           label={closingLabel(kind, reason)}
@@ -87,4 +89,5 @@ function ClosingOffers({ archive: { id, reason }, item }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.gap },
+  offers: { marginTop: -space.tiny, paddingBottom: space.gap },
 });

@@ -12,8 +12,12 @@ import { KeptItemRow } from "./KeptItemRow";
 const SHOWN_AT_FIRST = 12;
 
 /** The snapshot of a person's trackers: every item, under its tracker's title. */
-export function KeptTrackers({ archive }: { archive: Archive }): ReactNode {
-  return groupSnapshot(archive.trackerSnapshot).map(({ heading, items }) => (
+export function KeptTrackers({
+  archive: { id, reason, trackerSnapshot },
+}: {
+  archive: Archive;
+}): ReactNode {
+  return groupSnapshot(trackerSnapshot, reason).map(({ heading, items }) => (
     <Section key={heading} title={heading}>
       <Folded all={items} atFirst={SHOWN_AT_FIRST}>
         {(shown) => (
@@ -21,11 +25,11 @@ export function KeptTrackers({ archive }: { archive: Archive }): ReactNode {
             {shown.map((item, index) => (
               <View key={index}>
                 {item.place.tracker !== shown[index - 1]?.place.tracker && (
-                  <Text variant="chip" color="caption" style={styles.trackerTitle}>
+                  <Text variant="link" color="secondary" style={styles.trackerTitle}>
                     {item.trackerTitle}
                   </Text>
                 )}
-                <KeptItemRow archive={archive} item={item} />
+                <KeptItemRow archiveId={id} reason={reason} item={item} />
               </View>
             ))}
           </RowCard>

@@ -6,7 +6,6 @@ import { useAllowNotifications, useNotificationPermission } from "@/hooks/remind
 import { RowCard } from "@/ui/Card";
 import { FormText } from "@/ui/FormText";
 import { SwitchRow } from "@/ui/SwitchRow";
-import { YearOptionalField } from "../common/YearOptionalField";
 import { DayOrYearField } from "./DayOrYearField";
 
 interface Props {
@@ -18,20 +17,17 @@ export function KeyDateFields({ control }: Props): ReactNode {
   const { value, onChange } = field;
   // A year is not wrong while it is still being typed.
   const error = formState.isSubmitted ? fieldState.error?.message : undefined;
-  const hasDay = isBirthday(value);
   return (
     <>
       <FormText control={control} name="label" label="What happened" placeholder="The day we met" />
-      <DayOrYearField value={value} error={error} onChange={onChange}>
-        <YearOptionalField
-          label="Date"
-          allowsFuture
-          value={hasDay ? value : null}
-          error={error}
-          onChange={(date) => onChange(date ?? "")}
-        />
-      </DayOrYearField>
-      {hasDay && <RememberSwitch control={control} />}
+      <DayOrYearField
+        ways={["date", "year", "yearless"]}
+        allowsFuture
+        value={value}
+        error={error}
+        onChange={onChange}
+      />
+      {isBirthday(value) && <RememberSwitch control={control} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { dayFromText } from "@/domain/days";
 import { formatFullDate } from "@/domain/wording";
 import { useArchiveNotes } from "@/hooks/archives";
@@ -11,7 +11,11 @@ import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 import { Loaded } from "../common/Loaded";
 
-export function LaterNotes({ archiveId }: { archiveId: string }): ReactNode {
+export const LaterNotes = memo(function LaterNotes({
+  archiveId,
+}: {
+  archiveId: string;
+}): ReactNode {
   return (
     <>
       <Loaded query={useArchiveNotes(archiveId)}>
@@ -44,4 +48,4 @@ export function LaterNotes({ archiveId }: { archiveId: string }): ReactNode {
       />
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { space } from "@/theme/metrics";
 import { TextButton } from "@/ui/Button";
@@ -9,7 +9,7 @@ import { Text } from "@/ui/Text";
 const FOLDED_LINES = 8;
 const FOLDS_ABOVE_CHARACTERS = 450;
 
-export function LetterCard({ letter }: { letter: string }): ReactNode {
+export const LetterCard = memo(function LetterCard({ letter }: { letter: string }): ReactNode {
   const [isUnfolded, setIsUnfolded] = useState(false);
   const isFolded = !isUnfolded && letter.length > FOLDS_ABOVE_CHARACTERS;
   return (
@@ -28,7 +28,7 @@ export function LetterCard({ letter }: { letter: string }): ReactNode {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   folded: { gap: 0, paddingBottom: space.tiny },

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { removeMoment } from "@/actions/archives/archiveMoments";
 import { type ArchiveMoment, type MomentDetails, momentSchema } from "@/domain/archiveMoments";
-import { isDateText } from "@/domain/days";
 import { goBack } from "@/hooks/navigation";
 import { type Outcome, useAction } from "@/hooks/useAction";
 import { useEditorForm } from "@/hooks/useEditorForm";
@@ -10,7 +9,6 @@ import { useToday } from "@/state/now";
 import { Button } from "@/ui/Button";
 import { FormText } from "@/ui/FormText";
 import { ScrollBody } from "@/ui/ScrollBody";
-import { DateTextField } from "../common/DateTextField";
 import { DeleteButton } from "../common/DeleteButton";
 import { Page } from "../common/Page";
 import { DayOrYearField } from "./DayOrYearField";
@@ -41,14 +39,7 @@ export function MomentForm({ saved, save }: Props): ReactNode {
           placeholder="One small thing is enough"
           multiline
         />
-        <DayOrYearField value={value} error={error} onChange={onChange}>
-          <DateTextField
-            label="Date"
-            value={isDateText(value) ? value : null}
-            error={error}
-            onChange={onChange}
-          />
-        </DayOrYearField>
+        <DayOrYearField ways={["year", "date"]} value={value} error={error} onChange={onChange} />
         {saved && (
           <DeleteButton
             verb="Remove"

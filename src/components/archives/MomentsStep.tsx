@@ -1,8 +1,8 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { chooseMoment } from "@/actions/archives/archiveMoments";
 import type { ContactNote } from "@/domain/archiveDefaults";
-import { type ArchiveMoment, tellStory, whenOf } from "@/domain/archiveMoments";
+import { type MomentDetails, tellStory, whenOf } from "@/domain/archiveMoments";
 import { warmthLabels } from "@/domain/contacts";
 import { dayToText } from "@/domain/days";
 import { useAction } from "@/hooks/useAction";
@@ -45,15 +45,19 @@ export function MomentsStep({ archive: { id }, holdings, defaults }: ArchiveCont
           <Folded all={theirNotes} atFirst={SHOWN_AT_FIRST}>
             {(shown) => (
               <RowCard>
-                {shown.map((note) => (
-                  <OfferedNote
-                    key={note.id}
-                    archiveId={id}
-                    contact={note}
-                    copy={copies.get(note.id)}
-                    isDefault={defaults.notes.includes(note)}
-                  />
-                ))}
+                {shown.map((note) => {
+                  const copy = copies.get(note.id);
+                  return (
+                    <OfferedNote
+                      key={note.id}
+                      archiveId={id}
+                      contact={note}
+                      text={copy?.text ?? note.note}
+                      date={copy?.date ?? dayToText(note.day)}
+                      isChosen={copy !== undefined || defaults.notes.includes(note)}
+                    />
+                  );
+                })}
               </RowCard>
             )}
           </Folded>
@@ -65,33 +69,35 @@ export function MomentsStep({ archive: { id }, holdings, defaults }: ArchiveCont
 
 const LOSE_EDIT = {
   title: "Remove this moment?",
-  message: "What you changed in it here will go too. The contact keeps its own note.",
+  message:
+    "It differs from the contact’s note, and this version will go. The contact keeps its own.",
   confirmLabel: "Remove",
 };
 
-interface OfferProps {
+/** The text and date are those of the archive's copy, if it has one. */
+interface OfferProps extends MomentDetails {
   archiveId: string;
   contact: ContactNote;
-  copy: ArchiveMoment | undefined;
-  isDefault: boolean;
+  isChosen: boolean;
 }
 
-function OfferedNote({ archiveId, contact, copy, isDefault }: OfferProps): ReactNode {
+const OfferedNote = memo(function OfferedNote(props: OfferProps): ReactNode {
+  const { archiveId, contact, text, date, isChosen } = props;
   const { device } = useServices();
   const choose = useAction(chooseMoment);
-  const moment = copy ?? { date: dayToText(contact.day), kind: contact.kind, text: contact.note };
 
-  async function change(isChosen: boolean): Promise<void> {
-    if (moment.text !== contact.note && !(await device.confirm(LOSE_EDIT))) return;
-    await choose(archiveId, contact.id, isChosen);
+  async function change(isWanted: boolean): Promise<void> {
+    const differs = text !== contact.note || date !== dayToText(contact.day);
+    if (differs && !(await device.confirm(LOSE_EDIT))) return;
+    await choose(archiveId, contact.id, isWanted);
   }
 
   return (
     <TickRow
-      words={moment.text}
-      source={`${whenOf(moment)} · ${warmthLabels[contact.warmth]}`}
-      isChosen={copy !== undefined || isDefault}
+      words={text}
+      source={`${whenOf({ date, kind: contact.kind })} · ${warmthLabels[contact.warmth]}`}
+      isChosen={isChosen}
       onChange={change}
     />
   );
-}
+});

@@ -4,11 +4,12 @@ import type { ArchiveNoteDetails } from "@/domain/archives";
 import { FormText } from "@/ui/FormText";
 import { DateTextField } from "../common/DateTextField";
 
-export function NoteFields({
-  control,
-}: {
+interface Props {
   control: Control<ArchiveNoteDetails, unknown, ArchiveNoteDetails>;
-}): ReactNode {
+  placeholder?: string;
+}
+
+export function NoteFields({ control, placeholder }: Props): ReactNode {
   return (
     <>
       <Controller
@@ -18,13 +19,7 @@ export function NoteFields({
           <DateTextField label="Date" value={field.value} onChange={field.onChange} />
         )}
       />
-      <FormText
-        control={control}
-        name="text"
-        label="Note"
-        placeholder="What you would tell them today"
-        multiline
-      />
+      <FormText control={control} name="text" label="Note" placeholder={placeholder} multiline />
     </>
   );
 }

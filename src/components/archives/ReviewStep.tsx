@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import type { DraftStep } from "@/domain/archives";
 import { dedicationOf } from "@/domain/farewellWording";
+import { dotted } from "@/domain/itemWording";
 import { countCharacters, tidyText } from "@/domain/text";
 import { counted } from "@/domain/wording";
 import { Card, RowCard } from "@/ui/Card";
@@ -18,21 +19,20 @@ interface Props extends ArchiveContents {
 export function ReviewStep({ archive, holdings, defaults, goTo }: Props): ReactNode {
   return (
     <>
-      <Card>
-        <Text variant="overline">When you save</Text>
-        {archive.personId !== null && (
+      {archive.personId !== null && (
+        <Card>
+          <Text variant="overline">When you save</Text>
           <Text>
             Their stage becomes Farewell, and reminders about them stop. The archive keeps a copy of
-            their trackers and of your time together, as they are today.
+            their trackers as they are today.
           </Text>
-        )}
-        <Text>You can still change the title, letter, dates, moments and photos afterwards.</Text>
-      </Card>
+        </Card>
+      )}
       <RowCard>
         <LinkRow
           icon="leaf-outline"
           title={archive.title}
-          detail={dedicationOf(archive)}
+          detail={dotted(dedicationOf(archive), archive.isCovered ? "Kept covered" : null)}
           onPress={() => goTo("title")}
         />
         <LinkRow
@@ -60,6 +60,7 @@ export function ReviewStep({ archive, holdings, defaults, goTo }: Props): ReactN
           onPress={() => goTo("photos")}
         />
       </RowCard>
+      <Text variant="caption">Each of these can still be changed afterwards.</Text>
     </>
   );
 }

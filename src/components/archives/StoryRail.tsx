@@ -7,7 +7,7 @@ import { useToday } from "@/state/now";
 import { Rail } from "@/ui/Rail";
 import { Folded } from "./Folded";
 
-const SHOWN_AT_FIRST = 30;
+const SHOWN_AT_FIRST = 50;
 
 interface Props {
   archiveId: string;

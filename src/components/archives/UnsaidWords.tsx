@@ -1,6 +1,9 @@
 import { type ReactNode, useState } from "react";
+import { useStore } from "zustand";
+import { hasParagraph } from "@/domain/archives";
 import type { KeptItem } from "@/domain/archiveSnapshots";
 import { counted } from "@/domain/wording";
+import type { ArchiveWriter } from "@/hooks/useArchiveWriter";
 import { Button } from "@/ui/Button";
 import { RowCard } from "@/ui/Card";
 import { Icon, IconTile } from "@/ui/Icon";
@@ -12,11 +15,11 @@ const SHOWN_AT_FIRST = 12;
 
 interface Props {
   items: KeptItem[];
-  letter: string;
+  writer: ArchiveWriter;
   onBringIn: (paragraphs: string[]) => void;
 }
 
-export function UnsaidWords({ items, letter, onBringIn }: Props): ReactNode {
+export function UnsaidWords({ items, writer, onBringIn }: Props): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
 
   function bringIn(paragraphs: string[]): void {
@@ -36,25 +39,24 @@ export function UnsaidWords({ items, letter, onBringIn }: Props): ReactNode {
           onPress={() => setIsOpen(!isOpen)}
         />
       </RowCard>
-      {isOpen && <Chooser items={items} letter={letter} onBringIn={bringIn} />}
+      {isOpen && <Chooser items={items} writer={writer} onBringIn={bringIn} />}
     </>
   );
 }
 
-function Chooser({ items, letter, onBringIn }: Props): ReactNode {
+function Chooser({ items, writer, onBringIn }: Props): ReactNode {
   const [ticks, setTicks] = useState<Record<number, boolean>>({});
   const chosen = items.filter((_, index) => ticks[index]).map(({ text }) => text);
-  const lines = new Set(letter.split("\n"));
   return (
     <>
       <Folded all={items} atFirst={SHOWN_AT_FIRST}>
         {(shown) => (
           <RowCard>
-            {shown.map(({ text, trackerTitle }, index) => (
-              <TickRow
+            {shown.map((item, index) => (
+              <Offer
                 key={index}
-                words={text}
-                source={lines.has(text) ? "Already in the letter" : trackerTitle}
+                item={item}
+                writer={writer}
                 isChosen={ticks[index] ?? false}
                 onChange={(isChosen) => setTicks({ ...ticks, [index]: isChosen })}
               />
@@ -71,4 +73,16 @@ function Chooser({ items, letter, onBringIn }: Props): ReactNode {
       />
     </>
   );
+}
+
+interface OfferProps {
+  item: KeptItem;
+  writer: ArchiveWriter;
+  isChosen: boolean;
+  onChange: (isChosen: boolean) => void;
+}
+
+function Offer({ item: { text, trackerTitle }, writer, ...tick }: OfferProps): ReactNode {
+  const isIn = useStore(writer.words, ({ letter }) => hasParagraph(letter, text));
+  return <TickRow {...tick} words={text} source={isIn ? "Already in the letter" : trackerTitle} />;
 }

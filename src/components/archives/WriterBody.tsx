@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import type { Archive, WordFaults } from "@/domain/archives";
+import type { Archive } from "@/domain/archives";
 import type { ArchiveWriter } from "@/hooks/useArchiveWriter";
 import { Button } from "@/ui/Button";
 import { FieldError } from "@/ui/Field";
@@ -15,15 +15,22 @@ import { WithHoldings } from "./WithHoldings";
 interface Props {
   archive: Archive;
   writer: ArchiveWriter;
-  faults: WordFaults;
+  mayLackTitle?: boolean;
   header: ReactNode;
   footer: ReactNode;
 }
 
 /** The step that the writer is on, for a draft and for a finished archive alike. */
-export function WriterBody({ archive, writer, faults, header, footer }: Props): ReactNode {
+export function WriterBody({
+  archive,
+  writer,
+  mayLackTitle = false,
+  header,
+  footer,
+}: Props): ReactNode {
   const { step, failure } = writer;
-  const asTyped = { ...archive, ...writer.words };
+  // For the steps on which nothing is typed, so that a copy cannot fall behind.
+  const asTyped = { ...archive, ...writer.words.getState() };
   const notSaved = failure && (
     <>
       <FieldError message={failure} />
@@ -42,8 +49,10 @@ export function WriterBody({ archive, writer, faults, header, footer }: Props): 
       }
     >
       {header}
-      {step === "title" && <TitleStep archive={archive} writer={writer} faults={faults} />}
-      {step === "letter" && <LetterStep archive={archive} writer={writer} fault={faults.letter} />}
+      {step === "title" && (
+        <TitleStep archive={archive} writer={writer} mayLackTitle={mayLackTitle} />
+      )}
+      {step === "letter" && <LetterStep archive={archive} writer={writer} />}
       {step === "dates" && <KeyDatesStep archive={asTyped} />}
       {step === "moments" && (
         <WithHoldings archive={asTyped}>{(held) => <MomentsStep {...held} />}</WithHoldings>

@@ -6,15 +6,14 @@ import { KeepsakeFrame } from "@/components/archives/KeepsakeFrame";
 import { KeptTrackers } from "@/components/archives/KeptTrackers";
 import { LaterNotes } from "@/components/archives/LaterNotes";
 import { LetterCard } from "@/components/archives/LetterCard";
-import { StoryRail } from "@/components/archives/StoryRail";
+import { Story } from "@/components/archives/Story";
 import { WaitingEdit } from "@/components/archives/WaitingEdit";
 import { BackupOffer } from "@/components/backup/BackupOffer";
-import { Loaded, LoadedPage } from "@/components/common/Loaded";
+import { LoadedPage } from "@/components/common/Loaded";
 import { PhotoGrid } from "@/components/photos/PhotoGrid";
-import { tellStory } from "@/domain/archiveMoments";
 import type { Archive } from "@/domain/archives";
 import { timeTogetherLine } from "@/domain/snapshotWording";
-import { useArchive, useArchiveMoments } from "@/hooks/archives";
+import { useArchive } from "@/hooks/archives";
 import { useRouteId } from "@/hooks/navigation";
 import { useCanPlay, usePhotos } from "@/hooks/photos";
 import { Button, TextButton } from "@/ui/Button";
@@ -60,7 +59,7 @@ function Keepsake({ archive }: { archive: Archive }): ReactNode {
       {pendingWords && <WaitingEdit archiveId={id} />}
       {letter !== "" && <LetterCard letter={letter} />}
       <BackupOffer justFinishedAt={archive.finishedAt} />
-      <Story archive={archive} />
+      <Story archiveId={id} keyDates={archive.keyDates} />
       <KeptTrackers archive={archive} />
       {photos.length > 0 && (
         <Section title="Photos" count={photos.length} action={photos.length > 1 && putInOrder}>
@@ -81,26 +80,5 @@ function Keepsake({ archive }: { archive: Archive }): ReactNode {
         </Text>
       )}
     </KeepsakeFrame>
-  );
-}
-
-function Story({ archive: { id, keyDates } }: { archive: Archive }): ReactNode {
-  const add = (
-    <TextButton
-      label="Add"
-      spokenLabel="Add moments"
-      onPress={() => router.navigate(`/archives/${id}/write?part=moments`)}
-    />
-  );
-  return (
-    <Loaded query={useArchiveMoments(id)}>
-      {(moments) =>
-        keyDates.length + moments.length > 0 && (
-          <Section title="Key dates and moments" action={add}>
-            <StoryRail archiveId={id} story={tellStory(keyDates, moments)} />
-          </Section>
-        )
-      }
-    </Loaded>
   );
 }
