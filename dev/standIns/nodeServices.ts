@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { openDatabase } from "@/db/database";
+import { createDatabase } from "@/db/database";
 import { createErrorReporter } from "@/services/errorReporter";
 import type { Services } from "@/services/services";
 import { InputDatePicker } from "./InputDatePicker";
@@ -29,13 +29,19 @@ export async function createNodeServices(
   now: Date | string,
   bytes?: Uint8Array,
 ): Promise<NodeServices> {
-  const driver = await openMemoryDriver(bytes);
+  const services = standInsAround(await openMemoryDriver(bytes), now);
+  await services.db.open();
+  return services;
+}
+
+/** The same, with the database not yet opened. */
+export function standInsAround(driver: MemoryDriver, now: Date | string): NodeServices {
   const clock = createStoppedClock(now);
   const photos = createMemoryPhotoStore();
   const crashQueue = createMemoryCrashQueue();
   return {
     driver,
-    db: await openDatabase(driver, readMigrations()),
+    db: createDatabase(driver, readMigrations()),
     clock,
     newId: randomUUID,
     reminders: createMemoryScheduler(clock),

@@ -6,6 +6,8 @@ export interface MemoryDriver extends SqlDriver {
   exportBytes: () => Uint8Array;
   /** Puts other bytes in place of the file, or none. */
   replaceBytes: (bytes?: Uint8Array) => void;
+  /** Frees the file. No garbage collector does, and sql.js has room for about 4,000. */
+  discard: () => void;
 }
 
 /** Real SQLite in memory, for Node. */
@@ -28,6 +30,7 @@ export async function openMemoryDriver(bytes?: Uint8Array): Promise<MemoryDriver
     // Exporting closes the connection and opens a new one.
     close: async () => void database.export(),
     exportBytes: () => database.export(),
+    discard: () => database.close(),
     replaceBytes(others) {
       database.close();
       database = new Database(others);

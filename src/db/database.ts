@@ -32,15 +32,6 @@ export interface Database {
 // With SQLite's default of 2 MB, restoring a large journal rewrites its index pages over and over.
 const MAX_CACHE_KIB = 32_000;
 
-export async function openDatabase(
-  driver: SqlDriver,
-  migrations: readonly string[],
-): Promise<Database> {
-  const db = createDatabase(driver, migrations);
-  await db.open();
-  return db;
-}
-
 /** Touches no file, so the services exist even when the journal cannot be opened. */
 export function createDatabase(driver: SqlDriver, migrations: readonly string[]): Database {
   const tx = drizzle(

@@ -57,6 +57,7 @@ async function outcomeOf(action, failingStep) {
     journal: await dumpJournal(services),
     pending: new Set(services.reminders.pending()),
   };
+  services.driver.discard();
   return { steps, status, state: { records, afterLaunch } };
 }
 

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import { openDatabase } from "@/db/database";
+import { createDatabase } from "@/db/database";
 import { migrations } from "@/db/migrations";
 import { explainFailure } from "@/domain/failures";
 import { readMigrations } from "../../dev/standIns/readMigrations";
@@ -8,6 +8,12 @@ import { openMemoryDriver } from "../../dev/standIns/sqlJsDriver";
 const FIRST = `create table parent (id integer primary key, text);
   create table child (parent integer references parent on delete cascade);
   insert into parent values (1, ''); insert into child values (1);`;
+
+async function openDatabase(driver, migrations) {
+  const db = createDatabase(driver, migrations);
+  await db.open();
+  return db;
+}
 
 async function openFirstVersion() {
   const driver = await openMemoryDriver();
