@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { type ListLine, withoutEmphasis, withoutMarks } from "./listMarks";
+import { type ListLine, withoutEmphasis, withoutMarks, withoutUnspacedBullets } from "./listMarks";
 import { withoutNumbering } from "./listNumbers";
 import { countCharacters, tidyLine, tidyText } from "./text";
 import { countItems, ITEM_TEXT_LIMIT, type Tracker, TRACKER_ITEMS_LIMIT } from "./trackers";
@@ -13,7 +13,7 @@ function readLines(typed: string): ListLine[] {
     .split("\n")
     .map((text) => withoutMarks({ text, isDone: false }));
   // Marks are taken off twice, because a box can also follow a number: "1. [x] Call".
-  return withoutNumbering(lines)
+  return withoutNumbering(withoutUnspacedBullets(lines))
     .map(withoutMarks)
     .map(({ text, isDone }) => ({ text: tidyLine(withoutEmphasis(text.trim())), isDone }))
     .filter(({ text }) => SAYS_SOMETHING.test(text));

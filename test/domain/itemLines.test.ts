@@ -26,6 +26,18 @@ test.each([
   ["WhatsApp's padded bullets", "•\u2060  \u2060Thanks\n•\u2060  \u2060Sorry\n•\u2060  \u2060"],
   ["WhatsApp's padded numbers", " 1.\u2060 \u2060Thanks\n 2.\u2060 \u2060Sorry"],
   ["WhatsApp's stamps", "[08/01/2027, 10:15:02] Maya: - Thanks\n[1/8, 9:16\u202FPM] Maya: Sorry"],
+  ["WhatsApp's export", "08/01/2027, 10:15 - Maya: Thanks\n1/8/27, 9:16\u202FPM - Maya: Sorry"],
+  [
+    "Telegram's headers",
+    "Maya, [08.01.27 10:15]\nThanks\n\nMaya, [Jan 8, 2027 at 9:16:02 PM]:\nSorry",
+  ],
+  ["dashes typed with no space", "-Thanks\n-Sorry"],
+  ["stars typed with no space", "*Thanks\n*Sorry"],
+  ["boxes typed with no space", "[ ]Thanks\n-[ ] Sorry"],
+  ["typed arrows", "-> Thanks\n=> Sorry"],
+  ["stars and crosses", "★ Thanks\n✘ Sorry"],
+  ["a pointing hand with a skin tone", "👉🏽 Thanks\n👉🏽 Sorry"],
+  ["boxes that were attachments", "\uFFFC Thanks\n\uFFFC Sorry"],
   ["direction marks", "\u200F- Thanks\n- Sorry\n- \u200F"],
   ["Word's private bullets", "\uF0B7\tThanks\n\uF0A7\tSorry"],
   ["Word's first and second levels", "·\tThanks\no\tSorry"],
@@ -33,6 +45,9 @@ test.each([
   ["Word's bullets by way of mail", "·\u00A0\u00A0\u00A0 Thanks\no\u00A0\u00A0 Sorry"],
   ["numbers", "1. Thanks\n2. Sorry"],
   ["numbers from the middle of a list", "9)\tThanks\n\n10)\tSorry"],
+  ["numbers with no space", "1.Thanks\n2)Sorry"],
+  ["numbers before a dash or colon", "1 - Thanks\n2: Sorry"],
+  ["circled numbers", "① Thanks\n②Sorry"],
   ["letters", "a. Thanks\nb. Sorry"],
   ["bracketed capitals", "(A) Thanks\n(B) Sorry"],
   ["Cyrillic letters", "а) Thanks\nб) Sorry"],
@@ -52,6 +67,7 @@ test.each([
   "- [x]",
   "[X]",
   "[v]",
+  "(x)",
   "☑",
   "☑️",
   "☒",
@@ -89,6 +105,15 @@ test.each(["1.\tA\na.\tB\nb.\tC\n2.\tD", "1. A\n   1. B\n   2. C\n2. D", "1. A\n
 test.each([
   "24. December at Grandma's",
   "24. December at Grandma's\n31. December at ours",
+  "24. December at Grandma's\n25. December at ours",
+  "1-2 days in Rome\n2-3 days in Naples",
+  "9:30 breakfast\n10:15 the ferry",
+  "A.J. first\nB.B. King after",
+  "-ish is her favourite word",
+  "-5 degrees in Oslo\n-10 in Tromsø",
+  "*Really* listen\n*Never* interrupt",
+  "[x](https://example.org)",
+  "Dinner, [Jan 20 at 7:30]",
   "J. Smith's wedding\nA. Jones's party",
   "3.5 km along the shore\n3.6 km back",
   "-5 degrees and we still swam",
@@ -108,6 +133,13 @@ test("a date in a numbered list keeps its own number", () => {
     "Call",
     "24. December",
     "31. December",
+  ]);
+});
+
+test("Markdown's bold loses its stars inside a line too", () => {
+  expect(itemsIn("1. **Call** her\n2. **Write**: a **real** letter")).toEqual([
+    "Call her",
+    "Write: a real letter",
   ]);
 });
 
