@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { tellApart } from "@/domain/namesakes";
 import { ago } from "../support/builders";
 
@@ -35,6 +35,14 @@ test("two added on one day are numbered in the order of adding", () => {
   expect(labelsOf({ createdAt: new Date("2027-03-10T15:00") }, {})).toEqual(["Sam (2)", "Sam (1)"]);
 });
 
+test("the one colleague keeps that label beside two friends who need numbers", () => {
+  expect(labelsOf({}, { type: "colleague" }, {})).toEqual([
+    "Sam (1)",
+    "Sam (colleague)",
+    "Sam (2)",
+  ]);
+});
+
 describe("in any circle", () => {
   const circles = fc
     .array(
@@ -48,7 +56,9 @@ describe("in any circle", () => {
   const always = (check) => fc.assert(fc.property(circles, check), { seed: 1 });
 
   test("no two people share a label", () => {
-    always((people) => new Set(tellApart(people).values()).size === people.length);
+    always((people) => {
+      expect(new Set(tellApart(people).values()).size).toBe(people.length);
+    });
   });
 
   test("a label does not depend on the order of the list", () => {
