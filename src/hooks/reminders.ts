@@ -17,7 +17,7 @@ export function useNotificationPermission(): PermissionState | undefined {
     .data;
 }
 
-export function useAllowNotifications(): () => Promise<Outcome<void>> {
+export function useAllowNotifications(): () => Promise<Outcome<PermissionState>> {
   const allow = useAction(allowNotifications);
   return () => onSystemScreen(allow);
 }

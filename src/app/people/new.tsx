@@ -20,7 +20,7 @@ export default function NewPerson(): ReactNode {
             key={added.length}
             type={previous?.type ?? "friend"}
             reminderDays={previous?.reminderDays ?? defaultReminderDays}
-            focusesName={previous !== undefined}
+            isAnother={previous !== undefined}
             onAddAnother={(details) => setAdded([...added, details])}
           />
         </Page>

@@ -20,8 +20,14 @@ export function BirthdayOffer({ style }: Pick<ViewProps, "style">): ReactNode {
   if (!isUnanswered || !isOff) return null;
 
   async function accept(): Promise<void> {
-    if (permission === "askable") await allowNotifications();
-    if ((await save({ birthdayNotices: true })).ok) showToast("Birthday notices are on");
+    if (!(await save({ birthdayNotices: true })).ok) return;
+    const asked = permission === "askable" ? await allowNotifications() : null;
+    const isAllowed = (asked?.ok ? asked.value : permission) === "granted";
+    showToast(
+      isAllowed
+        ? "Birthday notices are on"
+        : "Birthday notices will come once you allow notifications",
+    );
   }
 
   return (
