@@ -2,12 +2,12 @@ import type { ReactNode } from "react";
 import { Loaded } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
 import { CatchUpList } from "@/components/people/CatchUpList";
-import { usePeople } from "@/hooks/people";
+import { usePersonEntries } from "@/hooks/people";
 
 export default function CatchUp(): ReactNode {
   return (
     <Page overline="People" title="Catch up">
-      <Loaded query={usePeople()}>{(people) => <CatchUpList people={people} />}</Loaded>
+      <Loaded query={usePersonEntries()}>{(people) => <CatchUpList people={people} />}</Loaded>
     </Page>
   );
 }

@@ -1,7 +1,6 @@
 import type { z } from "zod";
 import { type Day, pastDaySchema } from "./days";
-import type { ListedPerson } from "./peopleList";
-import { isDue } from "./reminders";
+import type { PersonEntry } from "./peopleList";
 import { formatShortDate } from "./wording";
 
 const PRESETS = new Map([
@@ -41,6 +40,6 @@ export function lastInTouchFault(
   return lastInTouchSchema(today, lastContactDay).safeParse(day).error?.issues[0]?.message;
 }
 
-export function belongsInCatchUp(person: ListedPerson, now: Date): boolean {
-  return person.rest === null && (person.lastContactDay === null || isDue(person.reminder, now));
+export function belongsInCatchUp({ rest, lastContactDay, isDue }: PersonEntry): boolean {
+  return rest === null && (lastContactDay === null || isDue);
 }

@@ -1,5 +1,6 @@
+import { tellApart } from "./namesakes";
 import type { Person, Stage } from "./people";
-import type { ReminderStatus } from "./reminders";
+import { isDue, type ReminderStatus } from "./reminders";
 import type { RestReason } from "./rest";
 import { compareNames } from "./text";
 
@@ -18,7 +19,27 @@ export interface ListedPerson extends Pick<PersonProfile, Identity | Standing> {
   hasDied: boolean;
 }
 
-export type StageFilter = Stage | "all";
+/**
+ * What a row shows. It holds no `Date`, so the query keeps the same object for as long as the row
+ * is unchanged, and the row is not drawn again.
+ */
+export interface PersonEntry extends Omit<ListedPerson, "createdAt" | "reminder"> {
+  /** Their name, told apart from a namesake's. */
+  label: string;
+  isDue: boolean;
+}
+
+/** Hand it everyone, so that namesakes are told apart. */
+export function entriesFor(people: readonly ListedPerson[], now: Date): PersonEntry[] {
+  const labels = tellApart(people);
+  return people.map(({ createdAt: _createdAt, reminder, ...person }) => ({
+    ...person,
+    label: labels.get(person.id) ?? person.name,
+    isDue: isDue(reminder, now),
+  }));
+}
+
+type StageFilter = Stage | "all";
 export type PeopleFilter = StageFilter | "due";
 export type PeopleOrder = "name" | "lastContact" | "score";
 
@@ -28,7 +49,7 @@ export const peopleOrderLabels: Record<PeopleOrder, string> = {
   score: "Score",
 };
 
-type Sortable = Pick<ListedPerson, "name" | Standing>;
+type Sortable = Pick<PersonEntry, "name" | "stage" | "score" | "lastContactDay" | "rest">;
 
 /** People at rest come last, and of those, the ones in farewell. */
 function tier({ rest }: Sortable): number {

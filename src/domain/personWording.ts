@@ -19,7 +19,10 @@ export function describeLastContact(lastContactDay: Day | null, today: Day): str
 }
 
 /** What a row says beside the stage. A list can be read over a shoulder, so it never says why. */
-export function rowStatus({ rest, hasDied, lastContactDay }: ListedPerson, today: Day): string[] {
+export function rowStatus(
+  { rest, hasDied, lastContactDay }: Pick<ListedPerson, "rest" | "hasDied" | "lastContactDay">,
+  today: Day,
+): string[] {
   if (rest === "farewell") return hasDied ? ["In memory"] : [];
   const lastContact = capitalized(sinceLastContact(lastContactDay, today) ?? NO_CONTACT);
   return rest === null ? [lastContact] : [lastContact, "Reminders paused"];

@@ -3,13 +3,25 @@ import { takeSpace } from "@/actions/people/takeSpace";
 import { countUnarchived, type Unarchived } from "@/db/archiveHoldings";
 import { findProfile, listPeople } from "@/db/people";
 import { dayOf } from "@/domain/days";
-import type { ListedPerson, PersonProfile } from "@/domain/peopleList";
+import {
+  entriesFor,
+  type ListedPerson,
+  type PersonEntry,
+  type PersonProfile,
+} from "@/domain/peopleList";
 import { showToast } from "@/state/toast";
 import { type Outcome, useAction } from "./useAction";
 import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
 
 export function usePeople(): JournalQuery<ListedPerson[]> {
   return useJournalQuery(["people"], listPeople);
+}
+
+/** The upkeep has it read again whenever a reminder falls due. */
+export function usePersonEntries(): JournalQuery<PersonEntry[]> {
+  return useJournalQuery(["person-entries"], async (tx, now) =>
+    entriesFor(await listPeople(tx), now),
+  );
 }
 
 export function usePerson(id: string): JournalQuery<PersonProfile> {

@@ -5,6 +5,7 @@ import { undoCatchUp } from "@/actions/people/undoCatchUp";
 import { snoozeReminder } from "@/actions/reminders/snoozeReminder";
 import { listPeople } from "@/db/people";
 import { belongsInCatchUp, lastInTouchPresets } from "@/domain/lastInTouch";
+import { entriesFor } from "@/domain/peopleList";
 import { aPerson, givenPerson, launch, profileOf, TODAY } from "../support/builders";
 import { countRows, createTestServices, select } from "../support/services";
 
@@ -66,7 +67,7 @@ describe("Catch up", () => {
 
     const people = await services.db.read(listPeople);
 
-    const asked = people.filter((person) => belongsInCatchUp(person, services.clock.now()));
+    const asked = entriesFor(people, services.clock.now()).filter(belongsInCatchUp);
     expect(asked.map(({ name }) => name).sort()).toEqual(["Due", "New"]);
   });
 

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Loaded } from "@/components/common/Loaded";
 import { PeopleList } from "@/components/people/PeopleList";
 import { formatWeekdayDate } from "@/domain/wording";
-import { usePeople } from "@/hooks/people";
+import { usePersonEntries } from "@/hooks/people";
 import { useDeviceState } from "@/hooks/settings";
 import { useToday } from "@/state/now";
 import { Button } from "@/ui/Button";
@@ -16,7 +16,7 @@ import { TabBody } from "@/ui/TabBody";
 const addPerson = (): void => router.navigate("/people/new");
 
 export default function PeopleTab(): ReactNode {
-  const query = usePeople();
+  const query = usePersonEntries();
   const deviceState = useDeviceState();
   const hasPeople = Boolean(query.data?.length);
   return (

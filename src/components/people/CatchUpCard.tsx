@@ -1,11 +1,11 @@
 import { useRecyclingState } from "@shopify/flash-list";
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { catchUpWith, type CaughtUp } from "@/actions/people/catchUpWith";
 import { undoCatchUp } from "@/actions/people/undoCatchUp";
 import type { Day } from "@/domain/days";
 import { lastInTouchFault, lastInTouchPresets, nameLastInTouch } from "@/domain/lastInTouch";
-import type { ListedPerson } from "@/domain/peopleList";
+import type { PersonEntry } from "@/domain/peopleList";
 import { describeLastContact } from "@/domain/personWording";
 import { formatShortDate } from "@/domain/wording";
 import { useAction } from "@/hooks/useAction";
@@ -24,14 +24,17 @@ import { DayPicker } from "../common/DayPicker";
 import { Avatar } from "./Avatar";
 
 interface Props {
-  person: ListedPerson;
-  /** Their name, told apart from a namesake's. */
-  label: string | undefined;
+  person: PersonEntry;
   answer: CaughtUp | null;
-  onAnswer: (answer: CaughtUp | null) => void;
+  onAnswer: (personId: string, answer: CaughtUp | null) => void;
 }
 
-export function CatchUpCard({ person, label = person.name, answer, onAnswer }: Props): ReactNode {
+export const CatchUpCard = memo(function CatchUpCard({
+  person,
+  answer,
+  onAnswer,
+}: Props): ReactNode {
+  const { label } = person;
   const today = useToday();
   const catchUp = useAction(catchUpWith);
   const takeBack = useAction(undoCatchUp);
@@ -39,11 +42,11 @@ export function CatchUpCard({ person, label = person.name, answer, onAnswer }: P
 
   async function log(day: Day): Promise<void> {
     const outcome = await catchUp(person.id, day);
-    if (outcome.ok) onAnswer(outcome.value);
+    if (outcome.ok) onAnswer(person.id, outcome.value);
   }
 
   async function undo(logged: CaughtUp): Promise<void> {
-    if ((await takeBack(logged)).ok) onAnswer(null);
+    if ((await takeBack(logged)).ok) onAnswer(person.id, null);
   }
 
   return (
@@ -86,7 +89,7 @@ export function CatchUpCard({ person, label = person.name, answer, onAnswer }: P
       )}
     </Card>
   );
-}
+});
 
 interface AnotherDayProps {
   after: Day | null;
@@ -110,12 +113,17 @@ function AnotherDay({ after, onLog }: AnotherDayProps): ReactNode {
         />
       )}
       {fault !== undefined && <FieldError message={fault} />}
-      <Button
-        label={`Log for ${formatShortDate(day, today)}`}
-        emphasis="quiet"
-        disabled={fault !== undefined}
-        onPress={() => onLog(day)}
-      />
+      <Row gap="small" wrap>
+        {!isOpen && <Button label="Change day" emphasis="quiet" onPress={() => setIsOpen(true)} />}
+        <Button
+          label={`Log for ${formatShortDate(day, today)}`}
+          icon="checkmark"
+          emphasis="quiet"
+          grow
+          disabled={fault !== undefined}
+          onPress={() => onLog(day)}
+        />
+      </Row>
     </Column>
   );
 }

@@ -1,12 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 import type { CaughtUp } from "@/actions/people/catchUpWith";
 import { belongsInCatchUp } from "@/domain/lastInTouch";
-import { tellApart } from "@/domain/namesakes";
-import { arrangePeople, type ListedPerson } from "@/domain/peopleList";
+import { arrangePeople, type PersonEntry } from "@/domain/peopleList";
 import { useCloseScreen } from "@/hooks/navigation";
-import { useNow } from "@/state/now";
 import { space } from "@/theme/metrics";
 import { Button } from "@/ui/Button";
 import { Footer } from "@/ui/Footer";
@@ -14,24 +12,19 @@ import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
 import { CatchUpCard } from "./CatchUpCard";
 
-export function CatchUpList({ people }: { people: ListedPerson[] }): ReactNode {
-  const now = useNow();
+export function CatchUpList({ people }: { people: PersonEntry[] }): ReactNode {
+  const asked = useAsked(people);
   const [answers, setAnswers] = useState<Record<string, CaughtUp | null>>({});
-  const labels = useMemo(() => tellApart(people), [people]);
-  // Whoever has been answered for keeps their place, so that nothing slides under the finger.
-  const asked = people.filter((person) => person.id in answers || belongsInCatchUp(person, now));
+  const noteAnswer = useCallback((personId: string, answer: CaughtUp | null) => {
+    setAnswers((others) => ({ ...others, [personId]: answer }));
+  }, []);
   return (
     <>
       <FlashList
-        data={arrangePeople(asked, "all", "name")}
+        data={asked}
         keyExtractor={(person) => person.id}
         renderItem={({ item }) => (
-          <CatchUpCard
-            person={item}
-            label={labels.get(item.id)}
-            answer={answers[item.id] ?? null}
-            onAnswer={(answer) => setAnswers((others) => ({ ...others, [item.id]: answer }))}
-          />
+          <CatchUpCard person={item} answer={answers[item.id] ?? null} onAnswer={noteAnswer} />
         )}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
@@ -49,6 +42,13 @@ export function CatchUpList({ people }: { people: ListedPerson[] }): ReactNode {
       </Footer>
     </>
   );
+}
+
+/** Settled when the screen opens, so that no card slides under the finger after an answer. */
+function useAsked(people: PersonEntry[]): PersonEntry[] {
+  const [atFirst] = useState(() => arrangePeople(people.filter(belongsInCatchUp), "all", "name"));
+  const byId = new Map(people.map((person) => [person.id, person]));
+  return atFirst.flatMap(({ id }) => byId.get(id) ?? []).filter(({ rest }) => rest === null);
 }
 
 function Question(): ReactNode {

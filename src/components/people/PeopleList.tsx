@@ -3,16 +3,13 @@ import { router } from "expo-router";
 import { type ReactNode, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { belongsInCatchUp } from "@/domain/lastInTouch";
-import { tellApart } from "@/domain/namesakes";
 import {
   arrangePeople,
-  type ListedPerson,
+  type PersonEntry,
   type PeopleFilter,
   type PeopleOrder,
 } from "@/domain/peopleList";
-import { isDue } from "@/domain/reminders";
 import { counted } from "@/domain/wording";
-import { useNow } from "@/state/now";
 import { filterPeople, usePeopleView } from "@/state/peopleView";
 import { space } from "@/theme/metrics";
 import { Button, TextButton } from "@/ui/Button";
@@ -25,15 +22,13 @@ import { ListControls } from "./ListControls";
 import { PersonRow } from "./PersonRow";
 
 interface Props {
-  people: ListedPerson[];
+  people: PersonEntry[];
   order: PeopleOrder;
 }
 
 export function PeopleList({ people, order }: Props): ReactNode {
-  const now = useNow();
   const { filter } = usePeopleView();
-  const labels = useMemo(() => tellApart(people), [people]);
-  const due = useMemo(() => people.filter(({ reminder }) => isDue(reminder, now)), [people, now]);
+  const due = useMemo(() => people.filter(({ isDue }) => isDue), [people]);
   const shown = useMemo(
     () =>
       filter === "due" ? arrangePeople(due, "all", order) : arrangePeople(people, filter, order),
@@ -48,7 +43,7 @@ export function PeopleList({ people, order }: Props): ReactNode {
         key={`${filter} ${order}`}
         data={shown}
         keyExtractor={(person) => person.id}
-        renderItem={({ item }) => <PersonRow person={item} label={labels.get(item.id)} />}
+        renderItem={({ item }) => <PersonRow person={item} />}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={useTabPadding()}
         ListHeaderComponent={
@@ -58,7 +53,7 @@ export function PeopleList({ people, order }: Props): ReactNode {
             <SectionHeading
               title={counted(shown.length, "person", "people")}
               action={
-                people.some((person) => belongsInCatchUp(person, now)) && (
+                people.some(belongsInCatchUp) && (
                   <TextButton label="Catch up" onPress={() => router.navigate("/catch-up")} />
                 )
               }

@@ -1,12 +1,10 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { dayOf } from "@/domain/days";
 import { stageLabels } from "@/domain/people";
-import type { ListedPerson } from "@/domain/peopleList";
+import type { PersonEntry } from "@/domain/peopleList";
 import { birthdayToday, rowStatus } from "@/domain/personWording";
-import { isDue } from "@/domain/reminders";
-import { useNow } from "@/state/now";
+import { useToday } from "@/state/now";
 import { space } from "@/theme/metrics";
 import { Card } from "@/ui/Card";
 import { Chip } from "@/ui/Chip";
@@ -18,21 +16,15 @@ import { BirthdayLine } from "./BirthdayLine";
 import { PersonScore } from "./PersonScore";
 import { StageChip } from "./StageChip";
 
-interface Props {
-  person: ListedPerson;
-  /** Their name, told apart from a namesake's. */
-  label: string | undefined;
-}
-
-export function PersonRow({ person, label = person.name }: Props): ReactNode {
-  const now = useNow();
-  const due = isDue(person.reminder, now);
+export const PersonRow = memo(function PersonRow({ person }: { person: PersonEntry }): ReactNode {
+  const { label, isDue } = person;
+  const today = useToday();
   const hasScore = person.rest !== "farewell";
-  const status = rowStatus(person, dayOf(now));
-  const birthday = birthdayToday(person, dayOf(now));
+  const status = rowStatus(person, today);
+  const birthday = birthdayToday(person, today);
   const spoken = [
     label,
-    due && "Due",
+    isDue && "Due",
     birthday,
     stageLabels[person.stage],
     ...status,
@@ -52,7 +44,7 @@ export function PersonRow({ person, label = person.name }: Props): ReactNode {
             <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
               {label}
             </Text>
-            {due && <Chip label="Due" strong />}
+            {isDue && <Chip label="Due" strong />}
           </Row>
           <Row gap="tiny" wrap style={styles.status}>
             <StageChip stage={person.stage} />
@@ -68,7 +60,7 @@ export function PersonRow({ person, label = person.name }: Props): ReactNode {
       </Card>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   spaced: { marginBottom: space.gap },
