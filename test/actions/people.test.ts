@@ -4,7 +4,7 @@ import { deletePerson } from "@/actions/people/deletePerson";
 import { editPerson } from "@/actions/people/editPerson";
 import { formatBirthday } from "@/domain/birthdays";
 import { aPerson, givenPerson, profileOf } from "../support/builders";
-import { countRows, createTestServices, select } from "../support/services";
+import { createTestServices, select } from "../support/services";
 
 let services;
 beforeEach(async () => {
@@ -50,17 +50,39 @@ test("choosing the stage that a person already has records nothing", async () =>
   expect(await stageChanges()).toEqual([]);
 });
 
-test.each(["people", "interactions", "reminders", "stage_changes", "score_history"])(
-  "deleting a person leaves nothing in %s",
-  async (table) => {
-    const maya = await givenPerson(services, { contactsAgo: [30] });
-    await changeStage(services, maya, "steady");
+describe("beside a bystander", () => {
+  const TABLES = ["people", "interactions", "reminders", "stage_changes", "score_history"];
+  const allRows = () =>
+    Promise.all(TABLES.map((table) => select(services, `select * from ${table}`)));
+
+  async function givenSteadyFriend(name) {
+    const id = await givenPerson(services, { name, contactsAgo: [20] });
+    await changeStage(services, id, "steady");
+    return id;
+  }
+
+  test("deleting a person removes all their rows, and no others", async () => {
+    await givenSteadyFriend("Jonas");
+    const before = await allRows();
+    const maya = await givenSteadyFriend("Maya");
 
     await deletePerson(services, maya);
 
-    expect(await countRows(services, table)).toBe(0);
-  },
-);
+    expect(await allRows()).toEqual(before);
+  });
+
+  test("editing a person changes nobody else", async () => {
+    const jonas = await givenSteadyFriend("Jonas");
+    const maya = await givenSteadyFriend("Maya");
+    const before = await profileOf(services, jonas);
+    const changes = { name: "Maja", stage: "distant", reminderDays: 7, phone: "555 0142" };
+
+    await editPerson(services, maya, aPerson(changes));
+
+    expect(await profileOf(services, maya)).toMatchObject(changes);
+    expect(await profileOf(services, jonas)).toEqual(before);
+  });
+});
 
 test("editing someone who was deleted is refused", async () => {
   await expect(editPerson(services, "gone", aPerson())).rejects.toThrow(

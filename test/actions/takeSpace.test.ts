@@ -2,11 +2,11 @@ import { logContact } from "@/actions/contacts/logContact";
 import { endSpace } from "@/actions/people/endSpace";
 import { takeSpace } from "@/actions/people/takeSpace";
 import { savePreferences } from "@/actions/settings/savePreferences";
-import { readPersonReport } from "@/db/reports";
+import { readPersonReport, readSummary } from "@/db/reports";
 import { isDue } from "@/domain/reminders";
-import { aContact, givenPerson, launch, profileOf } from "../support/builders";
+import { aContact, givenPerson, launch, profileOf, TODAY } from "../support/builders";
 import { countRows, createTestServices } from "../support/services";
-import { givenTracker } from "../support/trackers";
+import { givenItem } from "../support/trackers";
 
 let services, carys;
 beforeEach(async () => {
@@ -21,7 +21,7 @@ async function givenFadingFriend(name) {
     birthday: "--06-21",
     contactsAgo: [55, 80],
   });
-  await givenTracker(services, { personId, items: ["I am sorry"] });
+  await givenItem(services, { personId, text: "I am sorry", plannedOn: TODAY + 60 });
   return personId;
 }
 
@@ -34,11 +34,13 @@ async function nudgesInAYear(personId) {
     const now = services.clock.now();
     const { name, reminder } = await profileOf(services, personId);
     const report = await services.db.read((tx) => readPersonReport(tx, personId, now));
+    const summary = await services.db.read((tx) => readSummary(tx, now));
     const notifications = [...services.reminders.pending(), ...services.reminders.fired()];
     if (notifications.some(({ text }) => text.includes(name))) seen.add("notification");
     if (isDue(reminder, now)) seen.add("badge");
     if (report.notes.length > 0) seen.add("note");
     if (report.suggestion) seen.add("suggestion");
+    if (JSON.stringify(summary).includes(name)) seen.add("summary");
   }
   return [...seen].sort();
 }
@@ -53,10 +55,22 @@ describe("in a year of taking space from someone with a birthday, a tracker and 
     expect(await nudgesInAYear(carys)).toEqual([]);
   });
 
-  test("someone just like them gets all four", async () => {
+  test("no notification comes that leaves their name out, either", async () => {
+    await nudgesInAYear(carys);
+
+    expect([...services.reminders.pending(), ...services.reminders.fired()]).toEqual([]);
+  });
+
+  test("someone just like them gets them all", async () => {
     const jonas = await givenFadingFriend("Jonas");
 
-    expect(await nudgesInAYear(jonas)).toEqual(["badge", "note", "notification", "suggestion"]);
+    expect(await nudgesInAYear(jonas)).toEqual([
+      "badge",
+      "note",
+      "notification",
+      "suggestion",
+      "summary",
+    ]);
   });
 });
 

@@ -26,6 +26,10 @@ test.each([
   expect(check(details)).toMatchObject(details);
 });
 
+test("an interval can be typed in any script's digits", () => {
+  expect(check({ reminderDays: "३०" })).toMatchObject({ reminderDays: 30 });
+});
+
 describe("the list", () => {
   const names = (people, filter, order) =>
     arrangePeople(people, filter, order).map(({ name }) => name);

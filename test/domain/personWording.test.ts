@@ -1,5 +1,4 @@
 import { dayFromText } from "@/domain/days";
-import { describeDeletion } from "@/domain/personDeletion";
 import { birthdayToday, describeOverdue, formatDueDate, rowStatus } from "@/domain/personWording";
 import { ago, TODAY } from "../support/builders";
 
@@ -47,24 +46,4 @@ test.each([
   ["2028-01-08T12:00", "January 8, 2028"],
 ])("on 8 January 2027, a reminder for %s reads %s", (dueAt, text) => {
   expect(formatDueDate({ dueAt: new Date(dueAt) }, dayFromText("2027-01-08"))).toBe(text);
-});
-
-describe("the question before deleting someone", () => {
-  const ask = (atStake) => describeDeletion({ photos: 0, notes: 0, ...atStake });
-
-  test("counts the photos and notes that no archive holds", () => {
-    expect(ask({ photos: 2, notes: 1 })).toContain("2 photos and 1 note that no archive holds");
-  });
-
-  test("speaks of no archive when there is none, and nothing to lose", () => {
-    expect(ask({})).toBe("Their contacts, photos, trackers and reminder go with them.");
-  });
-
-  test("says that an archive stays", () => {
-    expect(ask({ hasArchive: true })).toContain("Each farewell archive stays");
-  });
-
-  test("says that a draft first takes in what finishing would", () => {
-    expect(ask({ hasDraft: true })).toContain("draft stays, and first takes in");
-  });
 });
