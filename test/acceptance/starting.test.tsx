@@ -144,6 +144,17 @@ describe("Catch up", () => {
     expect(await countRows(services, "interactions")).toBe(2);
   });
 
+  test("says why a day before the last contact cannot be logged", async () => {
+    await tap("Another day, Maya");
+
+    await pick("Last in touch", "2027-02-01");
+
+    expect(
+      screen.getByRole("alert", { name: /after their last contact, on Feb 18/ }),
+    ).toBeVisible();
+    expect(screen.getByRole("button", { name: "Log for Feb 1" })).toBeDisabled();
+  });
+
   test("logs only the day on which the picker stops", async () => {
     await tap("Another day, Jonas");
     await pick("Last in touch", "2027-03-01");

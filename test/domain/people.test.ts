@@ -1,7 +1,8 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { checked } from "@/domain/failures";
 import { personSchema } from "@/domain/people";
-import { arrangePeople } from "@/domain/peopleList";
-import { aPerson, TODAY } from "../support/builders";
+import { arrangePeople, entriesFor } from "@/domain/peopleList";
+import { ago, aPerson, TODAY } from "../support/builders";
 
 const check = (details) => checked(personSchema(TODAY), aPerson(details));
 
@@ -61,4 +62,22 @@ describe("the list", () => {
   test("filters by stage", () => {
     expect(names(people, "active", "name")).toEqual(["Recent", "Unmet"]);
   });
+});
+
+test("a row that is read again unchanged stays the same object, so it is not drawn again", () => {
+  const read = (now) =>
+    entriesFor(
+      [
+        {
+          id: "maya",
+          name: "Maya",
+          createdAt: ago(40),
+          reminder: { state: "fired", dueAt: ago(10) },
+        },
+      ],
+      now,
+    );
+  const first = read(ago(1));
+
+  expect(replaceEqualDeep(first, read(ago(0)))).toBe(first);
 });

@@ -10,6 +10,7 @@ import { Button } from "@/ui/Button";
 import { Footer } from "@/ui/Footer";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
+import { underTitle } from "@/ui/underTitle";
 import { CatchUpCard } from "./CatchUpCard";
 
 export function CatchUpList({ people }: { people: PersonEntry[] }): ReactNode {
@@ -27,7 +28,8 @@ export function CatchUpList({ people }: { people: PersonEntry[] }): ReactNode {
           <CatchUpCard person={item} answer={answers[item.id] ?? null} onAnswer={noteAnswer} />
         )}
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
+        style={underTitle.scroller}
+        contentContainerStyle={[underTitle.content, styles.list]}
         ListHeaderComponent={asked.length > 0 ? Question : null}
         ListEmptyComponent={
           <Notice

@@ -1,12 +1,10 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
 import { orderPeople } from "@/actions/people/orderPeople";
 import { stageLabels } from "@/domain/people";
 import { type PeopleOrder, peopleOrderLabels } from "@/domain/peopleList";
 import { formatNumber } from "@/domain/wording";
 import { useAction } from "@/hooks/useAction";
 import { filterPeople, usePeopleView } from "@/state/peopleView";
-import { space } from "@/theme/metrics";
 import { Card } from "@/ui/Card";
 import { ChoicePill } from "@/ui/ChoicePill";
 import { Column, Row } from "@/ui/Layout";
@@ -22,14 +20,13 @@ const sortedByLabels: Record<PeopleOrder, string> = {
 
 type Menu = "stage" | "order";
 
-/** The filter and the order. Each opens its choices beneath, where they wrap and can all be read. */
-export function ListControls({
-  order,
-  dueCount,
-}: {
+interface Props {
   order: PeopleOrder;
   dueCount: number;
-}): ReactNode {
+}
+
+/** The filter and the order. Each opens its choices beneath, where they wrap and can all be read. */
+export function ListControls({ order, dueCount }: Props): ReactNode {
   const { filter } = usePeopleView();
   const saveOrder = useAction(orderPeople);
   const [openMenu, setOpenMenu] = useState<Menu | null>(null);
@@ -51,7 +48,7 @@ export function ListControls({
   }
 
   return (
-    <Column gap="small" style={styles.controls}>
+    <Column gap="small">
       <Row gap="tiny" wrap>
         <ChoicePill
           label={stageFilterLabels[stage]}
@@ -96,7 +93,3 @@ export function ListControls({
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { paddingHorizontal: space.screen, paddingBottom: space.tiny },
-});

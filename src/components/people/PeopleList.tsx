@@ -16,6 +16,7 @@ import { Button, TextButton } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { SectionHeading } from "@/ui/Section";
 import { useTabPadding } from "@/ui/tabSpace";
+import { underTitle } from "@/ui/underTitle";
 import { BackupOffer } from "../backup/BackupOffer";
 import { BirthdayOffer } from "./BirthdayOffer";
 import { ListControls } from "./ListControls";
@@ -35,34 +36,34 @@ export function PeopleList({ people, order }: Props): ReactNode {
     [people, due, filter, order],
   );
   const hasBirthday = people.some(({ birthday, rest }) => birthday !== null && rest === null);
+  const canCatchUp = people.some(belongsInCatchUp);
   return (
-    <>
-      <ListControls order={order} dueCount={due.length} />
-      <FlashList
-        // A new filter or order starts again from the top.
-        key={`${filter} ${order}`}
-        data={shown}
-        keyExtractor={(person) => person.id}
-        renderItem={({ item }) => <PersonRow person={item} />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={useTabPadding()}
-        ListHeaderComponent={
-          <>
-            <BackupOffer style={styles.offer} />
-            {hasBirthday && <BirthdayOffer style={styles.offer} />}
-            <SectionHeading
-              title={counted(shown.length, "person", "people")}
-              action={
-                people.some(belongsInCatchUp) && (
-                  <TextButton label="Catch up" onPress={() => router.navigate("/catch-up")} />
-                )
-              }
-            />
-          </>
-        }
-        ListEmptyComponent={<NoMatches filter={filter} />}
-      />
-    </>
+    <FlashList
+      // Saving the first birthday returns to the top, where notices are offered.
+      key={String(hasBirthday)}
+      data={shown}
+      keyExtractor={(person) => person.id}
+      renderItem={({ item }) => <PersonRow person={item} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      style={underTitle.scroller}
+      contentContainerStyle={[underTitle.content, useTabPadding()]}
+      ListHeaderComponent={
+        <>
+          <ListControls order={order} dueCount={due.length} />
+          {hasBirthday && <BirthdayOffer style={styles.offer} />}
+          <BackupOffer style={styles.offer} />
+          <SectionHeading
+            title={counted(shown.length, "person", "people")}
+            action={
+              canCatchUp && (
+                <TextButton label="Catch up" onPress={() => router.navigate("/catch-up")} />
+              )
+            }
+          />
+        </>
+      }
+      ListEmptyComponent={<NoMatches filter={filter} />}
+    />
   );
 }
 
@@ -79,5 +80,5 @@ function NoMatches({ filter }: { filter: PeopleFilter }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  offer: { marginTop: space.small },
+  offer: { marginTop: space.gap },
 });
