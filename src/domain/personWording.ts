@@ -2,7 +2,14 @@ import { birthdayToDay, hasYear, nextBirthday } from "./birthdays";
 import { type Day, dayOf, daysSince, yearOf } from "./days";
 import type { ListedPerson } from "./peopleList";
 import type { ReminderStatus } from "./reminders";
-import { capitalized, daysAgo, formatFullDate, formatNumber, formatWeekdayDate } from "./wording";
+import {
+  capitalized,
+  daysAgo,
+  formatFullDate,
+  formatNumber,
+  formatSpan,
+  formatWeekdayDate,
+} from "./wording";
 
 const NO_CONTACT = "No contact yet";
 
@@ -38,9 +45,10 @@ export function birthdayToday(
   return age > 0 ? `Birthday today, turning ${formatNumber(age)}` : "Birthday today";
 }
 
-/** "Due 10 days ago" */
+/** "Due yesterday", "Due 10 days ago", "Due 5 months ago" */
 export function describeOverdue({ dueAt }: ReminderStatus, today: Day): string {
-  return `Due ${daysAgo(today - dayOf(dueAt))}`;
+  const days = today - dayOf(dueAt);
+  return days > 1 ? `Due ${formatSpan(days)} ago` : `Due ${daysAgo(days)}`;
 }
 
 /** "Wednesday, March 24", or "January 8, 2028" in another year. */

@@ -1,6 +1,6 @@
 import { endSpace } from "@/actions/people/endSpace";
 import { takeSpace } from "@/actions/people/takeSpace";
-import { countUnarchived, type Unarchived } from "@/db/archiveHoldings";
+import { countUnarchived } from "@/db/archiveHoldings";
 import { findProfile, listPeople } from "@/db/people";
 import { dayOf } from "@/domain/days";
 import {
@@ -9,6 +9,7 @@ import {
   type PersonEntry,
   type PersonProfile,
 } from "@/domain/peopleList";
+import type { Unarchived } from "@/domain/personDeletion";
 import { showToast } from "@/state/toast";
 import { type Outcome, useAction } from "./useAction";
 import { type JournalQuery, useJournalQuery } from "./useJournalQuery";

@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 import { logContact } from "@/actions/contacts/logContact";
+import { replacePersonCover } from "@/actions/photos/replacePersonCover";
 import { doubleTap, openApp, settle, tap, type } from "../support/app";
 import { givenArchive } from "../support/archives";
 import { aContact, givenPerson, profileOf } from "../support/builders";
@@ -47,6 +48,16 @@ describe("the page", () => {
     await tap("Score 0");
 
     expect(screen).toHavePathname(`/people/${maya}/report`);
+  });
+
+  test("opens the cover from the face", async () => {
+    const maya = await givenPerson(services);
+    await replacePersonCover(services, maya, somePicked(1)[0]);
+    await openPageOf(maya);
+
+    await tap("Cover photo");
+
+    expect(screen).toHavePathname(`/photos/${(await profileOf(services, maya)).coverPhotoId}`);
   });
 
   test("says on the day that it is their birthday", async () => {

@@ -37,8 +37,13 @@ describe("a birthday", () => {
   });
 });
 
-test("a reminder that is a day old was due yesterday", () => {
-  expect(describeOverdue({ dueAt: ago(1) }, TODAY)).toBe("Due yesterday");
+test.each([
+  [0, "Due today"],
+  [1, "Due yesterday"],
+  [10, "Due 10 days ago"],
+  [2839, "Due 7 years ago"],
+])("a reminder that is %i days old reads %s", (days, text) => {
+  expect(describeOverdue({ dueAt: ago(days) }, TODAY)).toBe(text);
 });
 
 test.each([

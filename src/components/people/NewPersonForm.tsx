@@ -1,6 +1,6 @@
 import { type ReactNode, useRef, useState } from "react";
 import { useFormState } from "react-hook-form";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { addPerson } from "@/actions/people/addPerson";
 import type { Day } from "@/domain/days";
 import { type PersonDetails, personSchema } from "@/domain/people";
@@ -72,13 +72,15 @@ export function NewPersonForm({ type, reminderDays, isAnother, onAddAnother }: P
   return (
     <ScrollBody
       footer={
-        <Row gap="small" wrap>
-          <Button
-            label="Save and add another"
-            emphasis="quiet"
-            disabled={isSubmitting}
-            onPress={() => submit(true)}
-          />
+        <Row gap="small">
+          <View style={styles.yielding}>
+            <Button
+              label="Save and add another"
+              emphasis="quiet"
+              disabled={isSubmitting}
+              onPress={() => submit(true)}
+            />
+          </View>
           {hasNothingToSave ? (
             <Button label="Done" grow onPress={close} />
           ) : (
@@ -94,3 +96,8 @@ export function NewPersonForm({ type, reminderDays, isAnother, onAddAnother }: P
     </ScrollBody>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text, two stacked buttons and the keyboard would leave no room for the form.
+  yielding: { flexShrink: 1 },
+});

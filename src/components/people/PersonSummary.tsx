@@ -1,23 +1,22 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { dayOf } from "@/domain/days";
 import type { PersonProfile } from "@/domain/peopleList";
 import { birthdayToday, describeLastContact, describeOverdue } from "@/domain/personWording";
 import { isDue } from "@/domain/reminders";
 import { useSnooze } from "@/hooks/reminders";
-import { useReachOut } from "@/hooks/useReachOut";
-import { useNow, useToday } from "@/state/now";
+import { useNow } from "@/state/now";
 import { space } from "@/theme/metrics";
-import { Button, TextButton } from "@/ui/Button";
+import { TextButton } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
-import { IconButton } from "@/ui/IconButton";
 import { Column, Row } from "@/ui/Layout";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 import { Avatar } from "./Avatar";
 import { BirthdayLine } from "./BirthdayLine";
+import { ContactButtons } from "./ContactButtons";
 import { PersonScore } from "./PersonScore";
 import { StageChip } from "./StageChip";
 
@@ -25,67 +24,67 @@ interface Props {
   person: PersonProfile;
 }
 
+// Beside face and ring, a line and its text button need this much of a screen at normal text size.
+const ROOMY_WIDTH = 390;
+
 /** The header of a person's page. For someone at rest, nothing in it urges contact. */
 export function PersonSummary({ person }: Props): ReactNode {
-  const { id, phone, rest } = person;
-  const reachOut = useReachOut(person);
-  const birthday = birthdayToday(person, useToday());
+  const { id, rest, reminder, lastContactDay } = person;
+  const now = useNow();
+  const today = dayOf(now);
+  const snooze = useSnooze();
+  const { width, fontScale } = useWindowDimensions();
+  const isRoomy = width / fontScale >= ROOMY_WIDTH;
+  const due = isDue(reminder, now);
+  const standing = due
+    ? describeOverdue(reminder, today)
+    : describeLastContact(lastContactDay, today);
+  const birthday = birthdayToday(person, today);
+
+  const stageButton = (
+    <TextButton label="Change stage" onPress={() => router.navigate(`/people/${id}/stage`)} />
+  );
+  const snoozeButton = due && <TextButton label="Snooze" onPress={() => snooze(id)} />;
+
   return (
     <Card>
       <Row gap="small">
-        <Avatar person={person} size={56} />
-        <Column gap="none" grow>
-          <Row gap="none" wrap style={styles.line}>
+        <Face person={person} />
+        <Column gap={isRoomy ? "none" : "tiny"} grow>
+          <Row gap="small">
             <StageChip stage={person.stage} />
-            <TextButton
-              label="Change stage"
-              onPress={() => router.navigate(`/people/${id}/stage`)}
-            />
+            {isRoomy && stageButton}
           </Row>
-          {rest !== "farewell" && <Standing person={person} />}
+          {rest !== "farewell" && (
+            <Row gap="small" style={isRoomy && due && styles.tucked}>
+              <Text variant="caption">{standing}</Text>
+              {isRoomy && snoozeButton}
+            </Row>
+          )}
+          {rest === "space" && <Text variant="caption">You are taking some space</Text>}
         </Column>
         {rest !== "farewell" && <Health person={person} />}
       </Row>
       {birthday !== null && <BirthdayLine text={birthday} />}
-      <Row gap="small" wrap>
-        <Button
-          label="Log contact"
-          icon="add"
-          emphasis={rest === null ? "primary" : "quiet"}
-          grow
-          onPress={() => router.navigate(`/people/${id}/log-contact`)}
-        />
-        {phone !== "" && rest === null && (
-          <Row gap="small">
-            <IconButton icon="call-outline" label="Call" onPress={() => reachOut("call")} />
-            <IconButton
-              icon="chatbubble-outline"
-              label="Message"
-              onPress={() => reachOut("message")}
-            />
-          </Row>
-        )}
-      </Row>
+      <ContactButtons person={person} />
+      {!isRoomy && (
+        <Row gap="none" wrap style={[styles.links, styles.tucked]}>
+          {stageButton}
+          {snoozeButton}
+        </Row>
+      )}
     </Card>
   );
 }
 
-function Standing({ person: { id, reminder, rest, lastContactDay } }: Props): ReactNode {
-  const now = useNow();
-  const snooze = useSnooze();
-  if (isDue(reminder, now)) {
-    return (
-      <Row gap="none" wrap style={[styles.line, styles.tucked]}>
-        <Text variant="caption">{describeOverdue(reminder, dayOf(now))}</Text>
-        <TextButton label="Snooze" onPress={() => snooze(id)} />
-      </Row>
-    );
-  }
+function Face({ person }: Props): ReactNode {
+  const { coverPhotoId } = person;
+  const avatar = <Avatar person={person} size={56} />;
+  if (coverPhotoId === null) return avatar;
   return (
-    <>
-      <Text variant="caption">{describeLastContact(lastContactDay, dayOf(now))}</Text>
-      {rest === "space" && <Text variant="caption">You are taking some space</Text>}
-    </>
+    <Touchable aria-label="Cover photo" onPress={() => router.navigate(`/photos/${coverPhotoId}`)}>
+      {avatar}
+    </Touchable>
   );
 }
 
@@ -107,7 +106,7 @@ function Health({ person }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: { columnGap: space.small },
+  links: { justifyContent: "space-evenly", columnGap: space.card },
   // A text button is far taller than its words, and two lines of them would drift apart.
   tucked: { marginVertical: -space.small },
   health: { alignItems: "center", gap: 2 },

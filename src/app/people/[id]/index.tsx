@@ -10,10 +10,12 @@ import { PersonPhotos } from "@/components/photos/PersonPhotos";
 import { PersonSuggestion } from "@/components/reports/SuggestionCard";
 import { PersonTrackers } from "@/components/trackers/PersonTrackers";
 import { type Person, relationshipLabels } from "@/domain/people";
+import { counted } from "@/domain/wording";
 import { useRouteId } from "@/hooks/navigation";
 import { usePerson } from "@/hooks/people";
 import { IconButton } from "@/ui/IconButton";
 import { ScrollBody } from "@/ui/ScrollBody";
+import { Section } from "@/ui/Section";
 
 export default function PersonPage(): ReactNode {
   const id = useRouteId();
@@ -37,8 +39,10 @@ export default function PersonPage(): ReactNode {
             <Timeline personId={id} />
             <PersonPhotos personId={id} />
             <PersonTrackers personId={id} />
-            <PersonSuggestion personId={id} />
-            <PersonFacts person={person} />
+            <Section title="Details">
+              <PersonSuggestion personId={id} />
+              <PersonFacts person={person} />
+            </Section>
             {person.stage !== "farewell" && <PersonArchives personId={id} />}
             <CreateArchiveRow personId={id} />
           </ScrollBody>
@@ -50,5 +54,7 @@ export default function PersonPage(): ReactNode {
 
 function overlineFor({ type, stage, reminderDays }: Person): string {
   const relationship = relationshipLabels[type];
-  return stage === "farewell" ? relationship : `${relationship} · every ${reminderDays} days`;
+  return stage === "farewell"
+    ? relationship
+    : `${relationship} · every ${counted(reminderDays, "day")}`;
 }

@@ -40,15 +40,21 @@ export default function ChangeStage(): ReactNode {
               onChange={(stage) => closeAfter(saveChange(id, stage))}
             />
             {person.stage !== "farewell" && (
-              <RowCard>
-                <SwitchRow
-                  icon="moon-outline"
-                  title="Take some space"
-                  detail="No reminders, notes or suggestions about them until you end it. Their stage stays as it is."
-                  value={person.isTakingSpace}
-                  onChange={(isTaking) => closeAfter(setSpace(isTaking))}
-                />
-              </RowCard>
+              <>
+                <RowCard>
+                  <SwitchRow
+                    icon="moon-outline"
+                    title="Take some space"
+                    detail="Until you end it"
+                    value={person.isTakingSpace}
+                    onChange={(isTaking) => closeAfter(setSpace(isTaking))}
+                  />
+                </RowCard>
+                <Text variant="caption">
+                  While you take space, you get no reminders, notes or suggestions about them. Their
+                  stage stays as it is, and the list says only “Reminders paused”.
+                </Text>
+              </>
             )}
           </ScrollBody>
         </Page>
