@@ -72,13 +72,23 @@ const ARCHIVES: SampleArchive[] = [
       },
     ],
   },
+  {
+    personName: "R.",
+    title: "The flat on Canal Street",
+    reason: "had-to-leave",
+    daysAgo: 190,
+    letter:
+      "To me, on a day of doubt,\n\nIt was as bad as you remember. You sleep through the night now, and nobody reads your messages. Call Sam before you call anyone else.",
+    keyDates: [{ label: "The day I left", date: "2018-10-02" }],
+    memories: [{ date: "2019", text: "My own key, and a kitchen that I painted yellow." }],
+  },
 ];
 
 export async function addSampleArchives({ back, personIds }: Story): Promise<void> {
   for (const { daysAgo, keyDates, memories, hopes, later, ...words } of ARCHIVES) {
     const then = back(daysAgo);
-    const personId = personIds.get(words.personName) ?? "";
-    if (hopes) await addHopes(back(daysAgo + 100), personId, hopes);
+    const personId = personIds.get(words.personName) ?? null;
+    if (personId && hopes) await addHopes(back(daysAgo + 100), personId, hopes);
     const { id } = await startArchive(then, personId);
     for (const add of keyDates) await changeKeyDates(then, id, { add });
     for (const memory of memories) await addMoment(then, id, memory);
