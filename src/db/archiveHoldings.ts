@@ -41,8 +41,6 @@ export async function readHoldings(
   };
 }
 
-export type { Unarchived };
-
 // A gathering's note stays with the others who were there.
 const isTheirsAlone = sql`not exists (
   select 1 from interactions as other

@@ -32,7 +32,7 @@ describe.each([
   });
 
   test("lists his photos", () => {
-    expect(screen.getByRole("heading", { name: "Photos, 2" })).toBeVisible();
+    expect(screen.getAllByRole("button", { name: /^Photo \d/ })).toHaveLength(2);
   });
 
   test("lists every item under its tracker's title", () => {
@@ -113,6 +113,12 @@ describe("a person's finished archive", () => {
     expect(screen.queryByText("The garden years")).toBeNull();
     expect(screen.getByText("Farewell")).toBeVisible();
     expect(services.photos.files.size).toBe(2);
+  });
+
+  test("opens its cover full screen", async () => {
+    await tapThrough(/The garden years/, "Cover photo");
+
+    expect(screen.getByText("1 of 2")).toBeVisible();
   });
 
   test("shows no title once it is covered", async () => {

@@ -115,6 +115,16 @@ describe("renaming a person", () => {
   });
 });
 
+test("leaving the writer empties the log, which holds what was typed over", async () => {
+  const draft = await givenDraft(services, tomas, { letter: "I was angry" });
+  await saveArchiveWords(services, draft, someWords({ letter: "I was sad" }), "letter");
+  const purgeLog = jest.spyOn(services.db, "purgeLog");
+
+  await closeWriter(services, draft);
+
+  expect(purgeLog).toHaveBeenCalled();
+});
+
 test("half a surrogate pair in a draft is stored well-formed", async () => {
   const draft = await givenDraft(services, tomas, { letter: "Dear\uD83D Tomas" });
 

@@ -9,13 +9,13 @@ import { formatFullDate } from "@/domain/wording";
 import { useAction } from "@/hooks/useAction";
 import { useConfirmedDelete } from "@/hooks/useConfirmedDelete";
 import { radius, space } from "@/theme/metrics";
-import { Button } from "@/ui/Button";
 import { Card, RowCard } from "@/ui/Card";
-import { Column, Row } from "@/ui/Layout";
+import { Column } from "@/ui/Layout";
 import { LinkRow } from "@/ui/LinkRow";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 import { ArchiveCover } from "./ArchiveCover";
+import { ContinueOrDiscard } from "./ContinueOrDiscard";
 
 export function ArchiveCard({ archive }: { archive: ListedArchive }): ReactNode {
   const { id, title, personName, cover, finishedAt } = archive;
@@ -66,15 +66,7 @@ function DraftCard({ archive }: { archive: ListedArchive }): ReactNode {
           {title.trim() || "Untitled"}
         </Text>
       </Column>
-      <Row gap="small" wrap>
-        <Button
-          label="Continue writing"
-          emphasis="quiet"
-          grow
-          onPress={() => router.navigate(`/archives/${id}/write`)}
-        />
-        <Button label="Discard" emphasis="danger" grow onPress={discard} />
-      </Row>
+      <ContinueOrDiscard archiveId={id} continueLabel="Continue writing" onDiscard={discard} />
     </Card>
   );
 }

@@ -11,6 +11,7 @@ import { IconButton } from "@/ui/IconButton";
 import { Column, Row } from "@/ui/Layout";
 import { Backdrop } from "@/ui/Screen";
 import { Text } from "@/ui/Text";
+import { Touchable } from "@/ui/Touchable";
 import { ArchiveCover } from "./ArchiveCover";
 
 const COVER_HEIGHT = 244;
@@ -23,6 +24,7 @@ interface Props {
 
 /** A page that opens on the archive's cover. Once that has scrolled away, a title bar takes over. */
 export function KeepsakeFrame({ archive, children }: Props): ReactNode {
+  const { cover } = archive;
   const { top, bottom } = useSafeAreaInsets();
   const [isPastCover, setIsPastCover] = useState(false);
   const [height, setHeight] = useState(0);
@@ -41,7 +43,15 @@ export function KeepsakeFrame({ archive, children }: Props): ReactNode {
           setIsPastCover(nativeEvent.contentOffset.y > COVER_HEIGHT - BAR_HEIGHT)
         }
       >
-        <ArchiveCover cover={archive.cover} style={styles.cover} />
+        <ArchiveCover cover={cover} style={styles.cover}>
+          {cover && (
+            <Touchable
+              aria-label="Cover photo"
+              onPress={() => router.navigate(`/photos/${cover.id}`)}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </ArchiveCover>
         <Column style={styles.content}>
           <Column gap="none">
             <Text variant="overline">{dedicationOf(archive)}</Text>

@@ -1,12 +1,11 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { discardArchiveEdit } from "@/actions/archives/archiveEdits";
 import { useAction } from "@/hooks/useAction";
 import { useConfirmedDelete } from "@/hooks/useConfirmedDelete";
-import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
-import { Column, Row } from "@/ui/Layout";
+import { Column } from "@/ui/Layout";
 import { Text } from "@/ui/Text";
+import { ContinueOrDiscard } from "./ContinueOrDiscard";
 
 export const DISCARD_EDIT = {
   verb: "Discard",
@@ -24,15 +23,11 @@ export function WaitingEdit({ archiveId }: { archiveId: string }): ReactNode {
         <Text variant="rowTitle">An edit is waiting</Text>
         <Text variant="caption">Every word of it is kept. It shows here once you tap Done.</Text>
       </Column>
-      <Row gap="small" wrap>
-        <Button
-          label="Continue editing"
-          emphasis="quiet"
-          grow
-          onPress={() => router.navigate(`/archives/${archiveId}/write`)}
-        />
-        <Button label="Discard" emphasis="danger" grow onPress={askAndDiscard} />
-      </Row>
+      <ContinueOrDiscard
+        archiveId={archiveId}
+        continueLabel="Continue editing"
+        onDiscard={askAndDiscard}
+      />
     </Card>
   );
 }

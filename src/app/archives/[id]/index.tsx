@@ -62,7 +62,7 @@ function Keepsake({ archive }: { archive: Archive }): ReactNode {
       <Story archiveId={id} keyDates={archive.keyDates} />
       <KeptTrackers archive={archive} />
       {photos.length > 0 && (
-        <Section title="Photos" count={photos.length} action={photos.length > 1 && putInOrder}>
+        <Section title="Photos" action={photos.length > 1 && putInOrder}>
           <PhotoGrid photos={photos} />
         </Section>
       )}
