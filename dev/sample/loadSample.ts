@@ -20,6 +20,7 @@ export function loadSample(services: Services, findPicture: FindPicture): Promis
       ...services,
       reminders,
       db: {
+        ...services.db,
         read: (work) => work(tx),
         write: (work) => work(tx),
         purgeLog: async () => {},
