@@ -65,6 +65,23 @@ export function editOf({ contact: { day, kind, warmth, note }, others }: Gatheri
   };
 }
 
+/** Those in front, the likeliest who are not at rest, then anyone else who has been chosen. */
+export function offerCompany(
+  company: FindablePerson[],
+  likelyCount: number,
+  { frontIds, chosenIds }: { frontIds: string[]; chosenIds: string[] },
+): FindablePerson[] {
+  const peopleWith = (ids: string[]): FindablePerson[] =>
+    ids.flatMap((wanted) => company.find(({ id }) => id === wanted) ?? []);
+  const likely = company.filter(({ rest }) => rest === null).slice(0, likelyCount);
+  return [...new Set([...peopleWith(frontIds), ...likely, ...peopleWith(chosenIds)])];
+}
+
+/** Someone who was chosen can be deleted while the form waits beneath another screen. */
+export function stillInJournal(chosenIds: string[], company: { id: string }[]): string[] {
+  return chosenIds.filter((chosenId) => company.some(({ id }) => id === chosenId));
+}
+
 const MOST_NAMES_LISTED = 4;
 
 /** "Ella", "Ella, Mum and Noor", "Ana, Bo, Cy and 4 others" */

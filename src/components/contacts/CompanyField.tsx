@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from "react";
+import { offerCompany } from "@/domain/gatherings";
 import { wordsOf } from "@/domain/search/fold";
 import { type FindablePerson, findByName } from "@/domain/search/names";
 import { ChoicePill } from "@/ui/ChoicePill";
@@ -7,7 +8,7 @@ import { Column, Row } from "@/ui/Layout";
 import { SearchBox } from "@/ui/SearchBox";
 
 const OFFERED_AT_FIRST = 4;
-const OFFERED_AT_MOST = 24;
+const OFFERED_AT_MOST = 16;
 
 interface Props {
   /** The likeliest first. */
@@ -19,26 +20,25 @@ interface Props {
 export function CompanyField({ people, chosenIds, onChange }: Props): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const [typed, setTyped] = useState("");
-  // Whoever has been chosen stays in view, so that a slip can be put right with one tap.
-  const [everChosenIds, setEverChosenIds] = useState(chosenIds);
+  // Whoever was saved or found by name stays in front, so that a slip is put right with one tap.
+  const [frontIds, setFrontIds] = useState(chosenIds);
 
   const words = wordsOf(typed);
-  const likely = people
-    .filter(({ rest }) => rest === null)
-    .slice(0, isOpen ? OFFERED_AT_MOST : OFFERED_AT_FIRST);
-  const offered = people.filter((one) => likely.includes(one) || everChosenIds.includes(one.id));
-  const shown = words.length > 0 ? findByName(people, words).slice(0, OFFERED_AT_MOST) : offered;
+  const isFinding = words.length > 0;
+  const shown = isFinding
+    ? findByName(people, words).slice(0, OFFERED_AT_MOST)
+    : offerCompany(people, isOpen ? OFFERED_AT_MOST : OFFERED_AT_FIRST, { frontIds, chosenIds });
 
   function toggle(id: string): void {
     onChange(chosenIds.includes(id) ? chosenIds.filter((one) => one !== id) : [...chosenIds, id]);
-    setEverChosenIds([...everChosenIds, id]);
+    if (isFinding) setFrontIds([id, ...frontIds]);
     setTyped("");
   }
 
   return (
     <Field
       label="Who else was there?"
-      hint={words.length > 0 && shown.length === 0 ? "No one else has that name." : undefined}
+      hint={isFinding && shown.length === 0 ? "No one else has that name." : undefined}
     >
       <Column gap="small">
         {isOpen && (

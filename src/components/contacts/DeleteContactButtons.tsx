@@ -21,6 +21,7 @@ export function DeleteContactButtons({ saved, onDone }: Props): ReactNode {
   const removeOne = useAction(deleteContact);
   const removeAll = useAction(deleteGathering);
   const deleteForOne = useConfirmedDelete({
+    // The system's question would stay above the app lock, so it names nobody.
     noun: isAlone ? "contact" : "contact for one person",
     consequence: deletionConsequence(isAlone ? "alone" : "one", ticks.own),
     action: () => removeOne(contact.id),

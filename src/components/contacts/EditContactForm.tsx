@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { editContact } from "@/actions/contacts/editContact";
-import { contactEditSchema, type ContactToEdit, editOf } from "@/domain/gatherings";
+import { contactEditSchema, type ContactToEdit, editOf, stillInJournal } from "@/domain/gatherings";
 import { goBack } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
 import { useEditorForm } from "@/hooks/useEditorForm";
@@ -22,7 +22,11 @@ export function EditContactForm({ saved }: { saved: ContactToEdit }): ReactNode 
   const { control, submit, leave } = useEditorForm({
     schema: contactEditSchema(useToday(), contact.day),
     initial: editOf(saved),
-    save: (edit) => saveChanges(contact.id, edit),
+    save: (edit) =>
+      saveChanges(contact.id, {
+        ...edit,
+        companionIds: stillInJournal(edit.companionIds, company),
+      }),
   });
   const [ownWarmth, companionIds] = useWatch({ control, name: ["warmth", "companionIds"] });
   const warmths = useController({ control, name: "companionWarmths" }).field;

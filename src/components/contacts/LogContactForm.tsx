@@ -1,14 +1,13 @@
 import { type ReactNode, useState } from "react";
-import { Controller, useWatch } from "react-hook-form";
+import { Controller } from "react-hook-form";
 import { logContact } from "@/actions/contacts/logContact";
 import type { ContactKind } from "@/domain/contacts";
 import { loggedMessage } from "@/domain/contactWording";
-import { contactEntrySchema } from "@/domain/gatherings";
+import { type ContactEntry, contactEntrySchema, stillInJournal } from "@/domain/gatherings";
 import { NOTHING_TO_ASK } from "@/domain/nextTime";
 import type { FindablePerson } from "@/domain/search/names";
-import { type Completion, completionMessage } from "@/domain/trackers";
-import { goBack } from "@/hooks/navigation";
-import { useAction } from "@/hooks/useAction";
+import { completionMessage } from "@/domain/trackers";
+import { type Outcome, useAction } from "@/hooks/useAction";
 import { useEditorForm } from "@/hooks/useEditorForm";
 import { useToday } from "@/state/now";
 import { showToast } from "@/state/toast";
@@ -38,16 +37,18 @@ export function LogContactForm({ personId, company, initialKind }: Props): React
       note: "",
       nextTime: NOTHING_TO_ASK,
     },
-    save: (entry) => log([personId, ...entry.companionIds], entry, doneItemIds),
+    save,
     hasOtherChanges: doneItemIds.length > 0,
-    onSaved: ({ completions }) => confirmAndLeave(completions),
   });
-  const [kind, companionIds] = useWatch({ control, name: ["kind", "companionIds"] });
 
-  function confirmAndLeave(completions: Completion[]): void {
-    const logged = loggedMessage(kind, companionIds.length + 1);
-    showToast([logged, ...completions.map(completionMessage)].join("\n"));
-    goBack();
+  async function save(entry: ContactEntry): Promise<Outcome<unknown>> {
+    const personIds = [personId, ...stillInJournal(entry.companionIds, company)];
+    const outcome = await log(personIds, entry, doneItemIds);
+    if (outcome.ok) {
+      const completed = outcome.value.completions.map(completionMessage);
+      showToast([loggedMessage(entry.kind, personIds.length), ...completed].join("\n"));
+    }
+    return outcome;
   }
 
   return (
