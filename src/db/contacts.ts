@@ -1,4 +1,4 @@
-import { and, count, desc, eq, getTableColumns, lte, ne, type SQL, sql } from "drizzle-orm";
+import { and, count, desc, eq, getTableColumns, lte, type SQL, sql } from "drizzle-orm";
 import type { Contact, KindCount, RecentContacts, TimelineContact } from "@/domain/contacts";
 import { type Day, lastCountedDay } from "@/domain/days";
 import type { Tx } from "./database";
@@ -37,10 +37,15 @@ export async function readRecentContacts(
   today: Day,
 ): Promise<RecentContacts> {
   const theirs = eq(interactions.personId, personId);
-  const counted = and(theirs, lte(interactions.day, lastCountedDay(today)));
-  const [lastTime] = await listNewestFirst(tx, counted, { offset: 0, limit: 1 });
-  const rest = and(theirs, lastTime && ne(interactions.id, lastTime.id));
-  const others = await listNewestFirst(tx, rest, { offset: 0, limit: SHOWN_AFTER_LAST_TIME });
+  const lastDay = lastCountedDay(today);
+  const newest = await listNewestFirst(tx, theirs, { offset: 0, limit: 1 + SHOWN_AFTER_LAST_TIME });
+  const [lastTime] = newest.some(({ day }) => day > lastDay)
+    ? await listNewestFirst(tx, and(theirs, lte(interactions.day, lastDay)), {
+        offset: 0,
+        limit: 1,
+      })
+    : newest;
+  const others = newest.filter(({ id }) => id !== lastTime?.id).slice(0, SHOWN_AFTER_LAST_TIME);
   return { lastTime, others, total: await tx.$count(interactions, theirs) };
 }
 

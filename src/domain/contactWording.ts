@@ -1,11 +1,27 @@
-import { type ContactKind, contactKindLabels } from "./contacts";
+import {
+  type ContactDetails,
+  type ContactKind,
+  contactKindLabels,
+  type TimelineContact,
+} from "./contacts";
 import type { Day } from "./days";
+import { listNames } from "./gatherings";
 import { formatNumber, formatShortDate } from "./wording";
 
 /** "Today", "Yesterday", "Dec 3" */
 export function nameContactDay(day: Day, today: Day): string {
   if (day === today) return "Today";
   return day === today - 1 ? "Yesterday" : formatShortDate(day, today);
+}
+
+/** "Call · Yesterday" */
+export function contactTitle({ kind, day }: ContactDetails, today: Day): string {
+  return `${contactKindLabels[kind]} · ${nameContactDay(day, today)}`;
+}
+
+/** "With Ella and Mum". Null if nobody else was there. */
+export function companyLine({ companionNames }: TimelineContact): string | null {
+  return companionNames.length > 0 ? `With ${listNames(companionNames)}` : null;
 }
 
 /** "Call logged", "Visit logged for 5 people" */

@@ -1,13 +1,17 @@
-import { deletionConsequence, loggedMessage } from "@/domain/contactWording";
-import { listNames } from "@/domain/gatherings";
+import { contactTitle, deletionConsequence, loggedMessage } from "@/domain/contactWording";
+import { TODAY } from "../support/builders";
 
 test.each([
-  [["Ella"], "Ella"],
-  [["Mum", "Ella"], "Ella and Mum"],
-  [["Di", "Cy", "Bo", "Ana"], "Ana, Bo, Cy and Di"],
-  [["Ed", "Di", "Cy", "Bo", "Ana"], "Ana, Bo, Cy and 2 others"],
-])("the names %j read as %s", (names, text) => {
-  expect(listNames(names)).toBe(text);
+  [0, "Call · Today"],
+  [1, "Call · Yesterday"],
+  [2, "Call · Mar 8"],
+  [-366, "Call · Mar 10, 2028"],
+])("a call %i days ago is titled “%s”", (days, title) => {
+  expect(contactTitle({ kind: "call", day: TODAY - days }, TODAY)).toBe(title);
+});
+
+test("a gathering is logged for its number of people", () => {
+  expect(loggedMessage("visit", 5)).toBe("Visit logged for 5 people");
 });
 
 test("a contact of the kind Other is not called “Other logged”", () => {

@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { contactKindLabels, type TimelineContact, warmthLabels } from "@/domain/contacts";
-import { listNames } from "@/domain/gatherings";
-import { formatShortDate } from "@/domain/wording";
+import { type TimelineContact, warmthLabels } from "@/domain/contacts";
+import { companyLine, contactTitle } from "@/domain/contactWording";
+import { lastCountedDay } from "@/domain/days";
 import { useToday } from "@/state/now";
 import { space } from "@/theme/metrics";
 import { Chip } from "@/ui/Chip";
@@ -16,39 +16,65 @@ import { kindIcons } from "./kindIcons";
 
 interface Props {
   contact: TimelineContact;
-  /** The last time is quoted whole, so that one glance before a call is enough. */
-  isLastTime?: boolean;
+  overline?: string;
+  /** The note is whole unless this cuts it. */
+  noteLines?: number;
 }
 
-export function ContactRow({ contact, isLastTime = false }: Props): ReactNode {
-  const { id, kind, day, warmth, note, companionNames } = contact;
-  const title = `${contactKindLabels[kind]} · ${formatShortDate(day, useToday())}`;
-  const company = companionNames.length > 0 && `With ${listNames(companionNames)}`;
-  const source = [`Last time · ${title} · ${warmthLabels[warmth]}`, company];
+export function ContactRow({ contact, overline, noteLines }: Props): ReactNode {
+  const today = useToday();
+  const { kind, day, warmth, note } = contact;
+  const company = companyLine(contact);
   return (
-    <Touchable onPress={() => router.navigate(`/contacts/${id}`)} style={styles.row}>
-      {isLastTime && note !== "" ? (
-        <Quote words={note} source={source.filter(Boolean).join("\n")} color={`warmth${warmth}`} />
-      ) : (
-        <Row>
-          <IconTile name={kindIcons[kind]} />
-          <Column gap="none" grow>
-            {isLastTime && <Text variant="caption">Last time</Text>}
-            <Text variant="rowTitle">{title}</Text>
-            {note !== "" && (
-              <Text variant="caption" color="secondary" numberOfLines={3}>
-                {note}
-              </Text>
-            )}
-            {company && <Text variant="caption">{company}</Text>}
-          </Column>
-          <Chip label={warmthLabels[warmth]} dot={`warmth${warmth}`} />
-        </Row>
-      )}
+    <Touchable onPress={() => open(contact)} style={styles.row}>
+      <Row style={styles.fromTop}>
+        <IconTile name={kindIcons[kind]} />
+        <Column gap="none" grow>
+          <Row gap="tiny" wrap style={styles.heading}>
+            <Column gap="none" style={styles.title}>
+              {overline && <Text variant="caption">{overline}</Text>}
+              <Text variant="rowTitle">{contactTitle(contact, today)}</Text>
+            </Column>
+            <Chip label={warmthLabels[warmth]} dot={`warmth${warmth}`} />
+          </Row>
+          {note !== "" && (
+            <Text color="secondary" numberOfLines={noteLines}>
+              {note}
+            </Text>
+          )}
+          {company && <Text variant="caption">{company}</Text>}
+          {day > lastCountedDay(today) && (
+            <Text variant="caption">This date is still ahead, so it does not count yet.</Text>
+          )}
+        </Column>
+      </Row>
     </Touchable>
   );
 }
 
+/** Quotes the note whole, so that one glance before a call is enough. */
+export function LastTimeRow({ contact }: { contact: TimelineContact }): ReactNode {
+  const today = useToday();
+  const { warmth, note } = contact;
+  if (note === "") return <ContactRow contact={contact} overline="Last time" />;
+
+  const when = `Last time · ${contactTitle(contact, today)} · ${warmthLabels[warmth]}`;
+  const source = [when, companyLine(contact)].filter(Boolean).join("\n");
+  return (
+    <Touchable onPress={() => open(contact)} style={styles.row}>
+      <Quote words={note} source={source} color={`warmth${warmth}`} />
+    </Touchable>
+  );
+}
+
+function open({ id }: TimelineContact): void {
+  router.navigate(`/contacts/${id}`);
+}
+
 const styles = StyleSheet.create({
   row: { paddingVertical: space.gap },
+  fromTop: { alignItems: "flex-start" },
+  // As tall as the icon beside it.
+  heading: { minHeight: 36, justifyContent: "space-between" },
+  title: { flexShrink: 1 },
 });

@@ -8,7 +8,7 @@ import { RowCard } from "@/ui/Card";
 import { Section } from "@/ui/Section";
 import { Loaded } from "../common/Loaded";
 import { NextTimeItems } from "../trackers/NextTimeItems";
-import { ContactRow } from "./ContactRow";
+import { ContactRow, LastTimeRow } from "./ContactRow";
 import { NoContacts } from "./NoContacts";
 
 /** The section of a person's page: last time, what to ask next time, and a few more contacts. */
@@ -32,11 +32,11 @@ export function Timeline({ personId }: { personId: string }): ReactNode {
         {({ lastTime, others }) => (
           <RowCard>
             <View>
-              {lastTime ? <ContactRow contact={lastTime} isLastTime /> : <NoContacts />}
+              {lastTime ? <LastTimeRow contact={lastTime} /> : <NoContacts />}
               <NextTimeItems personId={personId} />
             </View>
             {others.map((contact) => (
-              <ContactRow key={contact.id} contact={contact} />
+              <ContactRow key={contact.id} contact={contact} noteLines={3} />
             ))}
           </RowCard>
         )}
