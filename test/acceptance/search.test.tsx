@@ -20,14 +20,14 @@ beforeEach(async () => {
 test("a hit says whose it is, and opens its place", async () => {
   await type(FIELD, "surgery");
 
-  await tap(/Amara.*surgery/);
+  await tap("Amara");
 
   expect(screen.getByLabelText("Note")).toHaveDisplayValue("Her mother’s surgery");
 });
 
 test("the results follow an edit that was made from them", async () => {
   await type(FIELD, "surgery");
-  await tap(/Amara.*surgery/);
+  await tap("Her mother’s surgery");
   await type("Note", "Her father’s operation");
   await tap("Save");
 

@@ -20,7 +20,7 @@ test("search finds a note without its accents, and opens it", async ({ page }) =
   await button(page, "Search").click();
   await page.getByLabel("A name, or a few words").pressSequentially("brulee cafe");
 
-  await button(page, /^Lena Fischer The café/).click();
+  await button(page, /^Lena Fischer and Maya The café/).click();
 
   await expect(field(page, "Note")).toHaveValue(/crème brûlée/);
 });

@@ -58,6 +58,12 @@ test("a gathering shows once, under everyone's name", async () => {
   expect(await hitsFor(services, "dumplings")).toMatchObject([{ whose: "Maya and Ravi" }]);
 });
 
+test("a gathering is found by the name of anyone who was there", async () => {
+  await log([ravi, maya], "Dumplings");
+
+  expect(await excerptsFor("maya dumplings")).toEqual(["[Dumplings]"]);
+});
+
 test("a gathering is still found once its first contact is deleted", async () => {
   await deleteContact(services, (await log([ravi, maya], "Dumplings")).id);
 
@@ -74,6 +80,14 @@ test("namesakes are told apart", async () => {
   await log(await givenPerson(services, { name: "Maya", type: "colleague" }), "Budget");
 
   expect(await hitsFor(services, "budget")).toMatchObject([{ whose: "Maya (colleague)" }]);
+});
+
+test("contacts of many years are each found once, the latest first", async () => {
+  for (const days of [365, 0, 9000, 364, 730]) await log(maya, `Walk ${days}`, days);
+
+  expect(await excerptsFor("walk")).toEqual(
+    [0, 364, 365, 730, 9000].map((days) => `[Walk] ${days}`),
+  );
 });
 
 describe("with seven matching contacts", () => {

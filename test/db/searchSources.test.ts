@@ -2,6 +2,7 @@ import { addMoment } from "@/actions/archives/archiveMoments";
 import { addArchiveNote } from "@/actions/archives/archiveNotes";
 import { changeKeyDates } from "@/actions/archives/changeKeyDates";
 import { coverArchive } from "@/actions/archives/coverArchive";
+import { saveArchiveWords } from "@/actions/archives/saveArchiveWords";
 import { deletePerson } from "@/actions/people/deletePerson";
 import { editPhoto } from "@/actions/photos/editPhoto";
 import { editItem } from "@/actions/trackers/editItem";
@@ -18,7 +19,11 @@ import { givenTracker } from "../support/trackers";
 let services, the;
 beforeEach(async () => {
   services = await createTestServices();
-  const tomas = await givenPerson(services, { name: "Tomas", notes: "Keeps bees" });
+  const tomas = await givenPerson(services, {
+    name: "Tomas",
+    notes: "Keeps bees",
+    phone: "01632 960204",
+  });
   const { id: tracker, itemIds } = await givenTracker(services, {
     personId: tomas,
     title: "Unsaid",
@@ -40,6 +45,7 @@ async function givenCaption(ownerId, ownerType, caption) {
 
 test.each([
   ["bees", "personNotes", "tomas"],
+  ["960204", "personNotes", "tomas"],
   ["unsaid", "trackers", "tracker"],
   ["thanks", "items", "thanks"],
   ["laughed", "items", "thanks"],
@@ -63,6 +69,16 @@ test("a draft's letter opens as a draft", async () => {
 
   expect(await hitsFor(services, "dear", { showsResting: true })).toMatchObject([
     { isDraft: true },
+  ]);
+});
+
+test("an edit that waits beside a finished letter is found", async () => {
+  const archive = await givenArchive(services, { letter: "Dear friend" });
+  const edit = { title: "Years", personName: "Rose", reason: "died", letter: "The orchard" };
+  await saveArchiveWords(services, archive, edit, "letter");
+
+  expect(await hitsFor(services, "orchard", { showsResting: true })).toMatchObject([
+    { placeId: archive, excerpt: "The [orchard]" },
   ]);
 });
 

@@ -1,6 +1,6 @@
 import { array, assert, constantFrom, property, string } from "fast-check";
 import { findKeys, KEY_END, TEXT_END } from "@/domain/search/corpus";
-import { excerptOf } from "@/domain/search/excerpt";
+import { excerptOf, FIELD_END } from "@/domain/search/excerpt";
 import { fold, wordsOf } from "@/domain/search/fold";
 import { marked } from "../support/search";
 
@@ -18,6 +18,8 @@ test.each([
   ["ｶﾞｲﾄﾞ", "京都のガイドさん", "京都の[ガイド]さん"],
   ["مرحبا", "قال مَرْحَبًا", "قال [مَرْحَبًا]"],
   ["surgery mother", "Well… her mother’s surgery", "Well… her [mother]’s [surgery]"],
+  ["\u200Esurgery\u00A0", "Her sur\u00ADgery", "Her [sur\u00ADgery]"],
+  ["桜　京都", "京都の桜", "[京都]の[桜]"],
   ["gard arden", "A garden", "A [gard][en]"],
 ])("%s is found in %s", (typed, text, shown) => {
   expect(marked(excerpt(text, typed))).toBe(shown);
@@ -29,6 +31,12 @@ test.each([
   ["garden train", "The garden"],
 ])("%s is not found in %s", (typed, text) => {
   expect(excerpt(text, typed)).toBeNull();
+});
+
+test("of several fields, only the first that holds each word is shown", () => {
+  const text = ["Born in Cork", "Married", "Our garden", "Her garden"].join(FIELD_END);
+
+  expect(marked(excerpt(text, "garden cork"))).toBe("Born in [Cork] · Our [garden]");
 });
 
 test("a long text is cut between words on both sides of the match", () => {

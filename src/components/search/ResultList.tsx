@@ -61,7 +61,7 @@ export function ResultList({ results, onShowMore, onShowResting }: Props): React
       {hasResting && (
         <RestFold
           noun="results"
-          detail="From archives, and about people at rest"
+          detail="Archives, and people at rest"
           isOpen={resting.length > 0}
           onChange={onShowResting}
         />

@@ -1,5 +1,9 @@
-import { memo, type ReactNode, useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { memo, type ReactNode, useEffect, useRef, useState } from "react";
+import { StyleSheet } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { HITS_AT_FIRST, type SearchRequest } from "@/domain/search/results";
 import { useSearch } from "@/hooks/search";
@@ -18,6 +22,12 @@ export const SearchBody = memo(function SearchBody({ typed }: { typed: string })
   const search = useSearch(request);
   const paddingBottom = useSafeAreaInsets().bottom + space.screen;
 
+  // New words start again from the top.
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [typed]);
+
   function showMore(sectionId: string): void {
     const limit = (request.limits?.[sectionId] ?? HITS_AT_FIRST) + MORE_AT_A_TIME;
     setOpened({ ...request, limits: { ...request.limits, [sectionId]: limit } });
@@ -25,9 +35,8 @@ export const SearchBody = memo(function SearchBody({ typed }: { typed: string })
 
   const isBlank = typed.trim() === "" || search.data?.words.length === 0;
   return (
-    <ScrollView
-      // New words start again from the top.
-      key={search.data?.words.join(" ")}
+    <KeyboardAwareScrollView
+      ref={scroller}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }]}
@@ -49,7 +58,7 @@ export const SearchBody = memo(function SearchBody({ typed }: { typed: string })
           )}
         </Loaded>
       )}
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 });
 

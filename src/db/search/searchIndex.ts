@@ -1,10 +1,10 @@
 import { sql } from "drizzle-orm";
-import { type Corpus, KEY_END, TEXT_END } from "@/domain/search/corpus";
-import { fold } from "@/domain/search/fold";
+import type { Corpus } from "@/domain/search/corpus";
 import { type FindablePerson, makeFindable } from "@/domain/search/names";
 import { sourceLabels, type SourceName } from "@/domain/search/results";
 import type { Tx } from "../database";
 import { listPeople } from "../people";
+import { readCorpus } from "./readCorpus";
 import { type Source, SOURCES } from "./sources";
 
 /** One source's texts, the latest first. */
@@ -44,26 +44,12 @@ export async function readSearchIndex(tx: Tx): Promise<SearchIndex> {
 
 /** The keys of what was written about these people, or of everything. */
 export async function readKeys(tx: Tx, source: Source, personIds?: string[]): Promise<Set<number>> {
-  const { from, personId, shownFor } = source;
+  const { from, personId, shownKey = sql`entry.rowid` } = source;
   const isWanted = personIds
     ? sql`${personId} in (select value from json_each(${JSON.stringify(personIds)}))`
     : sql`true`;
-  const [row] = await tx.values<[string]>(sql`
-    with own as (select entry.rowid as key from ${from} where ${isWanted})
-    select json_group_array(key) from (
-      select key from own ${shownFor && sql`union all ${shownFor(sql`own`)}`}
-    )
-  `);
+  const [row] = await tx.values<[string]>(
+    sql`select json_group_array(${shownKey}) from ${from} where ${isWanted}`,
+  );
   return new Set(JSON.parse(row?.[0] ?? "[]") as number[]);
-}
-
-async function readCorpus(tx: Tx, { from, where, text, day }: Source): Promise<Corpus> {
-  const order = day ? sql`${day} desc, entry.rowid desc` : sql`entry.rowid desc`;
-  const [row] = await tx.values<[string | null]>(sql`
-    select group_concat(line, ${TEXT_END}) from (
-      select entry.rowid || ${KEY_END} || nullif(${text}, '') as line
-      from ${from} where ${where ?? sql`true`} order by ${order}
-    )
-  `);
-  return fold(`${row?.[0] ?? ""}${TEXT_END}`);
 }

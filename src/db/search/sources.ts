@@ -1,4 +1,5 @@
 import { type SQL, sql } from "drizzle-orm";
+import { FIELD_END } from "@/domain/search/excerpt";
 import type { SourceName } from "@/domain/search/results";
 
 /** Where one kind of writing is stored. Its table is called `entry`, and its rowid is the key. */
@@ -8,8 +9,8 @@ export interface Source {
   text: SQL;
   personId: SQL;
   placeId: SQL;
-  /** Selects the keys of the entries that are shown in place of those with these keys. */
-  shownFor?: (keys: SQL) => SQL;
+  /** The key of the entry that is shown in place of this one, where that can be another. */
+  shownKey?: SQL;
   /** A JSON list of everyone whom it is about, where that can be more than one person. */
   personIds?: SQL;
   holder?: SQL;
@@ -19,10 +20,9 @@ export interface Source {
   isInArchive?: boolean;
 }
 
-/** Several columns as one text, without those that are empty. */
-function joined(...columns: SQL[]): SQL {
-  const filled = columns.map((column) => sql`nullif(${column}, '')`);
-  return sql`concat_ws(' · ', ${sql.join(filled, sql`, `)})`;
+/** A list of columns, as the fields of one text. */
+function joined(columns: SQL): SQL {
+  return sql`concat_ws(${FIELD_END}, ${columns})`;
 }
 
 function inArchive(table: SQL, archiveId: SQL, text: SQL): Source {
@@ -39,23 +39,22 @@ function inArchive(table: SQL, archiveId: SQL, text: SQL): Source {
 
 const ofArchive = (text: SQL): Source => inArchive(sql`archives`, sql`entry.id`, text);
 
+// A gathering's first contact stands for all of it.
+const firstOfGathering = sql`(
+  select min(sequence) from interactions where gathering_id = entry.gathering_id
+)`;
+
 export const SOURCES: Record<SourceName, Source> = {
   personNotes: {
     from: sql`people as entry`,
-    text: sql`entry.notes`,
+    text: joined(sql`entry.notes, entry.phone`),
     personId: sql`entry.id`,
     placeId: sql`entry.id`,
   },
   contacts: {
     from: sql`interactions as entry`,
-    // A gathering's first contact stands for all of it.
-    where: sql`(entry.gathering_id is null or entry.sequence = (
-      select min(sequence) from interactions where gathering_id = entry.gathering_id
-    ))`,
-    shownFor: (keys) => sql`
-      select min(sequence) from interactions where gathering_id is not null
-      group by gathering_id having max(sequence in ${keys})
-    `,
+    where: sql`(entry.gathering_id is null or entry.sequence = ${firstOfGathering})`,
+    shownKey: sql`coalesce(${firstOfGathering}, entry.sequence)`,
     text: sql`entry.note`,
     personId: sql`entry.person_id`,
     personIds: sql`(
@@ -73,13 +72,8 @@ export const SOURCES: Record<SourceName, Source> = {
     placeId: sql`entry.id`,
   },
   items: {
-    from: sql`tracker_items as entry left join trackers on trackers.id = entry.tracker_id`,
-    text: joined(
-      sql`entry.text`,
-      sql`entry.private_note`,
-      sql`entry.outcome`,
-      sql`entry.let_go_reason`,
-    ),
+    from: sql`tracker_items as entry join trackers on trackers.id = entry.tracker_id`,
+    text: joined(sql`entry.text, entry.private_note, entry.outcome, entry.let_go_reason`),
     personId: sql`trackers.person_id`,
     placeId: sql`entry.id`,
     holder: sql`trackers.title`,
@@ -91,17 +85,22 @@ export const SOURCES: Record<SourceName, Source> = {
     personId: sql`entry.person_id`,
     placeId: sql`entry.id`,
   },
-  archives: ofArchive(joined(sql`entry.person_name`, sql`entry.title`, sql`entry.letter`)),
+  archives: ofArchive(
+    joined(sql`
+      entry.letter, entry.title, entry.person_name, entry.pending_words ->> 'letter',
+      entry.pending_words ->> 'title', entry.pending_words ->> 'personName'
+    `),
+  ),
   archiveMoments: inArchive(sql`archive_moments`, sql`entry.archive_id`, sql`entry.text`),
   archiveNotes: {
     ...inArchive(sql`archive_notes`, sql`entry.archive_id`, sql`entry.text`),
     placeId: sql`entry.id`,
   },
   keyDates: ofArchive(
-    sql`(select group_concat(value ->> 'label', ' · ') from json_each(entry.key_dates))`,
+    sql`(select group_concat(value ->> 'label', ${FIELD_END}) from json_each(entry.key_dates))`,
   ),
   snapshots: ofArchive(sql`(
-    select group_concat(atom, ' · ') from json_tree(entry.tracker_snapshot)
+    select group_concat(atom, ${FIELD_END}) from json_tree(entry.tracker_snapshot)
     where key in ('title', 'text', 'privateNote', 'outcome', 'why') and atom <> ''
   )`),
   archivePhotos: {

@@ -7,6 +7,9 @@ interface Stretch {
   end: number;
 }
 
+/** Stands between the fields of a text that has several. No stored text holds it. */
+export const FIELD_END = "\u001D";
+
 const BEFORE_MATCH = 32;
 const AFTER_MATCH = 80;
 // Part of a word or, in a script without spaces, half of a character.
@@ -15,14 +18,16 @@ const BROKEN_END = / \S{0,15}$|[\uD800-\uDBFF]$/;
 
 /** The text around its first match, as it was written. Null unless it holds every word. */
 export function excerptOf(text: string, words: readonly string[]): Excerpt | null {
-  const line = text.replace(/\s+/g, " ").trim();
-  const [first] = findMatches(line, words);
-  if (!first || !hasEveryWord(fold(line), words)) return null;
+  const line = fieldsWith(text, words).join(" · ").replace(/\s+/g, " ").trim();
+  const folded = fold(line);
+  const [first] = findMatches(folded, words);
+  if (!first || !hasEveryWord(folded, words)) return null;
 
-  const shown = cutAround(line, first);
+  const shown = cutAround(line, unfold(line, first));
   const parts: Excerpt = [];
   let done = 0;
-  for (const { start, end } of findMatches(shown, words)) {
+  for (const match of findMatches(fold(shown), words)) {
+    const { start, end } = unfold(shown, match);
     parts.push({ text: shown.slice(done, start), isMatch: false });
     parts.push({ text: shown.slice(Math.max(done, start), end), isMatch: true });
     done = Math.max(done, end);
@@ -31,18 +36,26 @@ export function excerptOf(text: string, words: readonly string[]): Excerpt | nul
   return parts.filter((part) => part.text !== "");
 }
 
-/** Where each word first stands in the line, in order. */
-function findMatches(line: string, words: readonly string[]): Stretch[] {
-  const folded = fold(line);
-  const unfold =
-    folded === line.toLowerCase()
-      ? (offset: number) => offset
-      : (offset: number) => offsetBeforeFolding(line, offset);
+/** The first field that holds each word, in the order in which they were written. */
+function fieldsWith(text: string, words: readonly string[]): string[] {
+  const foldedFields = fold(text).split(FIELD_END);
+  const places = words.map((word) => foldedFields.findIndex((field) => field.includes(word)));
+  return text.split(FIELD_END).filter((_field, place) => places.includes(place));
+}
+
+/** Where each word first stands in a folded line, in order. */
+function findMatches(folded: string, words: readonly string[]): Stretch[] {
   return words
-    .map((word) => ({ start: folded.indexOf(word), length: word.length }))
-    .filter(({ start }) => start !== -1)
-    .map(({ start, length }) => ({ start: unfold(start), end: unfold(start + length) }))
+    .flatMap((word) => {
+      const start = folded.indexOf(word);
+      return start === -1 ? [] : { start, end: start + word.length };
+    })
     .sort((a, b) => a.start - b.start);
+}
+
+/** The stretch of a line that folds to this one. */
+function unfold(line: string, { start, end }: Stretch): Stretch {
+  return { start: offsetBeforeFolding(line, start), end: offsetBeforeFolding(line, end) };
 }
 
 /** Folding can change a text's length ("ß", "…"). This bisects for the start that folds to `offset`. */

@@ -1,8 +1,9 @@
 import { withoutControls } from "../text";
 
-// The accents of Latin, Greek and Cyrillic, the vowel marks of Hebrew and Arabic, and the mark that
-// draws a symbol as an emoji. The marks of other scripts make a different letter, so they stay.
-const ACCENTS = /[\u0300-\u036F\u05B0-\u05BD\u05C1\u05C2\u064B-\u065F\uFE0F]/g;
+// The accents of Latin, Greek and Cyrillic, the vowel marks of Hebrew and Arabic, and the unseen
+// marks of pasted text and emoji. The marks of other scripts make a different letter, so they stay.
+const MARKS =
+  /[\u0300-\u036F\u05B0-\u05BD\u05C1\u05C2\u064B-\u065F\uFE0F\u00AD\u200B-\u200F\u202A-\u202E\u2060]/g;
 
 /** What Unicode does not take apart, and the quotes that a phone's keyboard curls. */
 const PLAIN_FORMS: Record<string, string> = {
@@ -29,7 +30,7 @@ export function fold(text: string): string {
   return text
     .normalize("NFKD")
     .toLowerCase()
-    .replace(ACCENTS, "")
+    .replace(MARKS, "")
     .replace(OTHER_FORMS, (form) => PLAIN_FORMS[form] ?? form)
     .normalize("NFC");
 }

@@ -43,14 +43,14 @@ export function separateNames(
   people: readonly FindablePerson[],
   words: readonly string[],
 ): { personIds: string[]; otherWords: string[] } | null {
-  const isName = (word: string): boolean =>
-    people.some(({ foldedName }) => foldedName.includes(` ${word} `));
-  const names = words.length > 1 ? words.filter(isName) : [];
+  if (words.length < 2) return null;
+  const nameWords = new Set(people.flatMap(({ foldedName }) => foldedName.split(" ")));
+  const names = words.filter((word) => nameWords.has(word));
   if (names.length === 0 || names.length === words.length) return null;
 
   const wholeNames = names.map((name) => ` ${name} `);
   return {
     personIds: people.filter((one) => hasEveryWord(one.foldedName, wholeNames)).map(({ id }) => id),
-    otherWords: words.filter((word) => !names.includes(word)),
+    otherWords: words.filter((word) => !nameWords.has(word)),
   };
 }
