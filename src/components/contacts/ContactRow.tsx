@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { type TimelineContact, warmthLabels } from "@/domain/contacts";
 import { companyLine, contactTitle } from "@/domain/contactWording";
 import { lastCountedDay } from "@/domain/days";
+import { tidyLine } from "@/domain/text";
 import { useToday } from "@/state/now";
 import { space } from "@/theme/metrics";
 import { Chip } from "@/ui/Chip";
@@ -14,14 +15,16 @@ import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 import { kindIcons } from "./kindIcons";
 
+const BRIEF_LINES = 3;
+
 interface Props {
   contact: TimelineContact;
   overline?: string;
-  /** The note is whole unless this cuts it. */
-  noteLines?: number;
+  /** Shows only the start of a long note. */
+  isBrief?: boolean;
 }
 
-export function ContactRow({ contact, overline, noteLines }: Props): ReactNode {
+export function ContactRow({ contact, overline, isBrief = false }: Props): ReactNode {
   const today = useToday();
   const { kind, day, warmth, note } = contact;
   const company = companyLine(contact);
@@ -38,8 +41,8 @@ export function ContactRow({ contact, overline, noteLines }: Props): ReactNode {
             <Chip label={warmthLabels[warmth]} dot={`warmth${warmth}`} />
           </Row>
           {note !== "" && (
-            <Text color="secondary" numberOfLines={noteLines}>
-              {note}
+            <Text color="secondary" numberOfLines={isBrief ? BRIEF_LINES : undefined}>
+              {isBrief ? tidyLine(note) : note}
             </Text>
           )}
           {company && <Text variant="caption">{company}</Text>}
@@ -75,6 +78,6 @@ const styles = StyleSheet.create({
   row: { paddingVertical: space.gap },
   fromTop: { alignItems: "flex-start" },
   // As tall as the icon beside it.
-  heading: { minHeight: 36, justifyContent: "space-between" },
+  heading: { minHeight: 36, alignContent: "center", justifyContent: "space-between" },
   title: { flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import { useTimeline } from "@/hooks/contacts";
 import { space } from "@/theme/metrics";
 import { CardSlice, RowCard } from "@/ui/Card";
 import { SectionHeading } from "@/ui/Section";
+import { underTitle } from "@/ui/underTitle";
 import { Loaded } from "../common/Loaded";
 import { ContactRow } from "./ContactRow";
 import { NoContacts } from "./NoContacts";
@@ -34,7 +35,11 @@ export function FullTimeline({ personId }: { personId: string }): ReactNode {
           }}
           onEndReached={timeline.loadMore}
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: space.screen, paddingBottom }}
+          style={underTitle.scroller}
+          contentContainerStyle={[
+            underTitle.content,
+            { paddingHorizontal: space.screen, paddingBottom },
+          ]}
           ListEmptyComponent={
             <RowCard>
               <NoContacts />

@@ -36,7 +36,7 @@ export function Timeline({ personId }: { personId: string }): ReactNode {
               <NextTimeItems personId={personId} />
             </View>
             {others.map((contact) => (
-              <ContactRow key={contact.id} contact={contact} noteLines={3} />
+              <ContactRow key={contact.id} contact={contact} isBrief />
             ))}
           </RowCard>
         )}

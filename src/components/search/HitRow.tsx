@@ -1,8 +1,8 @@
 import { type Href, router } from "expo-router";
 import type { ReactNode } from "react";
 import { contactKindLabels } from "@/domain/contacts";
+import { nameContactDay } from "@/domain/contactWording";
 import type { Hit, SourceName } from "@/domain/search/results";
-import { formatShortDate } from "@/domain/wording";
 import { useToday } from "@/state/now";
 import { space } from "@/theme/metrics";
 import { themedStyles } from "@/theme/themed";
@@ -17,7 +17,7 @@ export function HitRow({ source, hit }: { source: SourceName; hit: Hit }): React
     whose,
     holder,
     kind && contactKindLabels[kind],
-    day !== null && formatShortDate(day, today),
+    day !== null && nameContactDay(day, today),
   ].filter(Boolean);
   return (
     <Touchable onPress={() => router.navigate(placeOf(source, hit))} style={styles.row}>
