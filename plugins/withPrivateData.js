@@ -25,7 +25,7 @@ const EXCLUDE_FROM_ICLOUD = `
     }
 `;
 
-const START_OF_LAUNCH = /didFinishLaunchingWithOptions[^{]*->\s*Bool\s*\{/;
+const START_OF_LAUNCH = /didFinishLaunchingWithOptions[^)]*\)\s*->\s*Bool\s*\{/;
 
 const BACKUP_DOMAINS = ["root", "file", "database", "sharedpref", "external"];
 
@@ -49,12 +49,12 @@ const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/ap
 function withoutICloudBackup(config) {
   return withAppDelegate(config, (mod) => {
     const { contents } = mod.modResults;
-    if (contents.includes(EXCLUDE_FROM_ICLOUD)) return mod;
     if (!START_OF_LAUNCH.test(contents)) {
       throw new Error(
         "The AppDelegate has no Swift launch method to exclude the journal from iCloud in.",
       );
     }
+    if (contents.includes(EXCLUDE_FROM_ICLOUD)) return mod;
     mod.modResults.contents = contents.replace(
       START_OF_LAUNCH,
       (start) => start + EXCLUDE_FROM_ICLOUD,

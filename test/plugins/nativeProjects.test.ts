@@ -1,10 +1,19 @@
 import { execFileSync } from "node:child_process";
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync, writeFileSync } from "node:fs";
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
 const APP_DELEGATE = "ios/Stillnear/AppDelegate.swift";
 const MANIFEST = "android/app/src/main/AndroidManifest.xml";
+const RELEASE_MANIFEST = "android/app/src/release/AndroidManifest.xml";
 
 let project;
 
@@ -30,6 +39,21 @@ function prebuild(...options) {
 
 const generated = (file) => readFileSync(path.join(project, file), "utf8");
 const removalOf = (permission) => `android.permission.${permission}" tools:node="remove"`;
+
+/** The manifests that Gradle merges into a release, but for those of libraries that it downloads. */
+function releaseManifests() {
+  const ofPackages = Object.keys(JSON.parse(readFileSync("package-lock.json", "utf8")).packages)
+    .map((folder) => path.join(folder, "android/src/main/AndroidManifest.xml"))
+    .filter((file) => existsSync(file));
+  return [MANIFEST, RELEASE_MANIFEST, ...ofPackages].map(generated);
+}
+
+function permissionsLeftIn(manifests) {
+  const entries = manifests.join("").match(/<uses-permission[^>]*>/g);
+  const nameOf = (entry) => entry.match(/permission\.(\w+)/)[1];
+  const removed = entries.filter((entry) => entry.includes('tools:node="remove"')).map(nameOf);
+  return [...new Set(entries.map(nameOf))].filter((name) => !removed.includes(name)).sort();
+}
 
 beforeAll(() => {
   project = mkdtempSync(path.join(tmpdir(), "stillnear-"));
@@ -113,12 +137,24 @@ describe("on Android", () => {
   test.each(["INTERNET", "SYSTEM_ALERT_WINDOW"])(
     "%s is removed from the release alone",
     (permission) => {
-      expect(generated("android/app/src/release/AndroidManifest.xml")).toMatch(
-        removalOf(permission),
-      );
+      expect(generated(RELEASE_MANIFEST)).toMatch(removalOf(permission));
       expect(generated(MANIFEST)).not.toMatch(removalOf(permission));
     },
   );
+
+  test("the release and its packages ask for these permissions and no others", () => {
+    expect(permissionsLeftIn(releaseManifests())).toEqual([
+      "ACCESS_NETWORK_STATE",
+      "DETECT_SCREEN_CAPTURE",
+      "POST_NOTIFICATIONS",
+      "READ_EXTERNAL_STORAGE",
+      "RECEIVE_BOOT_COMPLETED",
+      "USE_BIOMETRIC",
+      "USE_FINGERPRINT",
+      "VIBRATE",
+      "WRITE_EXTERNAL_STORAGE",
+    ]);
+  });
 
   test.each(["CAMERA", "RECORD_AUDIO", "READ_MEDIA_IMAGES"])("%s is blocked", (permission) => {
     expect(generated(MANIFEST)).toMatch(removalOf(permission));
