@@ -11,9 +11,12 @@ export async function updateSettings(tx: Tx, changes: Partial<Settings>): Promis
   await tx.update(settings).set(changes);
 }
 
-/** Restores the defaults. The lock stays as it is, since turning it off needs authentication. */
+/**
+ * Restores the defaults. The lock stays as it is, since turning it off needs authentication, and
+ * so does its default of naming nobody.
+ */
 export async function resetSettings(tx: Tx): Promise<void> {
   const { lockEnabled } = await readSettings(tx);
   await tx.delete(settings);
-  await tx.insert(settings).values({ id: 1, lockEnabled });
+  await tx.insert(settings).values({ id: 1, lockEnabled, namesInNotifications: !lockEnabled });
 }

@@ -1,6 +1,7 @@
 import { deletePerson } from "@/actions/people/deletePerson";
 import { startNewJournal } from "@/actions/recovery/startNewJournal";
 import { deleteAllData } from "@/actions/settings/deleteAllData";
+import { setLock } from "@/actions/settings/setLock";
 import { readDeviceState, updateDeviceState } from "@/db/deviceState";
 import { givenPerson } from "../support/builders";
 import { holdFile } from "../support/damage";
@@ -28,6 +29,17 @@ test("it removes pending and delivered notifications", async () => {
   await deleteAllData(services);
 
   expect([...services.reminders.pending(), ...services.reminders.fired()]).toEqual([]);
+});
+
+test("with the lock on, notifications go on naming nobody", async () => {
+  await setLock(services, true);
+
+  await deleteAllData(services);
+
+  await givenPerson(services, { name: "Jonas" });
+  expect(services.reminders.pending()).toMatchObject([
+    { text: "It's been a while since you talked with someone who matters." },
+  ]);
 });
 
 test("it empties the crash queue", async () => {
