@@ -55,7 +55,7 @@ export function createMemoryScheduler(clock: Clock): MemoryScheduler {
       return permission;
     },
     listPending: async () => pending(),
-    listDeliveredIds: async () => fired().map(({ id }) => id),
+    listDelivered: async () => fired(),
     onResponse(newListener) {
       listener = newListener;
       for (const response of unheard.splice(0)) newListener(response);

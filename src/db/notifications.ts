@@ -14,6 +14,7 @@ export interface ReminderToNotify {
   personId: string;
   name: string;
   notifyAt: Date;
+  notificationId: string | null;
 }
 
 const FIRED = { state: "fired", notifyAt: null } as const;
@@ -55,6 +56,7 @@ export function listSoonestReminders(tx: Tx): Promise<ReminderToNotify[]> {
       personId: reminders.personId,
       name: people.name,
       notifyAt: sql`${reminders.notifyAt}`.mapWith(reminders.dueAt),
+      notificationId: reminders.notificationId,
     })
     .from(reminders)
     .innerJoin(people, eq(people.id, reminders.personId))

@@ -33,7 +33,7 @@ export function listNextDatedItems(tx: Tx, from: Day): Promise<OccasionFacts["it
 
 export async function listDaysToRemember(tx: Tx): Promise<OccasionFacts["daysToRemember"]> {
   const rows = await tx.values<[string, string, string]>(sql`
-    select archives.id, iif(is_covered, '', person_name), value ->> 'date'
+    select archives.id, iif(is_covered or reason = 'had-to-leave', '', person_name), value ->> 'date'
     from archives, json_each(key_dates)
     where finished_at is not null and value ->> 'isRemembered' and value ->> 'date' like '%-%'
   `);

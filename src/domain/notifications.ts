@@ -11,6 +11,8 @@ export interface WantedNotification {
   text: string;
   /** Without one it is a reminder, and its subject is a person. */
   opens?: OccasionScreen;
+  /** Its reminder has no record of it yet, so it is scheduled even if the system has its twin. */
+  isNew?: boolean;
 }
 
 export function notificationIdOf({

@@ -1,4 +1,4 @@
-import { type Birthday, nextBirthday } from "./birthdays";
+import { type Birthday, birthdayToDay, nextBirthday } from "./birthdays";
 import { type Day, dayOf, DAYS_IN_WEEK, instantOn, mondayOf } from "./days";
 import type { WantedNotification } from "./notifications";
 import { outsideQuietHours, type QuietHours } from "./quietHours";
@@ -11,30 +11,31 @@ const WEEKLY_LOOK_HOUR = 18;
 export interface OccasionFacts {
   birthdays: { personId: string; name: string; birthday: Birthday }[];
   items: { itemId: string; name: string | null; plannedOn: Day }[];
-  /** A covered archive has no name here. */
+  /** An archive that is covered, or is for someone whom the user had to leave, has no name here. */
   daysToRemember: { archiveId: string; name: string; date: Birthday }[];
 }
 
 type Choices = QuietHours & Pick<Settings, "namesInNotifications" | "weeklyLook">;
 
-/** The next notification of each occasion. None quotes the journal, and one that is past is skipped. */
+/** Each occasion's next notification, and any from earlier today. None quotes the journal. */
 export function listOccasions(
   facts: OccasionFacts,
   choices: Choices,
   now: Date,
 ): WantedNotification[] {
+  const today = dayOf(now);
   // Quiet hours can carry yesterday's occasion into today.
-  const yesterday = dayOf(now) - 1;
+  const yesterday = today - 1;
 
   function next(
     days: Day[],
     hour: number,
     notification: Omit<WantedNotification, "at">,
   ): WantedNotification[] {
-    const at = days
-      .map((day) => outsideQuietHours(instantOn(day, hour), choices))
-      .find((time) => time > now);
-    return at ? [{ ...notification, at }] : [];
+    const times = days.map((day) => outsideQuietHours(instantOn(day, hour), choices));
+    const earlierToday = times.filter((time) => time <= now && dayOf(time) === today);
+    const upcoming = times.filter((time) => time > now).slice(0, 1);
+    return [...earlierToday, ...upcoming].map((at) => ({ ...notification, at }));
   }
 
   const names = (name: string | null): boolean => choices.namesInNotifications && Boolean(name);
@@ -58,7 +59,7 @@ export function listOccasions(
       }),
     ),
     ...facts.daysToRemember.flatMap(({ archiveId, name, date }) =>
-      next(twoYearlyDays(date, yesterday), MORNING_HOUR, {
+      next(twoYearlyDays(date, Math.max(yesterday, birthdayToDay(date))), MORNING_HOUR, {
         subjectId: `archive-${archiveId}`,
         text: names(name) ? `A day to remember ${name}.` : "A day that you asked to remember.",
         opens: `/archives/${archiveId}`,

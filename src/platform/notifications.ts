@@ -3,7 +3,7 @@ import { Platform } from "react-native";
 import { notificationIdOf, type OccasionScreen } from "@/domain/notifications";
 import { SNOOZE_DAYS } from "@/domain/reminders";
 import type {
-  PendingNotification,
+  HeldNotification,
   PermissionState,
   ReminderResponse,
   ReminderScheduler,
@@ -44,7 +44,7 @@ export async function createReminderScheduler(): Promise<ReminderScheduler> {
     permissionState,
     requestPermission,
     listPending,
-    listDeliveredIds,
+    listDelivered,
     onResponse,
   };
 }
@@ -89,14 +89,18 @@ function stateOf(permission: Notifications.NotificationPermissionsStatus): Permi
   return permission.canAskAgain ? "askable" : "denied";
 }
 
-async function listPending(): Promise<PendingNotification[]> {
+async function listPending(): Promise<HeldNotification[]> {
   const requests = await Notifications.getAllScheduledNotificationsAsync();
-  return requests.map(({ identifier, content }) => ({ id: identifier, text: content.body ?? "" }));
+  return requests.map(heldOf);
 }
 
-async function listDeliveredIds(): Promise<string[]> {
+async function listDelivered(): Promise<HeldNotification[]> {
   const delivered = await Notifications.getPresentedNotificationsAsync();
-  return delivered.map(({ request }) => request.identifier);
+  return delivered.map(({ request }) => heldOf(request));
+}
+
+function heldOf({ identifier, content }: Notifications.NotificationRequest): HeldNotification {
+  return { id: identifier, text: content.body ?? "" };
 }
 
 function onResponse(listener: (response: ReminderResponse) => void): () => void {

@@ -3,7 +3,8 @@ import type { OccasionScreen } from "@/domain/notifications";
 /** "askable" means not allowed yet, while the system would still show its request. */
 export type PermissionState = "granted" | "askable" | "denied";
 
-export interface PendingNotification {
+/** One that the system holds, waiting or on show. */
+export interface HeldNotification {
   id: string;
   text: string;
 }
@@ -28,8 +29,8 @@ export interface ReminderScheduler {
   cancel: (notificationId: string) => Promise<void>;
   permissionState: () => Promise<PermissionState>;
   requestPermission: () => Promise<PermissionState>;
-  listPending: () => Promise<PendingNotification[]>;
-  listDeliveredIds: () => Promise<string[]>;
+  listPending: () => Promise<HeldNotification[]>;
+  listDelivered: () => Promise<HeldNotification[]>;
   /** Reports each response once, the one that launched the app included. Returns how to stop. */
   onResponse: (listener: (response: ReminderResponse) => void) => () => void;
 }

@@ -1,4 +1,6 @@
 import { changeKeyDates } from "@/actions/archives/changeKeyDates";
+import { coverArchive } from "@/actions/archives/coverArchive";
+import { deletePerson } from "@/actions/people/deletePerson";
 import { takeSpace } from "@/actions/people/takeSpace";
 import { savePreferences } from "@/actions/settings/savePreferences";
 import { setLock } from "@/actions/settings/setLock";
@@ -26,16 +28,16 @@ async function givenDatedItem(changes = `planned_on = ${TODAY + 2}`) {
   return itemIds[0];
 }
 
-async function givenDayToRemember(isRemembered = true) {
-  const archive = await givenArchive(services, { personName: "Tomas" });
+async function givenDayToRemember({ isRemembered = true, date = "2026-04-04", ...words } = {}) {
+  const archive = await givenArchive(services, { personName: "Tomas", ...words });
   await changeKeyDates(services, archive, {
-    add: { label: "Died at home", date: "2026-04-04", isRemembered },
+    add: { label: "Died at home", date, isRemembered },
   });
   return archive;
 }
 
 test("a default journal has no occasion", async () => {
-  await givenDayToRemember(false);
+  await givenDayToRemember({ isRemembered: false });
 
   expect(occasions()).toEqual([]);
 });
@@ -77,6 +79,36 @@ describe("a birthday notice", () => {
     for (let added = 0; added < 60; added += 1) await givenPerson(services);
 
     expect([services.reminders.pending().length, occasions().length]).toEqual([60, 1]);
+  });
+});
+
+describe("an occasion that is on show", () => {
+  beforeEach(async () => {
+    await savePreferences(services, { birthdayNotices: true });
+    services.clock.set("2027-03-14T09:30");
+  });
+
+  test("stays when the app is opened that day", async () => {
+    await launch(services);
+
+    expect(services.reminders.fired()).toMatchObject([{ text: "It’s Maya’s birthday." }]);
+  });
+
+  test("goes when the app is opened the next day", async () => {
+    services.clock.set("2027-03-15T00:00");
+
+    await launch(services);
+
+    expect(services.reminders.fired()).toEqual([]);
+  });
+
+  test.each([
+    ["names are turned off", () => setNamesInNotifications(services, false)],
+    ["its person is deleted", () => deletePerson(services, maya)],
+  ])("goes when %s", async (_change, change) => {
+    await change();
+
+    expect(services.reminders.fired()).toEqual([]);
   });
 });
 
@@ -125,11 +157,24 @@ describe("a day to remember", () => {
     ]);
   });
 
-  test("of a covered archive names nobody", async () => {
-    await givenDayToRemember();
-    await select(services, "update archives set is_covered = 1");
+  test("does not come in the years before its date", async () => {
+    await givenDayToRemember({ date: "2028-06-01" });
 
-    await launch(services);
+    expect(occasions()).toMatchObject([{ dueAt: new Date("2028-06-01T09:00") }]);
+  });
+
+  test("does not name someone whom the user had to leave", async () => {
+    const archive = await givenDayToRemember({ reason: "had-to-leave" });
+
+    await coverArchive(services, archive, false);
+
+    expect(occasions()).toMatchObject([{ text: "A day that you asked to remember." }]);
+  });
+
+  test("of a covered archive names nobody", async () => {
+    const archive = await givenDayToRemember();
+
+    await coverArchive(services, archive, true);
 
     expect(occasions()).toMatchObject([{ text: "A day that you asked to remember." }]);
   });

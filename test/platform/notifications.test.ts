@@ -14,7 +14,9 @@ jest.mock("expo-notifications", () => ({
   getAllScheduledNotificationsAsync: async () => [
     { identifier: "waiting", content: { body: "Hello" } },
   ],
-  getPresentedNotificationsAsync: async () => [{ request: { identifier: "shown" } }],
+  getPresentedNotificationsAsync: async () => [
+    { request: { identifier: "shown", content: { body: "Hi" } } },
+  ],
   cancelScheduledNotificationAsync: jest.fn(),
   dismissNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -63,6 +65,27 @@ test("a reminder is scheduled with a typed date trigger", async () => {
   ]);
 });
 
+describe("an occasion", () => {
+  let request;
+  beforeEach(async () => {
+    await scheduler.schedule("weekly-look", DUE, "Hello", "/reports");
+    [request] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  });
+
+  test("has no Snooze button", () => {
+    expect(request.content).not.toHaveProperty("categoryIdentifier");
+  });
+
+  test("reports its screen when it is tapped", () => {
+    Notifications.getLastNotificationResponse.mockReturnValue({ notification: { request } });
+    const listener = jest.fn();
+
+    scheduler.onResponse(listener);
+
+    expect(listener.mock.calls).toEqual([[{ opens: "/reports" }]]);
+  });
+});
+
 test("the same person and time get the same identifier, so the second replaces the first", async () => {
   expect(await scheduler.schedule("maya", DUE, "Again")).toBe(
     await scheduler.schedule("maya", DUE, "Hello"),
@@ -84,7 +107,7 @@ test("cancelling also dismisses a delivered notification", async () => {
 
 test("it lists what the system holds", async () => {
   expect(await scheduler.listPending()).toEqual([{ id: "waiting", text: "Hello" }]);
-  expect(await scheduler.listDeliveredIds()).toEqual(["shown"]);
+  expect(await scheduler.listDelivered()).toEqual([{ id: "shown", text: "Hi" }]);
 });
 
 test.each([

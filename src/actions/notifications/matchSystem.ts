@@ -1,10 +1,11 @@
 import { notificationIdOf, type WantedNotification } from "@/domain/notifications";
+import type { HeldNotification } from "@/services/reminderScheduler";
 import type { Services } from "@/services/services";
 
 interface Options {
   renewAll: boolean;
-  /** Which of these notifications stay, though they are no longer wanted. */
-  findSpared: (ids: string[]) => Promise<string[]>;
+  /** The ids of those that stay, though their time has passed. */
+  findSpared: (unwanted: HeldNotification[]) => Promise<string[]>;
 }
 
 interface Match {
@@ -19,18 +20,20 @@ export async function matchSystem(
   wanted: WantedNotification[],
   { renewAll, findSpared }: Options,
 ): Promise<Match> {
-  const pendingTexts = new Map((await system.listPending()).map(({ id, text }) => [id, text]));
+  const pending = await system.listPending();
+  const pendingTexts = new Map(pending.map(({ id, text }) => [id, text]));
   const wantedIds = new Set(wanted.map(notificationIdOf));
-  const unwanted = [...pendingTexts.keys(), ...(await system.listDeliveredIds())].filter(
-    (id) => !wantedIds.has(id),
+  const unwanted = [...pending, ...(await system.listDelivered())].filter(
+    ({ id }) => !wantedIds.has(id),
   );
   const spared = unwanted.length > 0 ? await findSpared(unwanted) : [];
-  const lost = unwanted.filter((id) => !spared.includes(id));
+  const lost = unwanted.map(({ id }) => id).filter((id) => !spared.includes(id));
   await Promise.all(lost.map((id) => system.cancel(id).catch(errors.report)));
 
   const scheduled: WantedNotification[] = [];
   for (const one of wanted) {
-    if (!renewAll && pendingTexts.get(notificationIdOf(one)) === one.text) continue;
+    const isPending = pendingTexts.get(notificationIdOf(one)) === one.text;
+    if (isPending && !one.isNew && !renewAll) continue;
     const id = await system
       .schedule(one.subjectId, one.at, one.text, one.opens)
       .catch(errors.report);

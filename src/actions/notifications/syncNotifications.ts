@@ -1,5 +1,7 @@
 import { forgetNotifications, listFiredAmong, recordNotifications } from "@/db/notifications";
 import { createQueue } from "@/db/queue";
+import { notificationIdOf, type WantedNotification } from "@/domain/notifications";
+import type { HeldNotification } from "@/services/reminderScheduler";
 import type { Services } from "@/services/services";
 import { commitQuietly } from "../commitQuietly";
 import { retriedLater } from "../retriedLater";
@@ -23,15 +25,14 @@ export function syncNotifications(services: Services, { renewAll = false } = {})
 
 async function sync(services: Services, renewAll: boolean): Promise<void> {
   const isAllowed = (await services.reminders.permissionState()) === "granted";
-  const wanted = await commitQuietly(services, async (change) => {
+  const { upcoming, earlierToday } = await commitQuietly(services, async (change) => {
     await catchUpReminders(change, isAllowed);
-    return isAllowed ? listWantedNotifications(change) : [];
+    return isAllowed ? listWantedNotifications(change) : { upcoming: [], earlierToday: [] };
   });
 
-  const { scheduled, lost } = await matchSystem(services, wanted, {
+  const { scheduled, lost } = await matchSystem(services, upcoming, {
     renewAll,
-    // One that has fired stays on show, or pending: Android delivers late.
-    findSpared: (ids) => services.db.read((tx) => listFiredAmong(tx, ids)),
+    findSpared: (unwanted) => findStillTrue(services, unwanted, earlierToday),
   });
 
   if (scheduled.length + lost.length === 0) return;
@@ -39,4 +40,19 @@ async function sync(services: Services, renewAll: boolean): Promise<void> {
     await forgetNotifications(tx, lost);
     await recordNotifications(tx, scheduled);
   });
+}
+
+/**
+ * A notification whose time has come stays on show, or pending, since Android delivers late:
+ * a reminder until it moves, and an occasion until its day ends or it would be worded otherwise.
+ */
+async function findStillTrue(
+  { db }: Services,
+  held: HeldNotification[],
+  earlierToday: WantedNotification[],
+): Promise<string[]> {
+  const idsOf = (some: HeldNotification[]): string[] => some.map(({ id }) => id);
+  const todaysTexts = new Map(earlierToday.map((one) => [notificationIdOf(one), one.text]));
+  const occasions = held.filter(({ id, text }) => todaysTexts.get(id) === text);
+  return [...idsOf(occasions), ...(await db.read((tx) => listFiredAmong(tx, idsOf(held))))];
 }
