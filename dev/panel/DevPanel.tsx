@@ -66,10 +66,12 @@ function Reminders({
         <Key key={one.id} label={one.text} onPress={() => tap(one)} />
       ))}
       <Text style={styles.text}>Pending ({scheduler.pending().length})</Text>
-      {scheduler.pending().map(({ id, text, dueAt }) => (
-        <Text key={id} style={styles.text}>
-          {dueAt.toLocaleString()}: {text}
-        </Text>
+      {scheduler.pending().map((one) => (
+        <Key
+          key={one.id}
+          label={`${one.dueAt.toLocaleString()}: ${one.text}`}
+          onPress={() => tap(one)}
+        />
       ))}
     </>
   );

@@ -1,6 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
-import { router } from "expo-router";
-import { useCallback, useEffect } from "react";
+import { useCallback } from "react";
 import { allowNotifications } from "@/actions/reminders/allowNotifications";
 import { snoozeReminder } from "@/actions/reminders/snoozeReminder";
 import { dayOf } from "@/domain/days";
@@ -34,19 +33,4 @@ export function useSnooze(): (personId: string) => Promise<void> {
     },
     [clock, snooze],
   );
-}
-
-/** Opens the person whose notification was tapped, and snoozes if that was the button. */
-export function useReminderResponses(isReady: boolean): void {
-  const { reminders } = useServices();
-  const snooze = useSnooze();
-  useEffect(() => {
-    if (!isReady) return;
-    return reminders.onResponse((response) => {
-      if ("opens" in response) return router.push(response.opens);
-      const { personId, choice } = response;
-      router.push(`/people/${personId}`);
-      if (choice === "snooze") void snooze(personId);
-    });
-  }, [isReady, reminders, snooze]);
 }

@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { requestEntry } from "@/actions/settings/requestEntry";
 import type { Settings } from "@/domain/settings";
 import { useCrashReports } from "@/hooks/crashReports";
-import { useReminderResponses } from "@/hooks/reminders";
 import { useDeviceState, useSettings } from "@/hooks/settings";
 import { useLockGate } from "@/hooks/useLockGate";
+import { useNotificationTaps } from "@/hooks/useNotificationTaps";
 import { useUpkeep } from "@/hooks/useUpkeep";
 import { useColors } from "@/theme/themed";
 import { Backdrop } from "@/ui/Screen";
@@ -32,7 +32,7 @@ export function JournalScreens(): ReactNode {
 function Routes({ settings, welcomed }: { settings: Settings; welcomed: boolean }): ReactNode {
   const colors = useColors();
   const lock = useLockGate(settings.lockEnabled, requestEntry);
-  useReminderResponses(welcomed && !lock.isCovered);
+  useNotificationTaps(welcomed && !lock.isCovered);
   useCrashReports(settings.crashReports);
   return (
     <LockCover {...lock}>
