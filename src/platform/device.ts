@@ -9,19 +9,35 @@ import { onUncaughtError } from "./uncaughtErrors";
 
 const openQuestions = new Set<(agreed: boolean) => void>();
 
+const AWAKE_TAG = "stillnear";
+const awakeFor = new Set<string>();
+
 export const phoneDevice: Device = {
   confirm,
   withdrawQuestions: () => openQuestions.forEach((answer) => answer(false)),
   openSettings,
   openUrl: async (url) => void (await openURL(url)),
-  keepAwake: activateKeepAwakeAsync,
-  allowSleep: deactivateKeepAwake,
+  keepAwake(tag) {
+    awakeFor.add(tag);
+    return renewKeepAwake();
+  },
+  allowSleep(tag) {
+    awakeFor.delete(tag);
+    return renewKeepAwake();
+  },
   lightHaptic: () => void impactAsync(ImpactFeedbackStyle.Light),
   hideInSwitcher,
   noticeTimeZone,
   uses24Hours: () => getCalendars()[0].uses24hourClock === true,
   onUncaughtError,
 };
+
+// Android cannot release a tag while it has no activity, and while it holds one it ignores every
+// request. So the module only ever gets one tag, which is released before it is asked for.
+async function renewKeepAwake(): Promise<void> {
+  await deactivateKeepAwake(AWAKE_TAG);
+  if (awakeFor.size > 0) await activateKeepAwakeAsync(AWAKE_TAG);
+}
 
 // On iOS the lock's own cover is drawn before the switcher takes its picture.
 async function hideInSwitcher(isHidden: boolean): Promise<void> {

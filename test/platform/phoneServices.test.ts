@@ -43,7 +43,7 @@ test("the database has its own connection, in the folder that is kept out of bac
   expect(openDatabaseAsync).toHaveBeenLastCalledWith(
     "journal.db",
     { useNewConnection: true },
-    "file:///documents/journal",
+    "file:///documents/journal/",
   );
 });
 
