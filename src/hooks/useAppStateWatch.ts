@@ -25,21 +25,15 @@ export function useOnReturn(listener: () => void): void {
 function watch(services: Services, onChange: () => void): () => void {
   readClockAfresh(services);
   const subscription = AppState.addEventListener("change", (state) => {
-    if (state === "background") leave(services);
+    if (state === "background") lockOnLeaving(services.clock.now());
     if (state === "active") comeBack(services);
     onChange();
   });
   return () => {
     subscription.remove();
     // Nothing watches for the background from here on, so assume that it happens.
-    leave(services);
     setLocked(true);
   };
-}
-
-function leave({ clock, device }: Services): void {
-  device.withdrawQuestions();
-  lockOnLeaving(clock.now());
 }
 
 function comeBack(services: Services): void {

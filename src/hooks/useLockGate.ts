@@ -43,6 +43,10 @@ export function useLockGate(
   }, [isLocked, isInFront, unlock]);
 
   useEffect(() => {
+    if (isLocked) device.withdrawQuestions();
+  }, [device, isLocked]);
+
+  useEffect(() => {
     device.hideInSwitcher(isEnabled).catch((error: unknown) => {
       errors.report(error);
       showToast("Stillnear could not change how it shows in the app switcher.");

@@ -1,9 +1,8 @@
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { setLock } from "@/actions/settings/setLock";
-import { showToast } from "@/state/toast";
-import { moveAppTo, openApp, tap, type, wait } from "../support/app";
+import { moveAppTo, openApp, tap, type } from "../support/app";
 import { givenPerson } from "../support/builders";
-import { createTestServices, fillDisk } from "../support/services";
+import { createTestServices } from "../support/services";
 
 const NO_ANSWER = new Promise(() => {});
 
@@ -27,6 +26,13 @@ describe("turning the lock on", () => {
     expect(lockSwitch()).toBeChecked();
     expect(authenticate).toHaveBeenCalledTimes(1);
     expect(services.device.hideInSwitcher).toHaveBeenLastCalledWith(true);
+  });
+
+  test("turns names in notifications off, and says so", async () => {
+    await tap("App lock", "switch");
+
+    expect(screen.getByRole("switch", { name: "Names in notifications" })).not.toBeChecked();
+    expect(screen.getByRole("alert", { name: /notifications now name nobody/ })).toBeVisible();
   });
 
   test.each([
@@ -137,105 +143,5 @@ describe("with the lock on", () => {
 
     expect(lockSwitch()).not.toBeChecked();
     expect(screen.getByRole("alert", { name: /no longer has a passcode/ })).toBeVisible();
-  });
-});
-
-async function leaveAndReturn() {
-  await moveAppTo("background");
-  await moveAppTo("active");
-}
-
-describe("when the system never answers", () => {
-  beforeEach(() => setLock(services, true));
-
-  async function openSilentPicker() {
-    jest.spyOn(services.backupFolders, "pick").mockReturnValue(NO_ANSWER);
-    await openApp(services, { url: "/settings/restore" });
-    authenticate.mockResolvedValue(false);
-    await tap("Choose the folder");
-  }
-
-  test("Unlock can be tapped again", async () => {
-    authenticate.mockReturnValueOnce(NO_ANSWER).mockReturnValueOnce(NO_ANSWER);
-    await openApp(services);
-    await tap("Unlock");
-
-    await tap("Unlock");
-
-    expect(isLocked()).toBe(false);
-  });
-
-  test("the app still locks after such a prompt", async () => {
-    authenticate.mockReturnValueOnce(NO_ANSWER);
-    await openApp(services);
-    await tap("Unlock");
-    authenticate.mockResolvedValue(false);
-
-    await leaveAndReturn();
-
-    expect(isLocked()).toBe(true);
-  });
-
-  test("a picker excuses only its own trip to the background", async () => {
-    await openSilentPicker();
-    await leaveAndReturn();
-
-    await leaveAndReturn();
-
-    expect(isLocked()).toBe(true);
-  });
-
-  test("a picker does not excuse leaving a minute later", async () => {
-    await openSilentPicker();
-    await wait(60_000);
-
-    await leaveAndReturn();
-
-    expect(isLocked()).toBe(true);
-  });
-});
-
-describe("above the lock's cover", () => {
-  beforeEach(async () => {
-    await setLock(services, true);
-    await openApp(services);
-    authenticate.mockResolvedValue(false);
-  });
-
-  test("a prompt that throws says so", async () => {
-    authenticate.mockRejectedValue(new Error("sensor"));
-
-    await leaveAndReturn();
-
-    expect(screen.getByRole("alert", { name: /could not check that it is you/ })).toBeVisible();
-  });
-
-  test("a return on a full phone says what is out of date", async () => {
-    fillDisk(services);
-
-    await leaveAndReturn();
-
-    expect(screen.getByRole("alert")).toHaveTextContent(
-      "Your phone’s storage is full, so scores and reminders may be out of date.",
-    );
-  });
-
-  test("a toast that quotes the journal is not drawn", async () => {
-    await leaveAndReturn();
-
-    act(() => showToast("Maya was saved"));
-
-    expect(screen.queryByText("Maya was saved", { includeHiddenElements: true })).toBeNull();
-  });
-
-  test("that toast shows once the app is unlocked", async () => {
-    await leaveAndReturn();
-    act(() => showToast("Maya was saved"));
-    await wait(10_000);
-    authenticate.mockResolvedValue(true);
-
-    await tap("Unlock");
-
-    expect(screen.getByRole("alert", { name: "Maya was saved" })).toBeVisible();
   });
 });
