@@ -38,7 +38,7 @@ export function formatTimeOfDay(time: TimeOfDay, uses24Hours = false): string {
 
 export function describeQuietHours(
   { quietStart, quietEnd }: QuietHours,
-  uses24Hours = false,
+  uses24Hours: boolean,
 ): string {
   return quietStart === quietEnd
     ? "None"

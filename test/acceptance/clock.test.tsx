@@ -44,14 +44,17 @@ test("a new time zone is noticed on return, before the day is read", async () =>
   expect(screen.getByRole("button", { name: /^Maya,.*yesterday/i })).toBeVisible();
 });
 
-test("the phone's 24-hour switch is noticed on return", async () => {
-  const services = await createTestServices();
-  await openApp(services, { url: "/settings/reminders" });
-  expect(screen.getByText(/9:00\sPM/)).toBeVisible();
-  await moveAppTo("background");
-  services.device.uses24Hours.mockReturnValue(true);
+test.each(["/settings", "/settings/reminders"])(
+  "%s follows the phone's 24-hour switch on return",
+  async (url) => {
+    const services = await createTestServices();
+    await openApp(services, { url });
+    expect(screen.getByText(/9:00\sPM/)).toBeVisible();
+    await moveAppTo("background");
+    services.device.uses24Hours.mockReturnValue(true);
 
-  await moveAppTo("active");
+    await moveAppTo("active");
 
-  expect(screen.getByText("21:00")).toBeVisible();
-});
+    expect(screen.getByText(/21:00/)).toBeVisible();
+  },
+);

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { setCrashReports } from "@/actions/settings/setCrashReports";
-import { moveAppTo, openApp, pick, tap, type, wait } from "../support/app";
+import { openApp, pick, tap, type, wait } from "../support/app";
 import { givenPerson } from "../support/builders";
 import { givenPhotos } from "../support/photos";
 import { createTestServices } from "../support/services";

@@ -75,6 +75,7 @@ const useStyles = themedStyles((colors) => ({
   untouchable: { pointerEvents: "none" },
   toast: {
     minHeight: 56,
+    alignContent: "center",
     justifyContent: "flex-end",
     columnGap: space.card,
     paddingHorizontal: space.screen,

@@ -13,21 +13,21 @@ export function PrivacyRows({ settings }: { settings: Settings }): ReactNode {
       <SwitchRow
         icon="lock-closed-outline"
         title="App lock"
-        detail="Ask for your face, fingerprint or passcode"
+        detail="Face, fingerprint or passcode"
         value={settings.lockEnabled}
         onChange={useSetLock()}
       />
       <SwitchRow
         icon="eye-outline"
         title="Names in notifications"
-        detail="They can be read while your phone is locked"
+        detail="They can show on a locked phone"
         value={settings.namesInNotifications}
         onChange={useAction(setNamesInNotifications)}
       />
       <SwitchRow
         icon="bug-outline"
         title="Crash reports"
-        detail="They hold none of your words. This version keeps them on your phone and sends them nowhere."
+        detail="Kept on this phone, without any of your words"
         value={settings.crashReports}
         onChange={useAction(setCrashReports)}
       />
