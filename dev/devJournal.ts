@@ -1,4 +1,5 @@
 import { replaceJournal } from "@/actions/backup/replaceJournal";
+import { startNewJournal } from "@/actions/recovery/startNewJournal";
 import { deleteAllData } from "@/actions/settings/deleteAllData";
 import { finishWelcome } from "@/actions/settings/finishWelcome";
 import { updateDeviceState } from "@/db/deviceState";
@@ -60,6 +61,7 @@ export async function openDevJournal(): Promise<DevJournal> {
 
   async function resetToFirstRun(): Promise<void> {
     await turn(DEFAULT_KNOBS);
+    await services.db.check().catch(() => startNewJournal(services));
     await deleteAllData(services);
     await services.db.write(async (tx) => {
       await updateSettings(tx, { lockEnabled: false });

@@ -48,11 +48,7 @@ export function standInsAround(driver: MemoryDriver, now: Date | string): NodeSe
     photos,
     photoLibrary: createEmptyLibrary(),
     backupFolders: createMemoryBackups(photos),
-    setAside: createMemorySetAside(photos, async () => {
-      const file = driver.exportBytes();
-      driver.replaceBytes();
-      return file;
-    }),
+    setAside: createMemorySetAside(photos, async () => driver.replaceBytes()),
     cipher: createNodeCipher(),
     printer: createMemoryPrinter(photos),
     authenticator: { isAvailable: async () => true, authenticate: async () => true },

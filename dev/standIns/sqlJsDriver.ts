@@ -4,8 +4,8 @@ import initSqlJs from "sql.js";
 export interface MemoryDriver extends SqlDriver {
   /** The database as a file would hold it. */
   exportBytes: () => Uint8Array;
-  /** Puts other bytes in place of the file, or none. */
-  replaceBytes: (bytes?: Uint8Array) => void;
+  /** Puts other bytes in place of the file, or none. Returns those that were last put there. */
+  replaceBytes: (bytes?: Uint8Array) => Uint8Array;
   /** Frees the file. No garbage collector does, and sql.js has room for about 4,000. */
   discard: () => void;
 }
@@ -13,7 +13,8 @@ export interface MemoryDriver extends SqlDriver {
 /** Real SQLite in memory, for Node. */
 export async function openMemoryDriver(bytes?: Uint8Array): Promise<MemoryDriver> {
   const { Database } = await initSqlJs();
-  let database = new Database(bytes);
+  let file = bytes;
+  let database = new Database(file);
   return {
     runScript: async (script) => void database.exec(script),
     async runQuery(source, values) {
@@ -27,13 +28,16 @@ export async function openMemoryDriver(bytes?: Uint8Array): Promise<MemoryDriver
         statement.free();
       }
     },
-    // Exporting closes the connection and opens a new one.
-    close: async () => void database.export(),
+    // sql.js deletes its file on closing.
+    close: async () => {},
     exportBytes: () => database.export(),
     discard: () => database.close(),
     replaceBytes(others) {
+      const replaced = file ?? new Uint8Array();
       database.close();
-      database = new Database(others);
+      file = others;
+      database = new Database(file);
+      return replaced;
     },
   };
 }

@@ -13,8 +13,6 @@ export async function tidyUp(services: Services, arrival: Arrival): Promise<void
   // On a return, the caches may hold what the user has just picked.
   if (arrival === "return") return;
 
-  // Damage in a page that is seldom read should show while the latest backup is still recent.
-  await retriedLater(services, services.db.check());
   await clearLeftovers(services);
   await retriedLater(services, services.crashQueue.flush());
 }

@@ -1,5 +1,6 @@
 import { useCallback, useRef, useState } from "react";
-import { restoreBackup } from "@/actions/backup/restoreBackup";
+import type { restoreBackup } from "@/actions/backup/restoreBackup";
+import { restoreAfterDamage } from "@/actions/recovery/restoreAfterDamage";
 import { startNewJournal } from "@/actions/recovery/startNewJournal";
 import { checkOwner } from "@/actions/settings/requestEntry";
 import type { Question } from "@/services/device";
@@ -51,6 +52,7 @@ export function useRecovery(reopen: () => Promise<boolean>): Recovery {
   }
 
   async function beginRestore(): Promise<void> {
+    hideToast();
     if (await lock.unlock()) setIsRestoring(true);
   }
 
@@ -60,7 +62,7 @@ export function useRecovery(reopen: () => Promise<boolean>): Recovery {
     // A second try must not set aside the empty journal that the first one left.
     if (!isSetAside.current) await startNewJournal(services);
     isSetAside.current = true;
-    return restoreBackup(services, checked);
+    return restoreAfterDamage(services, checked);
   }, []);
 
   async function leaveRestore(): Promise<void> {

@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { BackHandler, DeviceEventEmitter } from "react-native";
 import { setLock } from "@/actions/settings/setLock";
 import { moveAppTo, openApp, settle, tap, type } from "../support/app";
+import { damageFile, withPageZeroed } from "../support/damage";
 import { createTestServices } from "../support/services";
 
 let services, exitApp;
@@ -63,4 +64,14 @@ test("from the welcome's restore it returns to the welcome", async () => {
   await pressBack();
 
   expect(screen.getByText("Welcome to Stillnear")).toBeVisible();
+});
+
+test("from a damaged journal's restore it returns to the choices", async () => {
+  damageFile(services, withPageZeroed(1));
+  await openApp(services, { firstRun: true });
+  await tap("Restore a backup");
+
+  await pressBack();
+
+  expect(screen.getByText("Your journal is damaged")).toBeVisible();
 });

@@ -7,12 +7,15 @@ import { damageFile, damageTable, emptied } from "../support/damage";
 import { exportCopy } from "../support/journal";
 import { givenPhotos } from "../support/photos";
 import { createTestServices, fillDisk } from "../support/services";
+import { givenTracker } from "../support/trackers";
 
 let services, authenticate;
 beforeEach(async () => {
   services = await createTestServices();
   await finishWelcome(services);
-  await givenPhotos(services, await givenPerson(services), 2);
+  const maya = await givenPerson(services);
+  await givenPhotos(services, maya, 2);
+  await givenTracker(services, { personId: maya });
   await exportCopy(services);
   authenticate = jest.spyOn(services.authenticator, "authenticate");
 });
@@ -26,6 +29,16 @@ test("damage that shows in the middle of use is named", async () => {
   await tap("Trackers", "tab");
 
   expect(damageNotice()).toBeVisible();
+});
+
+test("a new journal opens on People, whichever screen met the damage", async () => {
+  await openApp(services);
+  await damageTable(services, "trackers");
+  await tap(/^Maya,/);
+
+  await tap("Start a new journal");
+
+  expect(screen.getByText("Add someone who matters")).toBeVisible();
 });
 
 describe("a journal that is damaged at launch", () => {
@@ -96,7 +109,7 @@ describe("a journal that is damaged at launch", () => {
 
   test("is set aside once, though the restore takes two tries", async () => {
     await chooseBackup();
-    const freeSpace = fillDisk(services, /insert into "people"/);
+    const freeSpace = fillDisk(services, /into "people"/);
     await tap("Restore this backup");
     freeSpace();
 
@@ -129,7 +142,11 @@ describe("the damaged files in Settings", () => {
     await startNewJournal(services);
     await givenPhotos(services, await givenPerson(services, { name: "Jonas" }), 1);
     await openApp(services, { url: "/settings" });
-    await tap(/Damaged files.*1 journal and 2 photos/);
+    await tap("Damaged files");
+  });
+
+  test("are counted", () => {
+    expect(screen.getByText("1 journal and 2 photos")).toBeVisible();
   });
 
   test("can be exported", async () => {

@@ -2,9 +2,11 @@ import { select } from "./services";
 
 export const PAGE_BYTES = 4096;
 
-/** Replaces the database's file with what `harm` makes of it. */
+/** Replaces the database's file with what `harm` makes of it, and returns that. */
 export function damageFile({ driver }, harm) {
-  driver.replaceBytes(harm(driver.exportBytes()));
+  const damaged = harm(driver.exportBytes());
+  driver.replaceBytes(damaged);
+  return damaged;
 }
 
 export const emptied = () => new Uint8Array();
@@ -19,7 +21,7 @@ export async function damageTable(services, name) {
     "select rootpage from sqlite_schema where name = ?",
     name,
   );
-  damageFile(services, withPageZeroed(page));
+  return damageFile(services, withPageZeroed(page));
 }
 
 /** Makes one photo's file refuse to be deleted. Returns how to let it go. */
