@@ -1,14 +1,23 @@
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import { useReorderableDrag } from "react-native-reorderable-list";
 import { touchSize } from "@/theme/metrics";
+import { TouchEnded } from "./DraggableList";
 import { Icon } from "./Icon";
 
-// A drag started by the touch itself can stick, if JavaScript lags past the release.
-const HOLD_MS = 80;
+// Shorter than any tap, so that a drag does not start just as the finger lifts.
+const HOLD_MS = 30;
 
-/** Starts dragging its row of a `ReorderableList`. The row must offer another way to move. */
+/** Starts dragging its row of a `DraggableList`. The row must offer another way to move. */
 export function DragHandle(): ReactNode {
+  const drag = useReorderableDrag();
+  const hasTouchEnded = use(TouchEnded);
+
+  // When JavaScript lags, this runs after the release, and nothing would end the drag.
+  function dragIfHeld(): void {
+    if (!hasTouchEnded?.get()) drag();
+  }
+
   return (
     <Pressable
       aria-hidden
@@ -16,7 +25,7 @@ export function DragHandle(): ReactNode {
       tabIndex={-1}
       testID="drag-handle"
       delayLongPress={HOLD_MS}
-      onLongPress={useReorderableDrag()}
+      onLongPress={dragIfHeld}
       style={styles.handle}
     >
       <Icon name="reorder-two-outline" color="caption" />

@@ -1,19 +1,21 @@
-import { type ReactNode, useMemo, useRef } from "react";
-import { type FlatList, StyleSheet } from "react-native";
-import { Gesture } from "react-native-gesture-handler";
+import { type ReactNode, useCallback, useMemo, useRef } from "react";
+import { type FlatList, type ListRenderItemInfo, StyleSheet } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
-import ReorderableList from "react-native-reorderable-list";
 import type { ListedItem, TrackerWithItems } from "@/domain/trackers";
 import { counted } from "@/domain/wording";
 import { useDropItem } from "@/hooks/trackerItems";
 import { ROWS_AFTER_FOLDING, useRevealAdded } from "@/hooks/useRevealAdded";
 import { space } from "@/theme/metrics";
 import { TextButton } from "@/ui/Button";
+import { DraggableList } from "@/ui/DraggableList";
 import { Column } from "@/ui/Layout";
 import { underTitle } from "@/ui/underTitle";
 import { ArchiveLink } from "../archives/ArchiveLink";
 import { ItemRow } from "./ItemRow";
 import { ProgressCard } from "./ProgressCard";
+
+// The default of 21 keeps some 250 rows drawn, each with its own animations.
+const SCREENS_DRAWN = 7;
 
 interface Props {
   tracker: TrackerWithItems;
@@ -30,25 +32,28 @@ export function ItemList({ tracker, addedId, children }: Props): ReactNode {
   const list = useRef<FlatList<ListedItem>>(null);
   const { folded, unfold, followEnd, stopFollowing } = useRevealAdded(list, items, addedId);
   const rows = useMemo(() => items.slice(folded), [items, folded]);
-  // Only an up-or-down pan is a drag, which leaves the swipe that goes back to the navigator.
-  const dragGesture = useMemo(() => Gesture.Pan().activeOffsetY([-8, 8]), []);
+  const lastIndex = rows.length - 1;
+  const renderRow = useCallback(
+    ({ item, index }: ListRenderItemInfo<ListedItem>) => (
+      <ItemRow
+        item={item}
+        kind={kind}
+        position={folded + index}
+        isFirst={index === 0}
+        isLast={index === lastIndex}
+      />
+    ),
+    [kind, folded, lastIndex],
+  );
 
   return (
-    <ReorderableList
+    <DraggableList
       ref={list}
       data={rows}
       keyExtractor={(item) => item.id}
-      renderItem={({ item, index }) => (
-        <ItemRow
-          item={item}
-          kind={kind}
-          position={folded + index}
-          isFirst={index === 0}
-          isLast={index === rows.length - 1}
-        />
-      )}
+      renderItem={renderRow}
       onReorder={({ from, to }) => drop(folded + from, folded + to)}
-      panGesture={dragGesture}
+      windowSize={SCREENS_DRAWN}
       initialNumToRender={ROWS_AFTER_FOLDING}
       onContentSizeChange={followEnd}
       onScrollBeginDrag={stopFollowing}
