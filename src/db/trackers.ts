@@ -29,10 +29,14 @@ const status = sql<TrackerStatus>`(case
   else 'inProgress'
 end)`;
 
-/** In progress, complete, closed, and then those of people at rest. In each, the newest first. */
+/**
+ * In progress, complete, closed, and then those of people at rest. In each, the user's own come
+ * before those that the app made, and the newest first.
+ */
 const ORDER = [
   atRest,
   sql`case ${status} when 'inProgress' then 1 when 'complete' then 2 else 3 end`,
+  trackers.isForNextTime,
   desc(trackers.completedAt),
   desc(trackers.createdAt),
   trackers.id,
@@ -56,8 +60,8 @@ const trackerColumns = {
   total: sql<number>`${countOf("done")} + ${countOf("open")}`,
   lastDoneOn: sql<number | null>`(select max(done_on) ${itsItems})`,
   nextItem: sql`(
-    select json_object('id', id, 'text', text) ${itsItems} and ${itemIs("open")}
-    order by position limit 1
+    select json_object('id', id, 'text', text, 'plannedOn', planned_on)
+    ${itsItems} and ${itemIs("open")} order by position limit 1
   )`.mapWith((json: string) => JSON.parse(json) as Tracker["nextItem"]),
 };
 

@@ -16,7 +16,7 @@ function readLines(typed: string): ListLine[] {
   return withoutNumbering(withoutUnspacedBullets(lines))
     .map(withoutMarks)
     .map(({ text, isDone }) => ({ text: tidyLine(withoutEmphasis(text.trim())), isDone }))
-    .filter(({ text }) => SAYS_SOMETHING.test(text));
+    .filter(({ text }) => saysSomething(text));
 }
 
 /** Turns typed or pasted text into one item for each line. */
@@ -34,6 +34,11 @@ export const itemLinesSchema: z.ZodType<ListLine[], string> = z
       `“${start}…” is ${excess} over the limit of ${ITEM_TEXT_LIMIT}. Shorten or split it.`,
     );
   });
+
+/** False for an opening bracket or a dash, which are on their way to being an item. */
+export function saysSomething(text: string): boolean {
+  return SAYS_SOMETHING.test(text);
+}
 
 /** Says why, if this many more items do not fit into a tracker. */
 export function findLackOfRoom(tracker: Tracker, added: number): string | undefined {

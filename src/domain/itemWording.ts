@@ -1,7 +1,14 @@
 import { type Day, DAYS_IN_WEEK } from "./days";
 import { itemState } from "./itemState";
-import { doneLabels, type ListedItem, type TrackerItem, type TrackerKind } from "./trackers";
-import { formatShortDate, formatWeekday } from "./wording";
+import {
+  countItems,
+  doneLabels,
+  type ListedItem,
+  type Tracker,
+  type TrackerItem,
+  type TrackerKind,
+} from "./trackers";
+import { formatFullDate, formatNumber, formatShortDate, formatWeekday } from "./wording";
 
 /** "Tomorrow", "Tuesday", "Jan 20", and once it has passed, "Was for Jan 20". */
 export function plannedLabel(day: Day, today: Day): string {
@@ -28,6 +35,16 @@ export function dotted(...parts: (string | null | false)[]): string {
 export function closingLine(kind: TrackerKind, item: ListedItem, today: Day): string {
   if (item.doneOn !== null) return dotted(doneLabel(kind, item.doneOn, today), item.outcome);
   return item.letGoOn === null ? "" : dotted(letGoLabel(item.letGoOn, today), item.letGoReason);
+}
+
+/** The last line of a tracker's card. At rest, it never quotes an item. */
+export function trackerFootnote(tracker: Tracker): string {
+  const { status, lastDoneOn, letGo, nextItem, isAtRest } = tracker;
+  if (countItems(tracker) === 0) return "Nothing in it yet";
+  if (nextItem && !isAtRest) return `Next: ${nextItem.text}`;
+  if (letGo > 0) return `${formatNumber(letGo)} let go`;
+  if (status !== "complete" || lastDoneOn === null) return "";
+  return `Completed on ${formatFullDate(lastDoneOn)}`;
 }
 
 export function firstLine(text: string): string {

@@ -52,7 +52,7 @@ export interface Tracker extends TrackerDetails {
   /** The items that are open or done. */
   total: number;
   letGo: number;
-  nextItem: Pick<TrackerItem, "id" | "text"> | null;
+  nextItem: Pick<TrackerItem, "id" | "text" | "plannedOn"> | null;
 }
 
 export interface TrackerCount {

@@ -61,11 +61,7 @@ export function useDeleteItem(): (itemId: string) => Promise<boolean> {
   return async (itemId) => {
     const outcome = await remove(itemId);
     if (!outcome.ok) return false;
-    const { item, completion } = outcome.value;
-    const message = completion
-      ? `Item deleted. “${completion.title}” is complete.`
-      : "Item deleted";
-    showToast(message, { label: "Undo", onPress: () => undo(item) });
+    showToast("Item deleted", { label: "Undo", onPress: () => undo(outcome.value.item) });
     return true;
   };
 }

@@ -19,7 +19,7 @@ export function usePrivateNote({ id, privateNote }: TrackerItem): PrivateNote {
   const text = typed ?? privateNote;
 
   const close = useEffectEvent(() => {
-    if (typed !== undefined) void autosave.flush().then(() => finish(id, typed));
+    if (typed !== undefined) void autosave.flush().then(() => finish());
   });
   useEffect(() => () => close(), []);
 

@@ -1,26 +1,78 @@
-import { screen } from "@testing-library/react-native";
-import { openApp, pick, relaunch, tap, type, wait } from "../support/app";
-import { givenArchive } from "../support/archives";
-import { givenPerson, TODAY } from "../support/builders";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { openApp, pick, relaunch, settle, tap, type, wait } from "../support/app";
+import { TODAY } from "../support/builders";
 import { createTestServices, fillDisk } from "../support/services";
-import { givenItem, givenQuestion, givenTracker } from "../support/trackers";
+import { givenItem } from "../support/trackers";
+import { itemNames, openNewTracker, openTracker, tick } from "../support/trackerScreens";
 
 let services;
 beforeEach(async () => {
   services = await createTestServices({ now: "2027-03-10T12:00" });
 });
 
-const tick = (name) => tap(name, "checkbox");
+describe("an item", () => {
+  beforeEach(() => openNewTracker(services, ["One", "Two", "Three"]));
 
-async function openTracker() {
-  await openApp(services, { url: "/trackers" });
-  await tap(/^Before she moves,/);
-}
+  test("is stamped when ticked, with a light haptic", async () => {
+    await tick("Two");
+
+    expect(screen.getByText("Said on Mar 10")).toBeVisible();
+    expect(services.device.lightHaptic).toHaveBeenCalledTimes(1);
+  });
+
+  test("can be reworded", async () => {
+    await tap("Two");
+
+    await type("Item", "Second");
+    await tap("Save");
+
+    expect(itemNames()).toEqual(["One", "Second", "Three"]);
+  });
+
+  test("can have its date corrected and a line about how it went", async () => {
+    await tick("Two");
+    await tap(/^Two/);
+
+    await pick("Said on", "2027-03-02");
+    await type("How it went", "She laughed");
+    await tap("Save");
+
+    expect(screen.getByText("Said on Mar 2 · She laughed")).toBeVisible();
+  });
+
+  test("moves down by a screen reader's action", async () => {
+    fireEvent(screen.getByRole("button", { name: "One" }), "accessibilityAction", {
+      nativeEvent: { actionName: "moveDown" },
+    });
+    await settle();
+
+    expect(itemNames()).toEqual(["Two", "One", "Three"]);
+  });
+
+  test("moves up by a button", async () => {
+    await tap("Three");
+
+    await tap("Move up");
+
+    await tap("Back");
+    expect(itemNames()).toEqual(["One", "Three", "Two"]);
+  });
+
+  test("comes back in its place after Delete and Undo", async () => {
+    await tap("Two");
+    await tap("Delete item");
+    expect(itemNames()).toEqual(["One", "Three"]);
+
+    await tap("Undo");
+
+    expect(itemNames()).toEqual(["One", "Two", "Three"]);
+  });
+});
 
 describe("unticking an item said on 2 March", () => {
   beforeEach(async () => {
     await givenItem(services, { text: "Thanks", doneOn: TODAY - 8, outcome: "She smiled" });
-    await openTracker();
+    await openTracker(services);
     await tick("Thanks");
   });
 
@@ -46,10 +98,7 @@ describe("unticking an item said on 2 March", () => {
 });
 
 describe("in a tracker of two items", () => {
-  beforeEach(async () => {
-    await givenTracker(services, { items: ["Thanks", "Sorry"] });
-    await openTracker();
-  });
+  beforeEach(() => openNewTracker(services, ["Thanks", "Sorry"]));
 
   test("how it went is one tap away from a tick", async () => {
     await tick("Thanks");
@@ -80,23 +129,6 @@ describe("in a tracker of two items", () => {
     expect(screen.getByText("0/1")).toBeVisible();
   });
 
-  test("letting both go closes the tracker", async () => {
-    await tap("Let go of what is open");
-
-    await tap("Let 2 items go");
-
-    expect(screen.getByText("Closed")).toBeVisible();
-  });
-
-  test("letting both go can be undone", async () => {
-    await tap("Let go of what is open");
-    await tap("Let 2 items go");
-
-    await tap("Undo");
-
-    expect(screen.getByText("0/2")).toBeVisible();
-  });
-
   test("an item that is given a day leads the tab", async () => {
     await tap("Sorry");
 
@@ -119,7 +151,7 @@ describe("in a tracker of two items", () => {
   });
 });
 
-describe("a private note", () => {
+describe("an item that a notification opened", () => {
   const TOO_LONG = "x".repeat(2010);
   let url;
   beforeEach(async () => {
@@ -127,7 +159,21 @@ describe("a private note", () => {
     await openApp(services, { url });
   });
 
-  test("that is too long stops Save, and says by how much", async () => {
+  test("leads to its tracker", async () => {
+    await tap("Open the tracker");
+
+    expect(screen.getByRole("heading", { name: "Before she moves" })).toBeVisible();
+  });
+
+  test("says that its day brings no notification while they are off", async () => {
+    services.reminders.setPermission("denied");
+
+    await tap("Tomorrow", "radio");
+
+    expect(screen.getByText("They are off, so none will come that morning.")).toBeVisible();
+  });
+
+  test("is not saved with too long a note, and says by how much", async () => {
     await type("Private note", TOO_LONG);
 
     await tap("Save");
@@ -135,7 +181,7 @@ describe("a private note", () => {
     expect(screen.getByRole("alert", { name: /It is 10 over/ })).toBeVisible();
   });
 
-  test("that is too long is all there after the app is killed", async () => {
+  test("still has all of too long a note after the app is killed", async () => {
     await type("Private note", TOO_LONG);
 
     await relaunch(services, { url });
@@ -143,7 +189,7 @@ describe("a private note", () => {
     expect(screen.getByLabelText("Private note")).toHaveDisplayValue(TOO_LONG);
   });
 
-  test("that could not be saved is not left without a question", async () => {
+  test("is not left without a question when its note could not be saved", async () => {
     fillDisk(services);
     services.device.confirm.mockResolvedValue(false);
     await type("Private note", "Start with the soup");
@@ -153,48 +199,4 @@ describe("a private note", () => {
     expect(screen.getByRole("alert", { name: /storage is full/ })).toBeVisible();
     expect(screen.getByLabelText("Private note")).toHaveDisplayValue("Start with the soup");
   });
-});
-
-describe("the tracker of someone with an archive", () => {
-  beforeEach(async () => {
-    const personId = await givenPerson(services, { name: "Dad" });
-    await givenTracker(services, {
-      personId,
-      title: "While we can",
-      items: ["Record his stories"],
-    });
-    await givenArchive(services, { personId, title: "The long way home" });
-    await openApp(services, { url: "/trackers" });
-  });
-
-  test("shows no words and no figure on the tab", () => {
-    expect(screen.getByRole("heading", { name: "At rest" })).toBeVisible();
-    expect(screen.queryByText(/Dad|While we can|Record his stories|still ahead|\d/)).toBeNull();
-  });
-
-  test("offers no box to tick once its section is opened", async () => {
-    await tap("Show trackers at rest");
-
-    expect(screen.getByText("While we can")).toBeVisible();
-    expect(screen.queryByRole("checkbox")).toBeNull();
-  });
-
-  test("leads to the archive", async () => {
-    await tap("Show trackers at rest");
-    await tap(/^While we can,/);
-
-    await tap(/Open their archive/);
-
-    expect(screen.getByRole("heading", { name: "The long way home" })).toBeVisible();
-  });
-});
-
-test("a question for next time is on the person's page, once", async () => {
-  const maya = await givenPerson(services, { contactsAgo: [3] });
-  await givenQuestion(services, maya, "How the scan went", TODAY + 1);
-
-  await openApp(services, { url: `/people/${maya}` });
-
-  expect(screen.getByRole("checkbox", { name: "How the scan went" })).toBeVisible();
-  expect(screen.getByText("For next time · Tomorrow")).toBeVisible();
 });

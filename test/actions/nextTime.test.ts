@@ -54,6 +54,18 @@ describe("questions for next time", () => {
     expect(await trackersOf(maya)).toHaveLength(count);
   });
 
+  test("come after the trackers that the user made, however new they are", async () => {
+    await givenTracker(services, { personId: maya, items: ["Thanks"] });
+    services.clock.advanceDays(1);
+
+    await givenQuestion(services, maya, "The flat");
+
+    expect(await trackersOf(maya)).toMatchObject([
+      { title: "Before she moves" },
+      { title: "For next time" },
+    ]);
+  });
+
   test("are listed with the person's dated items, and nobody else's", async () => {
     await givenQuestion(services, maya, "The flat");
     await givenItem(services, { personId: maya, text: "Dinner", plannedOn: TODAY + 2 });

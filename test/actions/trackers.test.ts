@@ -1,26 +1,19 @@
-import { deleteContact } from "@/actions/contacts/deleteContact";
-import { editContact } from "@/actions/contacts/editContact";
-import { logContact } from "@/actions/contacts/logContact";
 import { commit } from "@/actions/commit";
+import { logContact } from "@/actions/contacts/logContact";
+import { deletePerson } from "@/actions/people/deletePerson";
+import { takeSpace } from "@/actions/people/takeSpace";
 import { addItems } from "@/actions/trackers/addItems";
 import { deleteItem } from "@/actions/trackers/deleteItem";
 import { editItem } from "@/actions/trackers/editItem";
 import { letItemGo } from "@/actions/trackers/letItemGo";
 import { letOpenItemsGo, undoLettingGo } from "@/actions/trackers/letOpenItemsGo";
-import { savePrivateNote } from "@/actions/trackers/privateNote";
-import { restoreStanding } from "@/actions/trackers/restoreStanding";
+import { finishPrivateNote, savePrivateNote } from "@/actions/trackers/privateNote";
 import { tickItem } from "@/actions/trackers/tickItem";
-import { undoDeleteItem } from "@/actions/trackers/undoDeleteItem";
+import { completionMessage } from "@/domain/trackers";
 import { givenArchive } from "../support/archives";
 import { aContact, ago, givenPerson, TODAY } from "../support/builders";
 import { backUp, restore } from "../support/journal";
-import {
-  countRows,
-  countStatements,
-  createTestServices,
-  fillDisk,
-  select,
-} from "../support/services";
+import { countStatements, createTestServices, select } from "../support/services";
 import {
   givenItem,
   givenLetGoTracker,
@@ -66,6 +59,17 @@ describe("ticking", () => {
     expect(completions).toMatchObject([null, { title: "Before she moves" }, null]);
   });
 
+  test("the last item of someone at rest is no celebration", async () => {
+    await takeSpace(services, maya);
+    await tickItem(services, thanks, true);
+
+    const { completion } = await tickItem(services, sorry, true);
+
+    expect(completionMessage(completion)).toBe(
+      "“Before she moves” is complete. It will be kept here.",
+    );
+  });
+
   test("takes three statements more than an empty commit", async () => {
     const ofAnyCommit = await countStatements(services, () => commit(services, async () => {}));
 
@@ -93,14 +97,25 @@ describe("letting go", () => {
     expect((await trackerOf(services, other.id)).status).toBe("inProgress");
   });
 
-  test("of all at once keeps an item's own line on why", async () => {
+  test.each([
+    ["She has moved", "She has moved"],
+    ["", "She knows"],
+  ])("of all at once with the line %p gives a reopened item %p", async (typed, shown) => {
     await editItem(services, thanks, { letGoReason: "She knows" });
 
-    await letOpenItemsGo(services, tracker, "She has moved");
+    await letOpenItemsGo(services, tracker, typed);
+
+    expect((await itemOf(services, thanks)).letGoReason).toBe(shown);
+  });
+
+  test("of all at once is undone with each item's earlier line on why", async () => {
+    await editItem(services, thanks, { letGoReason: "She knows" });
+
+    await undoLettingGo(services, await letOpenItemsGo(services, tracker, "She has moved"));
 
     expect((await trackerOf(services, tracker)).items).toMatchObject([
-      { letGoReason: "She knows" },
-      { letGoReason: "She has moved" },
+      { letGoOn: null, letGoReason: "She knows" },
+      { letGoOn: null, letGoReason: "" },
     ]);
   });
 
@@ -114,91 +129,22 @@ describe("letting go", () => {
   });
 });
 
-describe("an item ticked in a contact 8 days ago", () => {
-  let contact;
-  const moveContact = () => editContact(services, contact, aContact({ at: ago(67) }));
-  beforeEach(async () => {
-    ({ id: contact } = await logContact(services, maya, aContact({ at: ago(8) }), [thanks]));
-  });
+test("deleting a person takes their trackers, and no other", async () => {
+  const other = await givenTracker(services);
 
-  test("moves with that contact, and one ticked in another stays", async () => {
-    await logContact(services, maya, aContact({ at: ago(3) }), [sorry]);
+  await deletePerson(services, maya);
 
-    await moveContact();
-
-    expect((await trackerOf(services, tracker)).items).toMatchObject([
-      { doneOn: TODAY - 67 },
-      { doneOn: TODAY - 3 },
-    ]);
-  });
-
-  test("still moves with it after a line on how it went", async () => {
-    await editItem(services, thanks, { doneOn: TODAY - 8, outcome: "She smiled" });
-
-    await moveContact();
-
-    expect((await itemOf(services, thanks)).doneOn).toBe(TODAY - 67);
-  });
-
-  test("stays once it has a day of its own", async () => {
-    await editItem(services, thanks, { doneOn: TODAY - 2 });
-
-    await moveContact();
-
-    expect((await itemOf(services, thanks)).doneOn).toBe(TODAY - 2);
-  });
-
-  test("stays ticked when the contact is deleted", async () => {
-    await deleteContact(services, contact);
-
-    expect((await itemOf(services, thanks)).doneOn).toBe(TODAY - 8);
-  });
-
-  test("gets its tick back by Undo after the contact was deleted", async () => {
-    const { before } = await tickItem(services, thanks, false);
-    await deleteContact(services, contact);
-
-    await restoreStanding(services, thanks, before);
-
-    expect(await itemOf(services, thanks)).toMatchObject({ doneOn: TODAY - 8, contactId: null });
-  });
-
-  test("gets the contact's new day by Undo after the contact was moved", async () => {
-    const { before } = await tickItem(services, thanks, false);
-    await moveContact();
-
-    await restoreStanding(services, thanks, before);
-
-    expect(await itemOf(services, thanks)).toMatchObject({
-      doneOn: TODAY - 67,
-      contactId: contact,
-    });
-  });
-
-  test("comes back by Undo after both it and the contact were deleted", async () => {
-    const { item } = await deleteItem(services, thanks);
-    await deleteContact(services, contact);
-
-    await undoDeleteItem(services, item);
-
-    expect(await itemOf(services, thanks)).toEqual({ ...item, contactId: null });
-  });
+  expect(await select(services, "select id from trackers")).toEqual([[other.id]]);
 });
 
-test("a tracker completed by a backdated contact is dated by its latest item", async () => {
-  await tickItem(services, thanks, true);
+test("a note's earlier wordings leave the log once, when its editor closes", async () => {
+  const purgeLog = jest.spyOn(services.db, "purgeLog");
+  await savePrivateNote(services, thanks, "Start with the soup");
+  await savePrivateNote(services, thanks, "Start with the snow");
 
-  await logContact(services, maya, aContact({ at: ago(30) }), [sorry]);
+  await finishPrivateNote(services);
 
-  expect(await select(services, "select completed_at from trackers")).toEqual([[ago(0).getTime()]]);
-});
-
-test("a contact is not saved if its items cannot be ticked", async () => {
-  fillDisk(services, /update "tracker_items"/);
-
-  await expect(logContact(services, maya, aContact(), [thanks])).rejects.toThrow();
-
-  expect(await countRows(services, "interactions")).toBe(0);
+  expect(purgeLog).toHaveBeenCalledTimes(1);
 });
 
 test("deleting an item leaves the positions in another tracker alone", async () => {

@@ -1,4 +1,4 @@
-import { plannedLabel } from "@/domain/itemWording";
+import { plannedLabel, trackerFootnote } from "@/domain/itemWording";
 import { completionMessage } from "@/domain/trackers";
 import { TODAY } from "../support/builders";
 
@@ -11,6 +11,15 @@ test.each([
   [365, "Mar 9, 2028"],
 ])("on Wednesday 10 March, a day %i ahead reads %p", (ahead, label) => {
   expect(plannedLabel(TODAY + ahead, TODAY)).toBe(label);
+});
+
+test.each([
+  [false, "Next: Record his stories"],
+  [true, ""],
+])("when being at rest is %p, a card's last line is %p", (isAtRest, line) => {
+  const tracker = { total: 1, letGo: 0, nextItem: { text: "Record his stories" }, isAtRest };
+
+  expect(trackerFootnote(tracker)).toBe(line);
 });
 
 test("a tracker with an item let go is not said to have had every one shared", () => {

@@ -20,6 +20,8 @@ export async function givenTracker(services, { items = [], ...details } = {}) {
   return { id, itemIds };
 }
 
+export const numberedItems = (length) => Array.from({ length }, (_, index) => `Item ${index}`);
+
 export const trackerOf = (services, id) => services.db.read((tx) => findTrackerWithItems(tx, id));
 
 export const itemOf = (services, id) => services.db.read((tx) => findItem(tx, id));

@@ -1,16 +1,14 @@
 import { updateItems, updateOpenItems } from "@/db/trackerItems";
 import { checked } from "@/domain/failures";
-import { letGoSchema, OPEN } from "@/domain/trackers";
+import { letGoSchema, OPEN, type TrackerItem } from "@/domain/trackers";
 import type { Services } from "@/services/services";
 import { commit } from "../commit";
 import { settleCompletion, settleTrackersOf } from "../steps/settleCompletion";
 
-export interface LettingGo {
-  itemIds: string[];
-  /** Those that were given the shared line on why, because they had none of their own. */
-  explainedIds: string[];
-}
+/** The items that were let go, each with the line on why that it had before. */
+export type LettingGo = Pick<TrackerItem, "id" | "letGoReason">[];
 
+/** With no reason, an item that was let go once before gets its old line back. */
 export function letOpenItemsGo(
   services: Services,
   trackerId: string,
@@ -19,20 +17,22 @@ export function letOpenItemsGo(
   return commit(services, async ({ tx, today }) => {
     const why = checked(letGoSchema, { letGoReason: reason });
     const items = await updateOpenItems(tx, trackerId, { letGoOn: today });
-    const explainedIds = items.filter(({ letGoReason }) => letGoReason === "").map(({ id }) => id);
-    await updateItems(tx, explainedIds, why);
+    if (why.letGoReason !== "") await updateItems(tx, idsOf(items), why);
     await settleCompletion(tx, trackerId);
-    return { itemIds: items.map(({ id }) => id), explainedIds };
+    return items;
   });
 }
 
 /** An item that has been ticked or deleted since is left as it is. */
-export function undoLettingGo(
-  services: Services,
-  { itemIds, explainedIds }: LettingGo,
-): Promise<void> {
+export function undoLettingGo(services: Services, items: LettingGo): Promise<void> {
   return commit(services, async ({ tx }) => {
-    await updateItems(tx, explainedIds, { letGoReason: "" });
-    await settleTrackersOf(tx, await updateItems(tx, itemIds, OPEN, "letGo"));
+    for (const letGoReason of new Set(items.map((item) => item.letGoReason))) {
+      const ids = idsOf(items.filter((item) => item.letGoReason === letGoReason));
+      await settleTrackersOf(tx, await updateItems(tx, ids, { ...OPEN, letGoReason }, "letGo"));
+    }
   });
+}
+
+function idsOf(items: LettingGo): string[] {
+  return items.map(({ id }) => id);
 }

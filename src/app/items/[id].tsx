@@ -7,6 +7,7 @@ import { ItemPlace } from "@/components/trackers/ItemPlace";
 import { type NoteEditor, PrivateNoteField } from "@/components/trackers/PrivateNoteField";
 import { StandingButtons } from "@/components/trackers/StandingButtons";
 import { StandingFields } from "@/components/trackers/StandingFields";
+import { TrackerButton } from "@/components/trackers/TrackerButton";
 import { itemFormSchema } from "@/domain/itemForm";
 import { dotted, itemTitle } from "@/domain/itemWording";
 import { countItems, type Tracker, type TrackerItem } from "@/domain/trackers";
@@ -57,6 +58,7 @@ function ItemForm({ item, tracker }: { item: TrackerItem; tracker: Tracker }): R
     <Page
       overline={dotted(tracker.personName, tracker.title)}
       title={itemTitle(tracker.kind, item)}
+      trailing={<TrackerButton trackerId={tracker.id} />}
     >
       <ScrollBody footer={<Button label="Save" onPress={save} />}>
         <FormText control={form.control} name="text" label="Item" multiline />

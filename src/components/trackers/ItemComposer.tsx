@@ -1,7 +1,7 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, type TextInput } from "react-native";
 import { addItems } from "@/actions/trackers/addItems";
-import { findLackOfRoom, itemLinesSchema } from "@/domain/itemLines";
+import { findLackOfRoom, itemLinesSchema, saysSomething } from "@/domain/itemLines";
 import { itemStarters, type Tracker, type TrackerKind } from "@/domain/trackers";
 import { useAction } from "@/hooks/useAction";
 import { useDiscardGuard } from "@/hooks/useDiscardGuard";
@@ -40,7 +40,7 @@ export function ItemComposer({ ref, tracker, onAdded }: Props): ReactNode {
   const append = useAction(addItems);
   const input = useRef<TextInput>(null);
   const [typed, setTyped] = useState("");
-  const isBlank = typed.trim() === "";
+  const isBlank = !saysSomething(typed);
   const hasOwnWords = !isBlank && !itemStarters[tracker.kind].includes(typed.trim());
   const fault = isBlank ? undefined : findFault(tracker, typed);
   const canAdd = !isBlank && !fault;

@@ -9,6 +9,7 @@ import { Column, Row } from "@/ui/Layout";
 import { TextBox } from "@/ui/TextField";
 import { Touchable } from "@/ui/Touchable";
 import { DayChip } from "./DayChip";
+import { NotificationsOff } from "./NotificationsOff";
 import { PlannedDayChoices } from "./PlannedDayChoices";
 
 const LABEL = "Something to ask next time";
@@ -58,6 +59,7 @@ export function NextTimeField({ value, error, onChange }: Props): ReactNode {
             onChange={(plannedOn) => onChange({ ...value, plannedOn })}
           />
         )}
+        {day !== null && <NotificationsOff />}
       </Column>
     </Field>
   );

@@ -6,7 +6,7 @@ import { useNextTimeItems } from "@/hooks/trackerItems";
 import { useLingering } from "@/hooks/useLingering";
 import { useToday } from "@/state/now";
 import { themedStyles } from "@/theme/themed";
-import { TextButton } from "@/ui/Button";
+import { MoreItems } from "./MoreItems";
 import { WaitingRow } from "./WaitingRow";
 
 const SHOWN_AT_FIRST = 4;
@@ -30,10 +30,7 @@ export function NextTimeItems({ personId }: { personId: string }): ReactNode {
       ))}
       {shown.length > limit && (
         <View style={styles.divided}>
-          <TextButton
-            label={`Show ${shown.length - limit} more for next time`}
-            onPress={() => setLimit(Infinity)}
-          />
+          <MoreItems shown={limit} total={shown.length} onShow={setLimit} />
         </View>
       )}
     </View>

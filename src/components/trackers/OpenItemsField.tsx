@@ -1,23 +1,21 @@
-import { type ReactNode, useState } from "react";
+import { type Dispatch, memo, type ReactNode, type SetStateAction, useState } from "react";
 import { useOpenItems } from "@/hooks/trackerItems";
-import { TextButton } from "@/ui/Button";
 import { RowCard } from "@/ui/Card";
 import { Checkbox } from "@/ui/Checkbox";
 import { Section } from "@/ui/Section";
 import { Loaded } from "../common/Loaded";
+import { MoreItems } from "./MoreItems";
 
 const SHOWN_AT_FIRST = 8;
 
 interface Props {
   personId: string;
   tickedIds: string[];
-  onChange: (tickedIds: string[]) => void;
+  onChange: Dispatch<SetStateAction<string[]>>;
 }
 
 export function OpenItemsField({ personId, tickedIds, onChange }: Props): ReactNode {
   const [limit, setLimit] = useState(SHOWN_AT_FIRST);
-  const toggle = (id: string, isTicked: boolean): void =>
-    onChange(isTicked ? [...tickedIds, id] : tickedIds.filter((other) => other !== id));
   return (
     <Loaded query={useOpenItems(personId)}>
       {(items) =>
@@ -25,15 +23,16 @@ export function OpenItemsField({ personId, tickedIds, onChange }: Props): ReactN
           <Section title="Did you say or share any of these?">
             <RowCard>
               {items.slice(0, limit).map(({ id, text }) => (
-                <Checkbox
+                <ItemBox
                   key={id}
-                  label={text}
-                  checked={tickedIds.includes(id)}
-                  onChange={(isTicked) => toggle(id, isTicked)}
+                  id={id}
+                  text={text}
+                  isTicked={tickedIds.includes(id)}
+                  onChange={onChange}
                 />
               ))}
               {items.length > limit && (
-                <TextButton label={`Show all ${items.length}`} onPress={() => setLimit(Infinity)} />
+                <MoreItems shown={limit} total={items.length} onShow={setLimit} />
               )}
             </RowCard>
           </Section>
@@ -42,3 +41,15 @@ export function OpenItemsField({ personId, tickedIds, onChange }: Props): ReactN
     </Loaded>
   );
 }
+
+interface BoxProps extends Pick<Props, "onChange"> {
+  id: string;
+  text: string;
+  isTicked: boolean;
+}
+
+const ItemBox = memo(function ItemBox({ id, text, isTicked, onChange }: BoxProps): ReactNode {
+  const toggle = (checked: boolean): void =>
+    onChange((ids) => (checked ? [...ids, id] : ids.filter((other) => other !== id)));
+  return <Checkbox label={text} checked={isTicked} onChange={toggle} />;
+});

@@ -37,7 +37,7 @@ function Cards({ personId, trackers }: { personId: string; trackers: Tracker[] }
     <TrackerCard
       key={row.id}
       tracker={row}
-      hidesNextItem={listedAbove.some(({ id }) => id === row.nextItem?.id)}
+      isNextListed={listedAbove.some(({ id }) => id === row.nextItem?.id)}
       isTicked={isTicked}
       onTick={hold}
     />

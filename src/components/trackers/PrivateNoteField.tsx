@@ -34,11 +34,7 @@ export function PrivateNoteField({ ref, item, kind, onUnsaved }: Props): ReactNo
   const error = failure ?? (excess && `${excess} All of it is kept until you shorten it.`);
   return (
     <>
-      <Field
-        label="Private note"
-        hint={status === "saving" ? "Saving…" : "Saved as you type. Only you see it."}
-        error={error}
-      >
+      <Field label="Private note" hint="It saves as you type, and only you see it." error={error}>
         <TextBox
           label="Private note"
           placeholder={placeholders[kind]}

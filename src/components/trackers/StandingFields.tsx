@@ -7,6 +7,7 @@ import { useToday } from "@/state/now";
 import { Field } from "@/ui/Field";
 import { FormText } from "@/ui/FormText";
 import { DayField } from "../common/DayField";
+import { NotificationsOff } from "./NotificationsOff";
 import { PlannedDayChoices } from "./PlannedDayChoices";
 
 interface Props {
@@ -28,9 +29,12 @@ function OpenFields({ control, tracker }: Props): ReactNode {
     ? "No notification is sent while this tracker is at rest."
     : "With a day, it shows under Coming up, and a notification can bring it back that morning.";
   return (
-    <Field label="Day" hint={hint} error={fieldState.error?.message}>
-      <PlannedDayChoices label="Day" value={field.value} onChange={field.onChange} />
-    </Field>
+    <>
+      <Field label="Day" hint={hint} error={fieldState.error?.message}>
+        <PlannedDayChoices label="Day" value={field.value} onChange={field.onChange} />
+      </Field>
+      {field.value !== null && !tracker.isAtRest && <NotificationsOff />}
+    </>
   );
 }
 

@@ -1,8 +1,9 @@
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { countItems, type Tracker, trackerContext, trackerKindLabels } from "@/domain/trackers";
-import { formatFullDate, formatNumber } from "@/domain/wording";
+import { plannedLabel, trackerFootnote } from "@/domain/itemWording";
+import { type Tracker, trackerContext, trackerKindLabels } from "@/domain/trackers";
+import { useToday } from "@/state/now";
 import { space } from "@/theme/metrics";
 import { Card } from "@/ui/Card";
 import { Column, Row } from "@/ui/Layout";
@@ -15,8 +16,8 @@ import { ItemWords } from "./ItemWords";
 interface Props {
   tracker: Tracker;
   showsPerson?: boolean;
-  /** For when the same screen lists that item higher up. */
-  hidesNextItem: boolean;
+  /** The same screen has a box for its next item higher up, so the card only names it. */
+  isNextListed: boolean;
   /** Its next item has just been ticked, and `tracker` is as it was before that. */
   isTicked: boolean;
   onTick: (tracker: Tracker, isTicked: boolean) => void;
@@ -25,16 +26,17 @@ interface Props {
 export const TrackerCard = memo(function TrackerCard({
   tracker,
   showsPerson,
-  hidesNextItem,
+  isNextListed,
   isTicked,
   onTick,
 }: Props): ReactNode {
+  const today = useToday();
   const { id, title, kind, total } = tracker;
   const done = tracker.done + Number(isTicked);
-  const nextItem = tracker.isAtRest || hidesNextItem ? null : tracker.nextItem;
+  const nextItem = tracker.isAtRest || isNextListed ? null : tracker.nextItem;
   const context = showsPerson ? trackerContext(tracker) : trackerKindLabels[kind];
   const isClosed = tracker.status === "closed";
-  const footnote = footnoteOf(tracker);
+  const footnote = trackerFootnote(tracker);
   return (
     <Card style={nextItem && styles.withNextItem}>
       <Touchable
@@ -58,7 +60,11 @@ export const TrackerCard = memo(function TrackerCard({
             )}
           </Row>
           {!isClosed && <ProgressBar label="Progress" value={done} max={total} />}
-          {footnote !== "" && <Text variant="caption">{footnote}</Text>}
+          {!nextItem && footnote !== "" && (
+            <Text variant="caption" numberOfLines={2}>
+              {footnote}
+            </Text>
+          )}
         </Column>
       </Touchable>
       {nextItem && (
@@ -69,20 +75,16 @@ export const TrackerCard = memo(function TrackerCard({
             isTicked={isTicked}
             onTick={(ticked) => onTick(tracker, ticked)}
           />
-          <ItemWords item={nextItem} isQuiet={isTicked} lines={3} />
+          <ItemWords item={nextItem} isQuiet={isTicked} lines={3}>
+            {nextItem.plannedOn !== null && (
+              <Text variant="caption">{plannedLabel(nextItem.plannedOn, today)}</Text>
+            )}
+          </ItemWords>
         </Row>
       )}
     </Card>
   );
 });
-
-function footnoteOf(tracker: Tracker): string {
-  const { status, lastDoneOn, letGo } = tracker;
-  if (countItems(tracker) === 0) return "Nothing in it yet";
-  if (letGo > 0) return `${formatNumber(letGo)} let go`;
-  if (status !== "complete" || lastDoneOn === null) return "";
-  return `Completed on ${formatFullDate(lastDoneOn)}`;
-}
 
 const styles = StyleSheet.create({
   withNextItem: { gap: space.tiny, paddingBottom: space.tiny },

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
 import {
   type TrackerCount,
   type TrackerKind,
@@ -8,8 +7,8 @@ import {
 } from "@/domain/trackers";
 import { useComingUp } from "@/hooks/trackerItems";
 import { useTrackerPages } from "@/hooks/trackers";
-import { space } from "@/theme/metrics";
 import { FloatingAdd } from "@/ui/FloatingAdd";
+import { Column } from "@/ui/Layout";
 import { Notice } from "@/ui/Notice";
 import { optionsOf } from "@/ui/options";
 import { Segments } from "@/ui/Segments";
@@ -28,35 +27,36 @@ export function TrackerList({ counts, onCreate }: Props): ReactNode {
   const kind = filter === "all" ? undefined : filter;
   const comingUp = useComingUp();
   const pages = useTrackerPages(kind);
-  const isShown = (one: { kind: TrackerKind }): boolean => kind === undefined || one.kind === kind;
+
+  const header = (
+    <Column>
+      <Segments label="Kind" options={FILTERS} value={filter} onChange={setFilter} />
+      <Loaded query={pages}>
+        {(trackers) =>
+          kind &&
+          trackers.length === 0 && (
+            <Notice
+              icon="checkmark-circle-outline"
+              title="None of this kind yet"
+              message={`${trackerKindMeanings[kind]}. Start one with the plus button.`}
+            />
+          )
+        }
+      </Loaded>
+    </Column>
+  );
 
   return (
     <>
-      <View style={styles.filter}>
-        <Segments label="Kind" options={FILTERS} value={filter} onChange={setFilter} />
-        {kind && pages.data?.length === 0 && (
-          <Notice
-            icon="checkmark-circle-outline"
-            title="None of this kind yet"
-            message={`${trackerKindMeanings[kind]}. Start one with the plus button.`}
-          />
-        )}
-      </View>
-      <Loaded query={pages}>
-        {(trackers) => (
-          <TrackerSections
-            comingUp={(comingUp.data ?? []).filter(isShown)}
-            trackers={trackers}
-            counts={counts.filter(isShown)}
-            onEndReached={pages.loadMore}
-          />
-        )}
-      </Loaded>
+      <TrackerSections
+        header={header}
+        kind={kind}
+        comingUp={comingUp.data ?? []}
+        trackers={pages.data ?? []}
+        counts={counts}
+        onEndReached={pages.loadMore}
+      />
       <FloatingAdd label="New tracker" onPress={() => onCreate(kind)} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  filter: { paddingHorizontal: space.screen, paddingBottom: space.tiny, gap: space.gap },
-});

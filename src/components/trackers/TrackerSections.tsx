@@ -1,6 +1,12 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { dotted, plannedLabel } from "@/domain/itemWording";
-import type { Tracker, TrackerCount, TrackerStatus, WaitingItem } from "@/domain/trackers";
+import type {
+  Tracker,
+  TrackerCount,
+  TrackerKind,
+  TrackerStatus,
+  WaitingItem,
+} from "@/domain/trackers";
 import { useLingering } from "@/hooks/useLingering";
 import { useToday } from "@/state/now";
 import { type ListSection, SectionedList } from "@/ui/SectionedList";
@@ -9,6 +15,9 @@ import { TrackerCard } from "./TrackerCard";
 import { WaitingRow } from "./WaitingRow";
 
 interface Props {
+  header: ReactElement;
+  /** Shows only this kind. */
+  kind: TrackerKind | undefined;
   comingUp: WaitingItem[];
   /** Those read so far. */
   trackers: Tracker[];
@@ -16,35 +25,38 @@ interface Props {
   onEndReached: () => void;
 }
 
-export function TrackerSections({ comingUp, trackers, counts, onEndReached }: Props): ReactNode {
+export function TrackerSections({ kind, comingUp, trackers, counts, ...list }: Props): ReactNode {
   const today = useToday();
   const items = useLingering(comingUp);
   const cards = useLingering(trackers);
   const [showsAtRest, setShowsAtRest] = useState(false);
   const comingIds = new Set(comingUp.map(({ id }) => id));
+  const isShown = (one: { kind: TrackerKind }): boolean => kind === undefined || one.kind === kind;
 
-  const itemRows = items.shown.map(({ row, isTicked }) => (
-    <WaitingRow
-      key={row.id}
-      item={row}
-      caption={dotted(
-        row.plannedOn !== null && plannedLabel(row.plannedOn, today),
-        row.personName ?? row.trackerTitle,
-      )}
-      isTicked={isTicked}
-      onTick={items.hold}
-    />
-  ));
+  const itemRows = items.shown
+    .filter(({ row }) => isShown(row))
+    .map(({ row, isTicked }) => (
+      <WaitingRow
+        key={row.id}
+        item={row}
+        caption={dotted(
+          row.plannedOn !== null && plannedLabel(row.plannedOn, today),
+          row.personName ?? row.trackerTitle,
+        )}
+        isTicked={isTicked}
+        onTick={items.hold}
+      />
+    ));
 
   const cardsWhere = (belongs: (tracker: Tracker) => boolean): ReactElement[] =>
     cards.shown
-      .filter(({ row }) => belongs(row))
+      .filter(({ row }) => isShown(row) && belongs(row))
       .map(({ row, isTicked }) => (
         <TrackerCard
           key={row.id}
           tracker={row}
           showsPerson
-          hidesNextItem={row.nextItem !== null && comingIds.has(row.nextItem.id)}
+          isNextListed={row.nextItem !== null && comingIds.has(row.nextItem.id)}
           isTicked={isTicked}
           onTick={cards.hold}
         />
@@ -52,7 +64,9 @@ export function TrackerSections({ comingUp, trackers, counts, onEndReached }: Pr
 
   const sectionOf = (title: string, status: TrackerStatus): ListSection => ({
     title,
-    count: counts.reduce((sum, count) => sum + (count.status === status ? count.trackers : 0), 0),
+    count: counts
+      .filter(isShown)
+      .reduce((sum, count) => sum + (count.status === status ? count.trackers : 0), 0),
     rows: cardsWhere((tracker) => !tracker.isAtRest && tracker.status === status),
   });
 
@@ -70,7 +84,7 @@ export function TrackerSections({ comingUp, trackers, counts, onEndReached }: Pr
 
   return (
     <SectionedList
-      onEndReached={onEndReached}
+      {...list}
       sections={[
         { title: "Coming up", rows: itemRows, joined: true, foldAfter: 4 },
         sectionOf("In progress", "inProgress"),

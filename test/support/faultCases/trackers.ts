@@ -7,7 +7,7 @@ import { editTracker } from "@/actions/trackers/editTracker";
 import { letItemGo } from "@/actions/trackers/letItemGo";
 import { letOpenItemsGo, undoLettingGo } from "@/actions/trackers/letOpenItemsGo";
 import { moveItem } from "@/actions/trackers/moveItem";
-import { finishPrivateNote, savePrivateNote } from "@/actions/trackers/privateNote";
+import { savePrivateNote } from "@/actions/trackers/privateNote";
 import { restoreStanding } from "@/actions/trackers/restoreStanding";
 import { tickItem } from "@/actions/trackers/tickItem";
 import { undoDeleteItem } from "@/actions/trackers/undoDeleteItem";
@@ -29,7 +29,6 @@ export const trackersCases = {
   letOpenItemsGo: (on, the) => letOpenItemsGo(on, the.tracker, "It stopped mattering"),
   undoLettingGo: (on, the) => undoLettingGo(on, the.lettingGo),
   savePrivateNote: (on, the) => savePrivateNote(on, the.openItem, "Start with the soup"),
-  finishPrivateNote: (on, the) => finishPrivateNote(on, the.openItem, "Start with the soup"),
   moveItem: (on, the) => moveItem(on, the.openItem, 0),
   deleteItem: (on, the) => deleteItem(on, the.openItem),
   undoDeleteItem: (on, the) => undoDeleteItem(on, the.deletedItem),

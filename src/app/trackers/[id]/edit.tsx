@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { deleteTracker } from "@/actions/trackers/deleteTracker";
 import { editTracker } from "@/actions/trackers/editTracker";
@@ -21,7 +22,7 @@ export default function EditTracker(): ReactNode {
   );
 }
 
-function EditTrackerForm({ id, title, kind, personId }: Tracker): ReactNode {
+function EditTrackerForm({ id, title, kind, personId, done, total }: Tracker): ReactNode {
   const saveChanges = useAction(editTracker);
   const remove = useAction(deleteTracker);
   const closeItsScreens = useCloseScreensOf(id);
@@ -34,6 +35,14 @@ function EditTrackerForm({ id, title, kind, personId }: Tracker): ReactNode {
     <Page overline="Edit" title={title}>
       <ScrollBody footer={<Button label="Save" onPress={form.submit} />}>
         <TrackerFields control={form.control} />
+        {done < total && (
+          <Button
+            label="Let go of what is open"
+            icon="leaf-outline"
+            emphasis="quiet"
+            onPress={() => router.replace(`/trackers/${id}/let-go`)}
+          />
+        )}
         <DeleteButton
           noun="tracker"
           consequence="All of its items go with it, ticked or not."

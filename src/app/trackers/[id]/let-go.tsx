@@ -30,7 +30,7 @@ function LetGoForm({ id, title, done, total }: Tracker): ReactNode {
     initial: { letGoReason: "" },
     save: ({ letGoReason }) => letGo(id, letGoReason),
     onSaved(lettingGo) {
-      const message = `${counted(lettingGo.itemIds.length, "item")} let go`;
+      const message = `${counted(lettingGo.length, "item")} let go`;
       showToast(message, { label: "Undo", onPress: () => undo(lettingGo) });
       goBack();
     },
