@@ -19,12 +19,12 @@ test.each([
   ],
   [
     "often-but-cool",
-    "Often in touch, but it rarely feels warm",
+    "Often in touch, but lately it rarely feels warm",
     { contacts: felt([1, 1, 1, 1, 1], 27) },
   ],
   [
     "often-but-cool",
-    "You were often in touch, but it rarely felt warm",
+    "You were often in touch, but the last few times had little warmth",
     { contacts: felt([1, 1, 1, 1, 1], 28) },
   ],
   ["frequency-fell", "Contact frequency fell 50% over 8 weeks", { contacts: [1, 30, 40] }],
@@ -53,8 +53,13 @@ test.each([
   ["birthday-soon", "Maya turns 37 today.", { birthday: "1990-03-10" }],
   [
     "longest-quiet",
-    "28 days. Since Dec 2, never more than 7.",
+    "28 days so far. Before that, the longest since Dec 2 was 7 days.",
     { reminderDays: 7, contacts: [...evenly(28, 7, 12), 147] },
+  ],
+  [
+    "drifting",
+    "You were in touch today.",
+    { stage: "drifting", stageChangedAt: ago(5), contacts: [0] },
   ],
   [
     "cooling",
@@ -90,21 +95,22 @@ test("a snoozed friend past their interval is not said to be within it", () => {
 test.each([
   [null, []],
   ["You were last in touch yesterday, and it felt warm.", [1]],
+  ["You were last in touch about 2 years ago, and the last two times felt warm.", [730, 740]],
   [
-    "You have been in touch about weekly since Jan 29, and the last few times felt warm.",
+    "You have been in touch about weekly over the past 5 weeks, and the last few times felt warm.",
     evenly(12, 7, 5),
   ],
   [
-    "You were in touch about weekly from Jan 28 until 13 days ago, and the last few times felt warm.",
+    "You were in touch about weekly until 13 days ago, and the last few times felt warm.",
     evenly(13, 7, 5),
   ],
   [
-    "You have been in touch about weekly since Feb 17, and the last few times felt warm.",
+    "You have been in touch about weekly over the past 3 weeks, and the last few times felt warm.",
     spaced(0, [7, 7, 7, 90, 7]),
   ],
   ["You were in touch today, and the last few times felt mixed.", felt([5, 1, 3])],
   [
-    "The last few times felt strained or cool, though you have been in touch about weekly since Feb 10.",
+    "The last few times felt strained or cool, though you have been in touch about weekly over the past 4 weeks.",
     felt([1, 2, 1, 2, 2], 0, 7),
   ],
 ])("a report opens with: %s", (sentence, contacts) => {

@@ -119,6 +119,12 @@ test("birthdays and dated items come up together, by date", () => {
   ]);
 });
 
+test("a high score does not stand alone for someone with whom it feels strained", () => {
+  const { everyoneElse } = summaryOf([{ contacts: felt([1, 2, 1, 2, 2], 0, 7) }]);
+
+  expect(everyoneElse).toMatchObject([{ score: 87, status: "Active · has felt strained or cool" }]);
+});
+
 describe("All is well", () => {
   test("is said when everyone is in touch and it feels fine", () => {
     expect(summaryOf([{ contacts: [1] }, JON]).isAllWell).toBe(true);
@@ -130,6 +136,7 @@ describe("All is well", () => {
     ["a note is hidden", { contacts: [1], hiddenNotes: { cooling: ago(3).getTime() } }],
     ["five weekly contacts were strained or cool", { contacts: felt([1, 2, 1, 2, 2], 0, 7) }],
     ["the only two contacts were strained", { contacts: felt([1, 1]) }],
+    ["a move to drifting is suggested", { reminderDays: 365, contacts: felt([3], 360) }],
     ["everyone is in farewell", JON],
   ])("is not said when %s", (_case, bond) => {
     expect(summaryOf([bond]).isAllWell).toBe(false);

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { stageLabels } from "@/domain/people";
 import type { Face } from "@/domain/reports/bond";
 import type { Standing } from "@/domain/reports/standing";
 import { describeTrend } from "@/domain/reports/trend";
@@ -17,13 +16,12 @@ export function openReport(personId: string): void {
 }
 
 export function StandingRow({ standing }: { standing: Standing }): ReactNode {
-  const { person, stage, concern, trend, score } = standing;
-  const detail = concern ?? (score === null ? "No contact yet" : stageLabels[stage]);
+  const { person, status, concern, trend, score } = standing;
   return (
     <ListRow
       leading={<Avatar person={person} size={40} />}
       title={person.name}
-      detail={detail}
+      detail={status}
       trailing={
         score !== null && (
           <Row gap="tiny">
@@ -34,7 +32,7 @@ export function StandingRow({ standing }: { standing: Standing }): ReactNode {
           </Row>
         )
       }
-      spokenLabel={`${person.name}, ${detail}. ${describeTrend(trend)}`}
+      spokenLabel={`${person.name}, ${status}. ${describeTrend(trend)}`}
       onPress={() => openReport(person.id)}
     />
   );

@@ -22,7 +22,7 @@ const MERGED: Record<NoteKind, [title: string, leadIn: string]> = {
   "missed-birthday": ["No contact since their birthdays", ""],
   drifting: ["Moved to drifting", ""],
   cooling: ["Recent contacts felt cooler", "With "],
-  "often-but-cool": ["Many contacts, but few felt warm", "With "],
+  "often-but-cool": ["Many contacts, but little warmth lately", "With "],
   "frequency-fell": ["Less often in touch in the last 4 weeks", "With "],
   "only-messages": ["Only messages lately", "With "],
   "unsaid-words": ["Still to say", "To "],

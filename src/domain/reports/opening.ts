@@ -1,9 +1,9 @@
 import type { ContactLog } from "../contacts";
 import type { Day } from "../days";
 import { WARMTH_SAMPLE_SIZE } from "../score";
-import { capitalized, formatShortDate } from "../wording";
+import { capitalized } from "../wording";
 import { isStrained } from "./bond";
-import { howTheyFelt, timeAgo } from "./phrases";
+import { formatStretch, howTheyFelt, lastInTouch, timeAgo } from "./phrases";
 import { describePace, type Rhythm, rhythmOf } from "./rhythm";
 
 const LAST_FEW = 3;
@@ -26,18 +26,16 @@ export function openingSentence(log: ContactLog, today: Day): string | null {
 }
 
 function paceClause(rhythm: Rhythm | null, silence: number, today: Day): string {
-  const lastTime = timeAgo(silence);
-  if (!rhythm)
-    return silence === 0 ? "you were in touch today" : `you were last in touch ${lastTime}`;
+  if (!rhythm) return lastInTouch(silence);
   const pace = describePace(rhythm.usualGap);
-  const start = formatShortDate(rhythm.since, today);
+  // Only the latest gaps are looked at, so "since" would suggest that the habit began there.
   return rhythm.hasEnded
-    ? `you were in touch ${pace} from ${start} until ${lastTime}`
-    : `you have been in touch ${pace} since ${start}`;
+    ? `you were in touch ${pace} until ${timeAgo(silence)}`
+    : `you have been in touch ${pace} over the past ${formatStretch(today - rhythm.since)}`;
 }
 
 function feelingClause({ contacts }: ContactLog, count: number): string {
   const latest = contacts.slice(0, count);
-  const subject = ["it", "so far it has"][latest.length - 1] ?? "the last few times";
+  const subject = ["it", "the last two times"][latest.length - 1] ?? "the last few times";
   return `${subject} felt ${howTheyFelt(latest)}`;
 }

@@ -9,19 +9,29 @@ const DAYS_IN_YEAR = 365;
 
 /** "yesterday", "24 days ago", "about 5 months ago" */
 export function timeAgo(days: number): string {
-  return days < COUNTED_IN_DAYS_BELOW ? daysAgo(days) : `${roughSpan(days)} ago`;
+  return days < COUNTED_IN_DAYS_BELOW ? daysAgo(days) : `about ${monthsOrYears(days)} ago`;
+}
+
+/** "you were in touch today", "you were last in touch 24 days ago" */
+export function lastInTouch(days: number): string {
+  return days === 0 ? "you were in touch today" : `you were last in touch ${timeAgo(days)}`;
+}
+
+/** "12 days", "8 weeks", "5 months" */
+export function formatStretch(days: number): string {
+  if (days < 2 * DAYS_IN_WEEK) return counted(days, "day");
+  if (days < COUNTED_IN_WEEKS_BELOW) return counted(Math.floor(days / DAYS_IN_WEEK), "week");
+  return monthsOrYears(days);
 }
 
 /** "8 weeks", "about 5 months" */
 export function formatSilence(days: number): string {
-  if (days < 2 * DAYS_IN_WEEK) return counted(days, "day");
-  if (days < COUNTED_IN_WEEKS_BELOW) return counted(Math.floor(days / DAYS_IN_WEEK), "week");
-  return roughSpan(days);
+  return days < COUNTED_IN_WEEKS_BELOW ? formatStretch(days) : `about ${monthsOrYears(days)}`;
 }
 
-function roughSpan(days: number): string {
+function monthsOrYears(days: number): string {
   const years = days / DAYS_IN_YEAR;
-  return `about ${years < 2 ? formatSpan(days) : counted(Math.round(years), "year")}`;
+  return years < 2 ? formatSpan(days) : counted(Math.round(years), "year");
 }
 
 const NEAREST_DAYS = ["yesterday", "today", "tomorrow"];

@@ -1,13 +1,13 @@
 import { type Day, dayOf } from "../days";
-import type { Stage } from "../people";
+import { stageLabels } from "../people";
 import { isDue } from "../reminders";
-import { scoreOn } from "../score";
+import { scoreOn, WARMTH_SAMPLE_SIZE } from "../score";
 import { capitalized } from "../wording";
 import { type Bond, type Face, faceOf, isStrained } from "./bond";
 import { hidesAnything } from "./hiding";
 import { isLongSilent } from "./notes/silenceNotes";
 import { GOOD_NEWS, type SummaryNote, summaryNoteFor } from "./patternNotes";
-import { timeAgo } from "./phrases";
+import { howTheyFelt, timeAgo } from "./phrases";
 import { type Suggestion, suggestionFor } from "./suggestions";
 import { type Trend, TREND_WEEKS, trendOf } from "./trend";
 
@@ -17,7 +17,7 @@ export const CHANGE_OVER_DAYS = 28;
 /** Where things stand with one person who is not at rest. */
 export interface Standing {
   person: Face;
-  stage: Stage;
+  status: string;
   trend: Trend;
   /** Null for someone with no contact. */
   score: number | null;
@@ -41,9 +41,11 @@ export function standingOf(bond: Bond, today: Day, now: Date): Standing {
   const concern = concernAbout(bond, today, now);
   const suggestion = suggestionFor(bond, today);
   const note = summaryNoteFor(bond, today, now);
+  const hasBadNews = note !== null && !GOOD_NEWS.includes(note.kind);
+  const isSlipping = suggestion !== null && suggestion.stage !== "steady";
   return {
     person: faceOf(bond),
-    stage,
+    status: statusOf(bond, concern),
     trend,
     score,
     change: score === null ? null : changeTo(score, bond, today),
@@ -52,8 +54,16 @@ export function standingOf(bond: Bond, today: Day, now: Date): Standing {
     suggestion,
     note,
     isWorthTrying: isDue(bond.reminder, now) && stage !== "distant" && !isStrained(log),
-    isWell: (!note || GOOD_NEWS.includes(note.kind)) && !concern && !isInDoubt(bond, today),
+    isWell: !hasBadNews && !isSlipping && !concern && !isInDoubt(bond, today),
   };
+}
+
+/** The line beneath a name. Strain is said there, so that a high score never speaks for it. */
+function statusOf({ stage, log }: Bond, concern: string | null): string {
+  if (log.firstDay === null) return "No contact yet";
+  const status = concern ?? stageLabels[stage];
+  if (!isStrained(log)) return status;
+  return `${status} · has felt ${howTheyFelt(log.contacts.slice(0, WARMTH_SAMPLE_SIZE))}`;
 }
 
 export function concernAbout({ stage, reminder }: Bond, today: Day, now: Date): string | null {

@@ -1,5 +1,5 @@
-import { formatShortDate } from "../../wording";
-import { timeAgo } from "../phrases";
+import { capitalized, formatShortDate } from "../../wording";
+import { lastInTouch } from "../phrases";
 import type { NoteRule } from "./note";
 
 export const drifting: NoteRule = ({ name, stage, stageChange, log }, today) => {
@@ -10,7 +10,7 @@ export const drifting: NoteRule = ({ name, stage, stageChange, log }, today) => 
     title: `Moved to drifting on ${date}`,
     headline: `${name} moved to drifting on ${date}`,
     evidence: latest
-      ? `You were last in touch ${timeAgo(today - latest.day)}.`
+      ? `${capitalized(lastInTouch(today - latest.day))}.`
       : "No contact is logged yet.",
     step: { does: "change-stage", label: "Review the stage" },
   };

@@ -19,7 +19,7 @@ export const longestQuiet: NoteRule = ({ name, log }, today) => {
   return {
     title: "Your longest quiet spell lately",
     headline: `A long quiet spell with ${name}`,
-    evidence: `${counted(silence, "day")}. Since ${formatShortDate(since, today)}, never more than ${longestBefore}.`,
+    evidence: `${counted(silence, "day")} so far. Before that, the longest since ${formatShortDate(since, today)} was ${counted(longestBefore, "day")}.`,
     step: REACH_OUT,
   };
 };

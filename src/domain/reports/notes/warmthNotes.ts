@@ -38,11 +38,13 @@ export const oftenButCool: NoteRule = ({ name, log }, today) => {
   if (count < OFTEN_CONTACTS || !isStrained(log)) return null;
 
   const goesOn = contactsInLast(STILL_OFTEN_DAYS, log, today) > 0;
-  const [often, feels] = goesOn ? ["Often", "feels"] : ["You were often", "felt"];
+  const [often, feeling] = goesOn
+    ? ["Often", "lately it rarely feels warm"]
+    : ["You were often", "the last few times had little warmth"];
   const latest = log.contacts.slice(0, OFTEN_CONTACTS);
   return {
-    title: `${often} in touch, but it rarely ${feels} warm`,
-    headline: `${often} in touch with ${name}, but it rarely ${feels} warm`,
+    title: `${often} in touch, but ${feeling}`,
+    headline: `${often} in touch with ${name}, but ${feeling}`,
     evidence: `${count} contacts in the last ${RECENT_DAYS} days. The latest ${OFTEN_CONTACTS} felt ${howTheyFelt(latest)}.`,
     step: TAKE_SPACE,
   };
