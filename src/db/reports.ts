@@ -1,7 +1,7 @@
 import { and, between, desc, eq, isNotNull, sql } from "drizzle-orm";
 import { type Day, dayOf, DAYS_IN_WEEK, lastCountedDay } from "@/domain/days";
 import { HISTORY_WEEKS } from "@/domain/history";
-import type { StageChange } from "@/domain/reports/bond";
+import { faceOf, type StageChange } from "@/domain/reports/bond";
 import { PERIOD_DAYS } from "@/domain/reports/circle/pattern";
 import type { Attendance } from "@/domain/reports/circle/tallies";
 import type { Quotes } from "@/domain/reports/moments";
@@ -13,6 +13,7 @@ import {
   type StepTargets,
 } from "@/domain/reports/personReport";
 import { CHANGE_OVER_DAYS } from "@/domain/reports/standing";
+import { DRIFTING_FOR_DAYS, type SuggestedMove, suggestionFor } from "@/domain/reports/suggestions";
 import { summarize, type Summary } from "@/domain/reports/summary";
 import { TREND_WEEKS } from "@/domain/reports/trend";
 import { listBonds } from "./bonds";
@@ -67,6 +68,16 @@ export async function readPersonReport(
     .get();
   if (!bond || !targets) return undefined;
   return reportOn({ ...bond, ...targets }, await listStageChanges(tx, personId), now);
+}
+
+export async function findSuggestion(
+  tx: Tx,
+  personId: string,
+  today: Day,
+): Promise<SuggestedMove | undefined> {
+  const [bond] = await listBonds(tx, { today, days: DRIFTING_FOR_DAYS, weeks: 1 }, personId);
+  const suggestion = bond && suggestionFor(bond, today);
+  return suggestion ? { ...suggestion, person: faceOf(bond) } : undefined;
 }
 
 /** Newest first. */

@@ -1,6 +1,8 @@
-import { readPersonReport, readSummary } from "@/db/reports";
+import { findSuggestion, readPersonReport, readSummary } from "@/db/reports";
+import { dayOf } from "@/domain/days";
 import type { Quotes } from "@/domain/reports/moments";
 import type { PersonReport } from "@/domain/reports/personReport";
+import type { SuggestedMove } from "@/domain/reports/suggestions";
 import type { Summary } from "@/domain/reports/summary";
 import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
 
@@ -10,4 +12,10 @@ export function useSummary(): JournalQuery<Summary & Quotes> {
 
 export function usePersonReport(personId: string): JournalQuery<PersonReport> {
   return useJournalQuery(["report", personId], (tx, now) => readPersonReport(tx, personId, now));
+}
+
+export function useSuggestion(personId: string): JournalQuery<SuggestedMove> {
+  return useJournalQuery(["suggestion", personId], (tx, now) =>
+    findSuggestion(tx, personId, dayOf(now)),
+  );
 }

@@ -1,5 +1,5 @@
 import { findPerson, updatePerson } from "@/db/people";
-import { deleteStageChange, listStageChanges, readPersonReport } from "@/db/reports";
+import { deleteStageChange, findSuggestion, listStageChanges } from "@/db/reports";
 import { existing, Refusal } from "@/domain/failures";
 import type { Stage } from "@/domain/people";
 import type { Services } from "@/services/services";
@@ -13,8 +13,8 @@ export function confirmSuggestion(
   stage: Stage,
 ): Promise<string> {
   return commit(services, async (change) => {
-    const { tx, now } = change;
-    const { suggestion } = existing(await readPersonReport(tx, personId, now), "person");
+    const { tx, today } = change;
+    const suggestion = await findSuggestion(tx, personId, today);
     if (suggestion?.stage !== stage) throw new Refusal("This move is no longer suggested.");
     await moveToStage(change, personId, stage);
     const [move] = await listStageChanges(tx, personId);

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { confirmSuggestion, undoConfirm } from "@/actions/reports/confirmSuggestion";
 import { declineSuggestion, undoDecline } from "@/actions/reports/declineSuggestion";
 import { stageLabels } from "@/domain/people";
-import type { Suggestion } from "@/domain/reports/suggestions";
-import { usePersonReport } from "@/hooks/reports";
+import type { SuggestedMove } from "@/domain/reports/suggestions";
+import { useSuggestion } from "@/hooks/reports";
 import { useAction } from "@/hooks/useAction";
 import { showToast } from "@/state/toast";
 import { Button } from "@/ui/Button";
@@ -11,11 +11,7 @@ import { Card } from "@/ui/Card";
 import { Column, Row } from "@/ui/Layout";
 import { Text } from "@/ui/Text";
 
-interface Props extends Suggestion {
-  person: { id: string; name: string };
-}
-
-export function SuggestionCard({ person, stage, reason }: Props): ReactNode {
+export function SuggestionCard({ person, stage, reason }: SuggestedMove): ReactNode {
   const move = useAction(confirmSuggestion);
   const moveBack = useAction(undoConfirm);
   const putOff = useAction(declineSuggestion);
@@ -47,8 +43,21 @@ export function SuggestionCard({ person, stage, reason }: Props): ReactNode {
         <Text variant="caption">{reason}</Text>
       </Column>
       <Row gap="small" wrap>
-        <Button label="Confirm" icon="checkmark" emphasis="quiet" grow onPress={confirm} />
-        <Button label="Not now" emphasis="quiet" grow onPress={decline} />
+        <Button
+          label="Confirm"
+          spokenLabel={`Confirm: ${person.name}`}
+          icon="checkmark"
+          emphasis="quiet"
+          grow
+          onPress={confirm}
+        />
+        <Button
+          label="Not now"
+          spokenLabel={`Not now: ${person.name}`}
+          emphasis="quiet"
+          grow
+          onPress={decline}
+        />
       </Row>
     </Card>
   );
@@ -56,6 +65,6 @@ export function SuggestionCard({ person, stage, reason }: Props): ReactNode {
 
 /** The suggestion for one person, if there is one. */
 export function PersonSuggestion({ personId }: { personId: string }): ReactNode {
-  const report = usePersonReport(personId).data;
-  return report?.suggestion && <SuggestionCard {...report.suggestion} person={report.person} />;
+  const suggestion = useSuggestion(personId).data;
+  return suggestion && <SuggestionCard {...suggestion} />;
 }

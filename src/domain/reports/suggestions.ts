@@ -1,11 +1,11 @@
 import { type Day, dayOf, isInLastDays } from "../days";
 import type { Stage } from "../people";
 import { exactScoreOn, scoreOn } from "../score";
-import { type Bond, isAtRest, isSince, placedAt } from "./bond";
+import { type Bond, type Face, isAtRest, isSince, placedAt } from "./bond";
 import { formatSilence, timeAgo } from "./phrases";
 
 export const DRIFTING_BELOW = 40;
-const DRIFTING_FOR_DAYS = 14;
+export const DRIFTING_FOR_DAYS = 14;
 const DISTANT_BELOW = 15;
 const STEADY_FROM = 70;
 const QUIET_AFTER_CHANGE_DAYS = 14;
@@ -14,6 +14,10 @@ const QUIET_AFTER_NOT_NOW_DAYS = 28;
 export interface Suggestion {
   stage: Stage;
   reason: string;
+}
+
+export interface SuggestedMove extends Suggestion {
+  person: Face;
 }
 
 /** A stage for the user to confirm. The app never moves one by itself. */
