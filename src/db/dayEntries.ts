@@ -1,7 +1,8 @@
 import { sql } from "drizzle-orm";
 import type { ContactKind } from "@/domain/contacts";
 import { type Day, lastCountedDay } from "@/domain/days";
-import { type DayEntry, roundedWarmth } from "@/domain/lookBack/lookBack";
+import type { DayEntry } from "@/domain/lookBack/lookBack";
+import { nearestWarmth } from "@/domain/reports/phrases";
 import { compareNames } from "@/domain/text";
 import type { Tx } from "./database";
 
@@ -31,7 +32,7 @@ export async function listDayEntries(tx: Tx, day: Day, today: Day): Promise<DayE
     id,
     kind,
     note: isCovered ? "" : note,
-    warmth: roundedWarmth(warmth),
+    warmth: nearestWarmth(warmth),
     names: (JSON.parse(names) as string[]).sort(compareNames),
   }));
 }

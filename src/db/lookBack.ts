@@ -1,48 +1,64 @@
-import { sql } from "drizzle-orm";
-import { type Day, lastCountedDay } from "@/domain/days";
+import { eq, sql } from "drizzle-orm";
+import type { Day } from "@/domain/days";
 import {
   type Company,
   type DayWarmths,
   foundAgainOf,
   type LookBack,
+  MOMENTS_SHOWN,
   mostOftenOf,
   type Reunion,
-  roundedWarmth,
+  spreadMoments,
   type Totals,
   warmestOf,
 } from "@/domain/lookBack/lookBack";
-import { comparedRange, type DayRange, type Period } from "@/domain/lookBack/periods";
+import {
+  comparedRange,
+  countedPart,
+  type DayRange,
+  type Period,
+  quartersOf,
+} from "@/domain/lookBack/periods";
+import type { Face } from "@/domain/reports/bond";
+import type { Moment } from "@/domain/reports/moments";
+import { withTellingNames } from "@/domain/reports/names";
+import { nearestWarmth } from "@/domain/reports/phrases";
 import type { Tx } from "./database";
 import { listPhotosDated } from "./datedPhotos";
 import { isUnmentioned, listMoments } from "./moments";
 import { notAtRest } from "./rest";
-
-const MOMENTS_SHOWN = 4;
+import { people, photos } from "./schema";
 
 /** A month or a year across everyone, in the same few statements however many they are. */
 export async function readLookBack(tx: Tx, period: Period, today: Day): Promise<LookBack> {
-  const range = {
-    first: period.first,
-    last: period.last < today ? period.last : lastCountedDay(today),
-  };
+  const range = countedPart(period, today);
   const before = comparedRange(period, today);
   const [row] = await tx.values<[Day | null]>(sql`select min(day) from interactions`);
-  const firstContactDay = row?.[0] ?? today;
-  const company = await listCompany(tx, range);
+  const firstContactDay = Math.min(row?.[0] ?? today, today);
+  const company = await listCompany(tx, range, today);
   const totalsBefore = await readTotals(tx, before, today);
 
   return {
     period,
-    hasEarlier: firstContactDay < period.first,
+    firstContactDay,
     dayWarmths: await readDayWarmths(tx, range, today),
     totals: await readTotals(tx, range, today),
     totalsBefore: firstContactDay <= before.last ? totalsBefore : null,
     mostOften: mostOftenOf(company),
     warmest: warmestOf(company),
     foundAgain: foundAgainOf(company),
-    moments: await listMoments(tx, range.first, range.last, MOMENTS_SHOWN),
+    moments: await listPeriodMoments(tx, period, today),
     photos: await listPhotosDated(tx, period),
   };
+}
+
+async function listPeriodMoments(tx: Tx, period: Period, today: Day): Promise<Moment[]> {
+  const byQuarter = [];
+  for (const quarter of quartersOf(period).filter(({ first }) => first <= today)) {
+    const { first, last } = countedPart(quarter, today);
+    byQuarter.push(await listMoments(tx, first, last, MOMENTS_SHOWN));
+  }
+  return spreadMoments(byQuarter);
 }
 
 async function readDayWarmths(tx: Tx, { first, last }: DayRange, today: Day): Promise<DayWarmths> {
@@ -50,7 +66,7 @@ async function readDayWarmths(tx: Tx, { first, last }: DayRange, today: Day): Pr
     select min(day, ${today}), avg(warmth) from interactions
     where day between ${first} and ${last} group by 1
   `);
-  return Object.fromEntries(rows.map(([day, mean]) => [day, roundedWarmth(mean)]));
+  return Object.fromEntries(rows.map(([day, mean]) => [day, nearestWarmth(mean)]));
 }
 
 async function readTotals(tx: Tx, { first, last }: DayRange, today: Day): Promise<Totals> {
@@ -64,43 +80,47 @@ async function readTotals(tx: Tx, { first, last }: DayRange, today: Day): Promis
       where done_on between ${first} and ${last} and ${notAtRest}
     )
   `);
-  const [days = 0, people = 0, said = 0, shared = 0] = row;
-  return { days, people, said, shared };
+  const [days = 0, reached = 0, said = 0, shared = 0] = row;
+  return { days, people: reached, said, shared };
 }
 
-type CompanyRow = [
-  id: string,
-  name: string,
-  coverPath: string | null,
+type MeetingRow = [
+  personId: string,
   contacts: number,
   meanWarmth: number,
   gapDays: number,
-  reminderDays: number,
   day: Day,
 ];
 
 /** Everyone who may be named, with the longest gap that a contact in the range ended. */
-async function listCompany(tx: Tx, { first, last }: DayRange): Promise<(Company & Reunion)[]> {
+async function listCompany(
+  tx: Tx,
+  { first, last }: DayRange,
+  today: Day,
+): Promise<(Company & Reunion)[]> {
   // Beside `max`, SQLite takes a bare column from the row that holds the maximum.
-  const rows = await tx.values<CompanyRow>(sql`
-    select people.id, name, file_uri, contacts, mean_warmth, gap_days, reminder_days, day from (
-      select person_id, count(*) as contacts, avg(warmth) as mean_warmth, day, max(day - coalesce((
-        select max(day) from interactions where person_id = contact.person_id and day < contact.day
-      ), day)) as gap_days
-      from interactions as contact where day between ${first} and ${last} group by person_id
-    ) as company
-    join people on people.id = company.person_id
-    left join photos on photos.id = cover_photo_id
-    where not ${isUnmentioned}
+  const meetings = await tx.values<MeetingRow>(sql`
+    select person_id, count(*), avg(warmth), max(min(day, ${today}) - coalesce((
+      select max(day) from interactions where person_id = contact.person_id and day < contact.day
+    ), day)), min(day, ${today})
+    from interactions as contact
+    where person_id in (select id from people where not ${isUnmentioned})
+      and day between ${first} and ${last}
+    group by person_id
   `);
-  return rows.map(([id, name, coverPath, contacts, meanWarmth, gapDays, reminderDays, day]) => ({
-    id,
-    name,
-    coverPath,
-    contacts,
-    meanWarmth,
-    gapDays,
-    reminderDays,
-    day,
-  }));
+  const faces = await readFaces(tx);
+  return meetings.flatMap(([personId, contacts, meanWarmth, gapDays, day]) => {
+    const face = faces.get(personId);
+    return face ? { contacts, meanWarmth, gapDays, day, ...face } : [];
+  });
+}
+
+/** Everyone by id, with namesakes told apart. */
+async function readFaces(tx: Tx): Promise<Map<string, Face & { reminderDays: number }>> {
+  const { id, name, type, createdAt, reminderDays } = people;
+  const everyone = await tx
+    .select({ id, name, type, createdAt, reminderDays, coverPath: photos.fileUri })
+    .from(people)
+    .leftJoin(photos, eq(photos.id, people.coverPhotoId));
+  return new Map(withTellingNames(everyone).map((person) => [person.id, person]));
 }

@@ -23,15 +23,17 @@ type MomentRow = [source: Moment["source"], id: string, day: Day, words: string,
 /** The latest moments from one day to another, both included. A gathering comes once. */
 export async function listMoments(tx: Tx, from: Day, to: Day, limit: number): Promise<Moment[]> {
   const rows = await tx.values<MomentRow>(sql`
-    select 'contact', min(contact.id), contact.day as day, contact.note, (
+    select 'contact', contact.id, contact.day as day, contact.note, (
       select json_group_array(name) from people where people.id = contact.person_id or people.id in (
         select person_id from interactions where gathering_id = contact.gathering_id
       )
     ), contact.at as at, contact.sequence as sequence
     from interactions as contact
     where contact.day between ${from} and ${to} and contact.warmth = ${MOMENT_WARMTH}
-      and contact.note <> '' and ${isQuotable}
-    group by coalesce(contact.gathering_id, contact.id)
+      and contact.note <> '' and ${isQuotable} and not exists (
+        select 1 from interactions where gathering_id = contact.gathering_id
+          and sequence < contact.sequence and warmth = contact.warmth and note = contact.note
+      )
     union all
     select 'item', item.id, item.done_on, item.outcome,
       iif(people.id is null, json_array(), json_array(people.name)), item.done_at, 0

@@ -31,6 +31,18 @@ test("a small month of the year opens that month", async () => {
   expect(screen.getByRole("heading", { name: "February 2027" })).toBeVisible();
 });
 
+test("it turns back no further than the first contact", async () => {
+  await tap("The month before");
+
+  expect(screen.getByRole("button", { name: "The month before" })).toBeDisabled();
+});
+
+test("a month before the first contact cannot be opened from its year", async () => {
+  await tap("Year", "radio");
+
+  expect(screen.getByRole("button", { name: /^January/ })).toBeDisabled();
+});
+
 test("a month with nothing in it has no sections", () => {
   expect(screen.getAllByRole("heading").map(({ props }) => props.children)).toEqual([
     "Look back",

@@ -16,7 +16,8 @@ beforeEach(async () => {
   services = await createTestServices({ now: "2027-03-10T12:00" });
 });
 
-const march = () => services.db.read((tx) => readLookBack(tx, periodAround(TODAY, "month"), TODAY));
+const lookBackAt = (period) => services.db.read((tx) => readLookBack(tx, period, TODAY));
+const march = () => lookBackAt(periodAround(TODAY, "month"));
 const entriesOn = (day) => services.db.read((tx) => listDayEntries(tx, day, TODAY));
 
 async function givenPhotoTaken(personId, takenAt) {
@@ -42,10 +43,10 @@ test("an unfinished month stands beside the same part of the month before", asyn
   });
 });
 
-test("the month of the first contact is compared with nothing, and has none before it", async () => {
+test("the month of the first contact is compared with nothing", async () => {
   await givenPerson(services, { contactsAgo: [9] });
 
-  expect(await march()).toMatchObject({ totalsBefore: null, hasEarlier: false });
+  expect(await march()).toMatchObject({ totalsBefore: null, firstContactDay: TODAY - 9 });
 });
 
 test("things said and things shared are counted apart", async () => {
@@ -68,6 +69,34 @@ test("a contact that lies ahead counts for nothing, and tomorrow's counts as tod
   await givenPerson(services, { contactsAgo: [0, 4] });
 
   expect((await march()).dayWarmths).toEqual({ [TODAY]: 4 });
+});
+
+test("someone found again tomorrow was found today", async () => {
+  services.clock.advanceDays(1);
+  await givenPerson(services, { contactsAgo: [0, 100] });
+
+  expect((await march()).foundAgain).toMatchObject([{ day: TODAY, gapDays: 99 }]);
+});
+
+test("a namesake is told apart, also from one who was not met", async () => {
+  await givenPerson(services, { name: "Sam", type: "colleague", contactsAgo: [1, 2] });
+  await givenPerson(services, { name: "Sam" });
+
+  expect((await march()).mostOften).toMatchObject([{ name: "Sam (colleague)" }]);
+});
+
+test("a year's moments are not all from its December", async () => {
+  const maya = await givenPerson(services);
+  for (const note of ["02-01", "03-01", "08-01", "12-01", "12-02", "12-03", "12-04"])
+    await logContact(
+      services,
+      maya,
+      aContact({ at: new Date(`2026-${note}T12:00`), warmth: 5, note }),
+    );
+
+  const { moments } = await lookBackAt(periodAround(TODAY - 100, "year"));
+
+  expect(moments.map(({ words }) => words)).toEqual(["12-04", "12-03", "08-01", "03-01"]);
 });
 
 test("only photos dated in the period are shown", async () => {

@@ -26,10 +26,13 @@ test.each([
 );
 
 test.each([
-  ["2026-12-05", "month", "In November"],
-  ["2027-01-08", "year", "In 2026, up to Jan 8"],
-])("the comparison for the %s %s names its part", (inside, length, title) => {
-  expect(comparedTitle(periodAround(day(inside), length), day("2027-01-08"))).toBe(title);
+  ["In November", "2026-12-05", "month", "2026-11-01"],
+  ["In November, from your first entry on Nov 25", "2026-12-05", "month", "2026-11-25"],
+  ["By this time in 2026", "2027-01-08", "year", "2020-05-05"],
+])("a comparison names its part: %s", (title, inside, length, firstContact) => {
+  const period = periodAround(day(inside), length);
+
+  expect(comparedTitle(period, day("2027-01-08"), day(firstContact))).toBe(title);
 });
 
 test("the calendars of a year hold each of its days once, in order", () => {

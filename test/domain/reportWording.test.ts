@@ -63,7 +63,7 @@ test.each([
   ],
   [
     "cooling",
-    "The last three felt cool (2.0). The three before felt warm or close (4.3).",
+    "The last three felt cool. The three before felt warm or close.",
     { contacts: felt([2, 2, 2, 4, 5, 4]) },
   ],
   [

@@ -2,8 +2,10 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { type Day, dayToText } from "@/domain/days";
-import type { LookBack } from "@/domain/lookBack/lookBack";
-import { periodTitle } from "@/domain/lookBack/periods";
+import { describeDays, type LookBack } from "@/domain/lookBack/lookBack";
+import { periodAround, periodTitle } from "@/domain/lookBack/periods";
+import { capitalized } from "@/domain/wording";
+import { useRoutePeriod } from "@/hooks/lookBack";
 import { useToday } from "@/state/now";
 import { space } from "@/theme/metrics";
 import { Card } from "@/ui/Card";
@@ -17,7 +19,9 @@ import { YearGrid } from "./YearGrid";
 const turnTo = (day: Day): void => router.setParams({ date: dayToText(day) });
 
 export function CalendarCard({ lookBack }: { lookBack: LookBack }): ReactNode {
-  const { period, hasEarlier, dayWarmths } = lookBack;
+  const { period, firstContactDay, dayWarmths } = lookBack;
+  // The arrows count from here, so that a tap is not lost while the next period is being read.
+  const wanted = useRoutePeriod();
   const today = useToday();
   return (
     <Card style={styles.card}>
@@ -27,8 +31,8 @@ export function CalendarCard({ lookBack }: { lookBack: LookBack }): ReactNode {
           label={`The ${period.length} before`}
           look="bare"
           repeats
-          disabled={!hasEarlier}
-          onPress={() => turnTo(period.first - 1)}
+          disabled={wanted.first <= firstContactDay}
+          onPress={() => turnTo(wanted.first - 1)}
         />
         <Column grow>
           <Text variant="rowTitle" role="heading" centered>
@@ -40,16 +44,19 @@ export function CalendarCard({ lookBack }: { lookBack: LookBack }): ReactNode {
           label={`The ${period.length} after`}
           look="bare"
           repeats
-          disabled={period.last >= today}
-          onPress={() => turnTo(period.last + 1)}
+          disabled={wanted.last >= today}
+          onPress={() => turnTo(periodAround(wanted.last + 1, wanted.length).last)}
         />
       </Row>
       {period.length === "month" ? (
         <MonthGrid month={period} dayWarmths={dayWarmths} />
       ) : (
-        <YearGrid year={period} dayWarmths={dayWarmths} />
+        <YearGrid year={period} dayWarmths={dayWarmths} firstContactDay={firstContactDay} />
       )}
-      <WarmthLegend />
+      {lookBack.totals.days > 0 && <WarmthLegend />}
+      <Text variant="caption" centered>
+        {capitalized(describeDays(period, dayWarmths))}
+      </Text>
     </Card>
   );
 }

@@ -1,25 +1,20 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { warmthLabels } from "@/domain/contacts";
-import {
-  type Companion,
-  type Company,
-  type Reunion,
-  roundedWarmth,
-} from "@/domain/lookBack/lookBack";
-import { counted, formatMonthDay, formatSpan, formatTenths } from "@/domain/wording";
-import { radius, space } from "@/theme/metrics";
-import { themedStyles } from "@/theme/themed";
+import { StyleSheet, View } from "react-native";
+import type { Company, Reunion } from "@/domain/lookBack/lookBack";
+import type { Face } from "@/domain/reports/bond";
+import { warmthWord } from "@/domain/reports/phrases";
+import { capitalized, counted, formatMonthDay, formatSpan, formatTenths } from "@/domain/wording";
+import { space } from "@/theme/metrics";
 import { RowCard } from "@/ui/Card";
 import { Column, Row } from "@/ui/Layout";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 import { Avatar } from "../people/Avatar";
+import { Bar } from "../reports/Bar";
 
 export function MostOften({ company }: { company: Company[] }): ReactNode {
-  const styles = useStyles();
   const most = company[0]?.contacts ?? 1;
   return (
     <PeopleSection
@@ -28,8 +23,8 @@ export function MostOften({ company }: { company: Company[] }): ReactNode {
       figureOf={({ contacts }) => counted(contacts, "time")}
     >
       {({ contacts }) => (
-        <View style={styles.track}>
-          <View style={[styles.bar, { width: `${(100 * contacts) / most}%` }]} />
+        <View style={styles.bar}>
+          <Bar share={contacts / most} color="warmth5" />
         </View>
       )}
     </PeopleSection>
@@ -41,7 +36,7 @@ export function Warmest({ company }: { company: Company[] }): ReactNode {
     <PeopleSection title="Felt warmest" people={company}>
       {({ meanWarmth, contacts }) => (
         <Text variant="caption">
-          {warmthLabels[roundedWarmth(meanWarmth)]}, {formatTenths(meanWarmth)} over{" "}
+          {capitalized(warmthWord(meanWarmth))} ({formatTenths(meanWarmth)}) over{" "}
           {counted(contacts, "contact")}
         </Text>
       )}
@@ -69,13 +64,12 @@ interface Props<Person> {
   children: (person: Person) => ReactNode;
 }
 
-function PeopleSection<Person extends Companion>({
+function PeopleSection<Person extends Face>({
   title,
   people,
   figureOf,
   children,
 }: Props<Person>): ReactNode {
-  const styles = useStyles();
   if (people.length === 0) return null;
   return (
     <Section title={title}>
@@ -85,7 +79,7 @@ function PeopleSection<Person extends Companion>({
             <Row style={styles.row}>
               <Avatar person={person} size={40} />
               <Column gap="none" grow>
-                <Row gap="small" style={styles.spread}>
+                <Row gap="none" wrap style={styles.spread}>
                   <Text variant="rowTitle" numberOfLines={2}>
                     {person.name}
                   </Text>
@@ -105,10 +99,8 @@ function PeopleSection<Person extends Companion>({
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { paddingVertical: space.gap },
-  spread: { justifyContent: "space-between" },
-  figure: { flexShrink: 0 },
-  track: { marginTop: space.tiny, borderRadius: radius.round, backgroundColor: colors.line },
-  bar: { height: 6, borderRadius: radius.round, backgroundColor: colors.warmth5 },
-}));
+  spread: { justifyContent: "space-between", columnGap: space.small },
+  bar: { marginTop: space.tiny },
+});

@@ -3,14 +3,9 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { type Warmth, warmthLabels } from "@/domain/contacts";
 import { type Day, dayToText } from "@/domain/days";
-import { type DayWarmths, describeDays } from "@/domain/lookBack/lookBack";
+import type { DayWarmths } from "@/domain/lookBack/lookBack";
 import { dateInMonth, daysOfWeek, type Period, weeksOf } from "@/domain/lookBack/periods";
-import {
-  capitalized,
-  formatNumber,
-  formatWeekdayDate,
-  formatWeekdayLetter,
-} from "@/domain/wording";
+import { formatNumber, formatWeekdayDate, formatWeekdayLetter } from "@/domain/wording";
 import { radius, touchSize } from "@/theme/metrics";
 import { useColors } from "@/theme/themed";
 import { Row } from "@/ui/Layout";
@@ -53,9 +48,6 @@ export function MonthGrid({
           )}
         </Row>
       ))}
-      <Text variant="caption" centered>
-        {capitalized(describeDays(month, dayWarmths))}
-      </Text>
     </View>
   );
 }

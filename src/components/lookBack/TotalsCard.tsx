@@ -8,7 +8,7 @@ import { Figures } from "@/ui/Figures";
 import { Text } from "@/ui/Text";
 
 export function TotalsCard({ lookBack }: { lookBack: LookBack }): ReactNode {
-  const { period, totals, totalsBefore } = lookBack;
+  const { period, totals, totalsBefore, firstContactDay } = lookBack;
   const today = useToday();
   const figures = [
     { count: totals.days, label: totals.days === 1 ? "day in touch" : "days in touch" },
@@ -24,7 +24,7 @@ export function TotalsCard({ lookBack }: { lookBack: LookBack }): ReactNode {
       />
       {totalsBefore && (
         <Text variant="caption">
-          {comparedTitle(period, today)}: {describeTotals(totalsBefore)}
+          {comparedTitle(period, today, firstContactDay)}: {describeTotals(totalsBefore)}
         </Text>
       )}
     </Card>

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { dayToText } from "@/domain/days";
-import { type DayWarmths, describeDays } from "@/domain/lookBack/lookBack";
+import { type Day, dayToText } from "@/domain/days";
+import { describeDays, type LookBack } from "@/domain/lookBack/lookBack";
 import { monthsOf, type Period, weeksOf } from "@/domain/lookBack/periods";
 import { formatMonth, formatShortMonth } from "@/domain/wording";
 import { useToday } from "@/state/now";
@@ -11,26 +11,35 @@ import { useColors } from "@/theme/themed";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
 
-export function YearGrid({
-  year,
-  dayWarmths,
-}: {
+interface Props extends Pick<LookBack, "dayWarmths" | "firstContactDay"> {
   year: Period;
-  dayWarmths: DayWarmths;
-}): ReactNode {
+}
+
+export function YearGrid({ year, dayWarmths, firstContactDay }: Props): ReactNode {
+  const today = useToday();
   return (
     <View style={styles.months}>
       {monthsOf(year).map((month) => (
-        <SmallMonth key={month.first} month={month} dayWarmths={dayWarmths} />
+        <SmallMonth
+          key={month.first}
+          month={month}
+          dayWarmths={dayWarmths}
+          disabled={month.last < firstContactDay || month.first > today}
+        />
       ))}
     </View>
   );
 }
 
-function SmallMonth({ month, dayWarmths }: { month: Period; dayWarmths: DayWarmths }): ReactNode {
+interface MonthProps extends Pick<LookBack, "dayWarmths"> {
+  month: Period;
+  disabled: boolean;
+}
+
+function SmallMonth({ month, dayWarmths, disabled }: MonthProps): ReactNode {
   const colors = useColors();
 
-  function colorOf(day: number): string {
+  function colorOf(day: Day): string {
     const warmth = dayWarmths[day];
     return warmth ? colors[`warmth${warmth}`] : colors.well;
   }
@@ -38,7 +47,7 @@ function SmallMonth({ month, dayWarmths }: { month: Period; dayWarmths: DayWarmt
   return (
     <Touchable
       aria-label={`${formatMonth(month.first)}, ${describeDays(month, dayWarmths)}`}
-      disabled={month.first > useToday()}
+      disabled={disabled}
       onPress={() =>
         router.push({ pathname: "/look-back", params: { date: dayToText(month.first) } })
       }

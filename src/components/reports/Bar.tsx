@@ -21,5 +21,5 @@ export function WarmthBar({ mean }: { mean: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 10, borderRadius: radius.round },
+  bar: { height: 8, borderRadius: radius.round },
 });

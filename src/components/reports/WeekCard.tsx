@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Face } from "@/domain/reports/bond";
-import type { Moment, Quotes } from "@/domain/reports/moments";
+import type { Quotes } from "@/domain/reports/moments";
 import { someNames } from "@/domain/reports/names";
 import { nameOfDay } from "@/domain/reports/phrases";
 import type { Summary } from "@/domain/reports/summary";
@@ -15,23 +15,28 @@ import { Card } from "@/ui/Card";
 import { Icon } from "@/ui/Icon";
 import { Column, Row } from "@/ui/Layout";
 import { ListRow } from "@/ui/ListRow";
-import { Quote } from "@/ui/Quote";
 import { Text } from "@/ui/Text";
-import { Touchable } from "@/ui/Touchable";
 import { Avatar } from "../people/Avatar";
+import { MomentQuote } from "./MomentQuote";
 
 const MOST_FACES = 4;
 
 export function WeekCard({ summary }: { summary: Summary & Quotes }): ReactNode {
   const { week, moment, tryNext, lastTalkedAbout } = summary;
   const styles = useStyles();
+  const today = useToday();
   return (
     <Card>
       <Text variant="overline" role="heading">
         The last 7 days
       </Text>
       {week.reached > 0 ? <Reached {...week} /> : <QuietWeek summary={summary} />}
-      {moment && <MomentQuote moment={moment} />}
+      {moment && (
+        <MomentQuote
+          moment={moment}
+          when={capitalized(nameOfDay(Math.min(moment.day, today), today))}
+        />
+      )}
       {tryNext && (
         <View style={styles.next}>
           <ListRow
@@ -53,7 +58,7 @@ function Reached({ reached, faces }: Summary["week"]): ReactNode {
   return (
     <Row wrap>
       <Text variant="heading" style={useStyles().reached}>
-        In touch with {whom}
+        {`In touch with\n${whom}`}
       </Text>
       {faces.length > 0 && <Faces faces={faces} />}
     </Row>
@@ -90,22 +95,6 @@ function QuietWeek({ summary }: { summary: Summary }): ReactNode {
         <Button label="Catch up" emphasis="quiet" onPress={() => router.navigate("/catch-up")} />
       )}
     </>
-  );
-}
-
-function MomentQuote({ moment: { source, id, day, words, names } }: { moment: Moment }): ReactNode {
-  const today = useToday();
-  const when = capitalized(nameOfDay(Math.min(day, today), today));
-  return (
-    <Touchable
-      onPress={() => router.navigate(source === "item" ? `/items/${id}` : `/contacts/${id}`)}
-    >
-      <Quote
-        words={words}
-        lines={4}
-        source={names.length > 0 ? `${someNames(names)} · ${when}` : when}
-      />
-    </Touchable>
   );
 }
 

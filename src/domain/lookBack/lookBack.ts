@@ -1,29 +1,25 @@
 import { type ContactKind, type Warmth, warmthLabels, WARMTHS } from "../contacts";
 import type { Day } from "../days";
-import type { PhotoFile } from "../photos";
+import type { Photo } from "../photos";
+import type { Face } from "../reports/bond";
 import type { Moment } from "../reports/moments";
 import { isLongGap } from "../reports/notes/backInTouch";
 import { compareNames } from "../text";
 import { counted } from "../wording";
 import type { DayRange, Period } from "./periods";
 
+export const MOMENTS_SHOWN = 4;
 const PEOPLE_SHOWN = 3;
 const MIN_CONTACTS_FOR_WARMEST = 3;
 /** A mean below this does not round to Warm, and "warmest" would flatter it. */
 const MIN_WARMEST_MEAN = 3.5;
 
-export interface Companion {
-  id: string;
-  name: string;
-  coverPath: string | null;
-}
-
-export interface Company extends Companion {
+export interface Company extends Face {
   contacts: number;
   meanWarmth: number;
 }
 
-export interface Reunion extends Companion {
+export interface Reunion extends Face {
   day: Day;
   gapDays: number;
   reminderDays: number;
@@ -41,7 +37,8 @@ export type DayWarmths = Partial<Record<Day, Warmth>>;
 
 export interface LookBack {
   period: Period;
-  hasEarlier: boolean;
+  /** Of the whole journal. It is today while there is none. */
+  firstContactDay: Day;
   dayWarmths: DayWarmths;
   totals: Totals;
   /** Null where the journal had not begun. */
@@ -50,7 +47,7 @@ export interface LookBack {
   warmest: Company[];
   foundAgain: Reunion[];
   moments: Moment[];
-  photos: PhotoFile[];
+  photos: Photo[];
 }
 
 /** A contact in the list of one day. A gathering is one entry. */
@@ -60,10 +57,6 @@ export interface DayEntry {
   warmth: Warmth;
   note: string;
   names: string[];
-}
-
-export function roundedWarmth(mean: number): Warmth {
-  return Math.round(mean) as Warmth;
 }
 
 /** Those met more than once. With a single contact each, nobody was met "most often". */
@@ -93,6 +86,16 @@ export function foundAgainOf(longestGaps: Reunion[]): Reunion[] {
     .filter(({ gapDays, reminderDays }) => isLongGap(gapDays, reminderDays))
     .sort((a, b) => b.gapDays - a.gapDays || compareNames(a.name, b.name))
     .slice(0, PEOPLE_SHOWN);
+}
+
+/** The latest of each quarter before any second one, so that a year is not all December. */
+export function spreadMoments(byQuarter: Moment[][]): Moment[] {
+  return byQuarter
+    .flatMap((moments) => moments.map((moment, rank) => ({ moment, rank })))
+    .sort((a, b) => a.rank - b.rank || b.moment.day - a.moment.day)
+    .slice(0, MOMENTS_SHOWN)
+    .map(({ moment }) => moment)
+    .sort((a, b) => b.day - a.day);
 }
 
 /** What a count of done items is a count of: "things said", "thing shared". */

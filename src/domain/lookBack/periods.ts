@@ -1,4 +1,12 @@
-import { type Day, dayFromParts, DAYS_IN_WEEK, mondayOf, utcMidnight, yearOf } from "../days";
+import {
+  type Day,
+  dayFromParts,
+  DAYS_IN_WEEK,
+  lastCountedDay,
+  mondayOf,
+  utcMidnight,
+  yearOf,
+} from "../days";
 import { formatMonth, formatMonthYear, formatShortMonthDay } from "../wording";
 
 export type PeriodLength = "month" | "year";
@@ -47,6 +55,21 @@ export function monthsOf(year: Period): Period[] {
   );
 }
 
+/** The four quarters of a year. A month lies within one, and is not divided. */
+export function quartersOf(period: Period): DayRange[] {
+  if (period.length === "month") return [period];
+  const year = yearOf(period.first);
+  return [1, 4, 7, 10].map((month) => ({
+    first: dayFromParts(year, month, 1),
+    last: dayFromParts(year, month + 3, 1) - 1,
+  }));
+}
+
+/** The stored days that count for a range: tomorrow's as today's, and later ones not yet. */
+export function countedPart({ first, last }: DayRange, today: Day): DayRange {
+  return { first, last: last < today ? last : lastCountedDay(today) };
+}
+
 /** A month as a calendar shows it: weeks from Monday, with null for the days of other months. */
 export function weeksOf({ first, last }: DayRange): (Day | null)[][] {
   const weeks = [];
@@ -65,9 +88,11 @@ export function periodTitle({ length, first }: Period): string {
   return length === "month" ? formatMonthYear(first) : String(yearOf(first));
 }
 
-/** "In November", "In 2026, up to Jan 8" */
-export function comparedTitle(period: Period, today: Day): string {
+/** "In November", "By this time in 2026". It says so where the journal began part of the way in. */
+export function comparedTitle(period: Period, today: Day, firstContactDay: Day): string {
   const { first, last } = comparedRange(period, today);
-  const whole = `In ${period.length === "month" ? formatMonth(first) : yearOf(first)}`;
-  return last === period.first - 1 ? whole : `${whole}, up to ${formatShortMonthDay(last)}`;
+  const name = period.length === "month" ? formatMonth(first) : yearOf(first);
+  const title = last === period.first - 1 ? `In ${name}` : `By this time in ${name}`;
+  if (firstContactDay <= first) return title;
+  return `${title}, from your first entry on ${formatShortMonthDay(firstContactDay)}`;
 }

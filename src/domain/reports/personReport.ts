@@ -17,7 +17,6 @@ import {
   faceOf,
   GAPS_CONSIDERED,
   isAtRest,
-  isStrained,
   latestGapLengths,
   meanWarmth,
   type StageChange,
@@ -49,7 +48,6 @@ export interface KindFeeling extends KindCount {
 export interface PersonReport {
   person: Face & StepTargets & Pick<Bond, "stage" | "rest" | "reminderDays" | "createdAt">;
   opening: string | null;
-  isStrained: boolean;
   score: number;
   parts: ScoreParts;
   /** What the three parts were worked out from. Null for someone with no contact. */
@@ -85,7 +83,6 @@ export function reportOn(
   return {
     person: { ...faceOf(bond), stage, rest, reminderDays, createdAt, phone, trackerIds },
     opening: openingSentence(log, today),
-    isStrained: isStrained(log),
     score: scoreOn(today, log, reminderDays),
     parts: scorePartsOn(today, log, reminderDays),
     basis: latest

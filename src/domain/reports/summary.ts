@@ -1,5 +1,4 @@
 import { dayOf } from "../days";
-import { tellApart } from "../namesakes";
 import { type Stage, STAGES } from "../people";
 import { compareNames } from "../text";
 import type { ComingItem } from "../trackers";
@@ -10,9 +9,10 @@ import type { Attendance } from "./circle/tallies";
 import { circlePatterns } from "./circlePatterns";
 import { type ComingEvent, comingUp } from "./comingUp";
 import { hidesAnything, isHidden } from "./hiding";
+import { withTellingNames } from "./names";
 import { groupNotes, type NoteGroup } from "./noteGroups";
 import { type Standing, standingOf } from "./standing";
-import type { Suggestion } from "./suggestions";
+import type { SuggestedMove } from "./suggestions";
 import { type Trend, TREND_WEEKS } from "./trend";
 import { lastSevenDays, type Week } from "./week";
 
@@ -40,7 +40,7 @@ export interface Summary {
   needAttention: Standing[];
   /** Those who need attention and have no contact. */
   noContactYet: Face[];
-  suggestions: (Suggestion & { person: Face })[];
+  suggestions: SuggestedMove[];
   patterns: CirclePattern[];
   noteGroups: NoteGroup[];
   comingUp: ComingEvent[];
@@ -87,14 +87,6 @@ export function summarize(circle: Circle, now: Date): Summary {
     comingUp: comingUp(bonds, circle.comingItems, today),
     everyoneElse: standings.filter(({ concern }) => concern === null),
   };
-}
-
-function withTellingNames(bonds: readonly Bond[]): Bond[] {
-  const names = tellApart(bonds);
-  return bonds.map((bond) => {
-    const name = names.get(bond.id) ?? bond.name;
-    return name === bond.name ? bond : { ...bond, name };
-  });
 }
 
 function meanOfKnown(values: readonly (number | null)[]): number | null {

@@ -1,7 +1,6 @@
 import type { ContactLog, DatedContact } from "../../contacts";
 import type { Day } from "../../days";
-import { formatTenths } from "../../wording";
-import { contactsInLast, isStrained, meanWarmth, totalWarmth } from "../bond";
+import { contactsInLast, isStrained, totalWarmth } from "../bond";
 import { howTheyFelt } from "../phrases";
 import { MAKE_A_PLAN, type NoteRule, RECENT_DAYS, TAKE_SPACE, WRITE_IT_DOWN } from "./note";
 
@@ -65,7 +64,5 @@ function warmthShift(log: ContactLog, today: Day): WarmthShift | null {
 }
 
 function describeShift({ latest, before }: WarmthShift): string {
-  const felt = (contacts: DatedContact[]): string =>
-    `${howTheyFelt(contacts)} (${formatTenths(meanWarmth(contacts))})`;
-  return `The last three felt ${felt(latest)}. The three before felt ${felt(before)}.`;
+  return `The last three felt ${howTheyFelt(latest)}. The three before felt ${howTheyFelt(before)}.`;
 }
