@@ -1,4 +1,4 @@
-import { and, between, eq, getTableColumns, not, sql } from "drizzle-orm";
+import { and, between, eq, getTableColumns, not } from "drizzle-orm";
 import { dayToText } from "@/domain/days";
 import type { DayRange } from "@/domain/lookBack/periods";
 import type { Photo } from "@/domain/photos";

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { openApp, relaunch, tap } from "../support/app";
 import { logContact } from "@/actions/contacts/logContact";
+import { openApp, relaunch, tap } from "../support/app";
 import { aContact, ago, givenPerson, profileOf } from "../support/builders";
 import { createTestServices } from "../support/services";
 import { givenTracker } from "../support/trackers";

@@ -1,5 +1,5 @@
 import { describeTrend } from "@/domain/reports/trend";
-import { evenly, felt, summaryOf } from "../support/bonds";
+import { felt, summaryOf } from "../support/bonds";
 import { ago, TODAY } from "../support/builders";
 
 const closeToday = [{ ago: 0, warmth: 5 }];

@@ -83,11 +83,7 @@ function PeopleSection<Person extends Face>({
                   <Text variant="rowTitle" numberOfLines={2}>
                     {person.name}
                   </Text>
-                  {figureOf && (
-                    <Text variant="caption" style={styles.figure}>
-                      {figureOf(person)}
-                    </Text>
-                  )}
+                  {figureOf && <Text variant="caption">{figureOf(person)}</Text>}
                 </Row>
                 {children(person)}
               </Column>
