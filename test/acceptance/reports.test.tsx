@@ -22,6 +22,17 @@ test("with contacts for one person only, it asks for a few more", async () => {
   expect(screen.getByText("Log a few contacts to see patterns")).toBeVisible();
 });
 
+test("people with no contact share a row that opens Catch up", async () => {
+  await givenPerson(services, { contactsAgo: [1] });
+  await givenPerson(services, { name: "Jonas", contactsAgo: [1] });
+  for (const name of ["Ana", "Ben"]) await givenPerson(services, { name, stage: "drifting" });
+  await openReports();
+
+  await tap(/2 people with no contact yet/);
+
+  expect(screen).toHavePathname("/catch-up");
+});
+
 describe("in a week with nothing logged, and nobody due", () => {
   beforeEach(async () => {
     await givenPerson(services, { contactsAgo: [7] });

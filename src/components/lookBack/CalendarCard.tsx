@@ -35,7 +35,7 @@ export function CalendarCard({ lookBack }: { lookBack: LookBack }): ReactNode {
           onPress={() => turnTo(wanted.first - 1)}
         />
         <Column grow>
-          <Text variant="rowTitle" role="heading" centered>
+          <Text variant="rowTitle" role="heading" centered maxFontSizeMultiplier={1.6}>
             {periodTitle(period)}
           </Text>
         </Column>

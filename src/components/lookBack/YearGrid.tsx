@@ -75,9 +75,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     rowGap: space.small,
-    paddingHorizontal: space.tiny,
   },
-  month: { width: "25%", justifyContent: "flex-start", gap: 2, paddingHorizontal: space.tiny },
+  month: { width: "25%", justifyContent: "flex-start", gap: 2, paddingHorizontal: space.small },
   week: { flexDirection: "row", gap: 2 },
   day: { flex: 1, aspectRatio: 1, borderRadius: 3 },
 });

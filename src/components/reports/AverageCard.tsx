@@ -18,20 +18,20 @@ export function AverageCard({ summary }: { summary: Summary }): ReactNode {
   return (
     <Card>
       {average !== null && (
-        <Column gap="tiny">
-          <Text variant="overline">Average score</Text>
-          <Row>
-            <Text variant="figure">{average}</Text>
-            <Column grow>
-              <Text variant="caption">{describeChange(averageChange)}</Text>
-            </Column>
+        <Column gap="none">
+          <Row style={styles.spread}>
+            <Text variant="overline">Average score</Text>
             <View accessible role="img" aria-label={`Average. ${describeTrend(averageTrend)}`}>
               <Sparkline trend={averageTrend} color="text" />
             </View>
           </Row>
+          <Row gap="none" wrap style={styles.figure}>
+            <Text variant="figure">{average}</Text>
+            <Text variant="caption">{describeChange(averageChange)}</Text>
+          </Row>
         </Column>
       )}
-      <Row gap="none" wrap style={styles.counts}>
+      <Row gap="none" wrap style={styles.spread}>
         {stageCounts.map(({ stage, count }) => (
           <Touchable
             key={stage}
@@ -56,5 +56,6 @@ function showPeopleAt(stage: Stage): void {
 }
 
 const styles = StyleSheet.create({
-  counts: { justifyContent: "space-between", columnGap: space.gap, rowGap: space.tiny },
+  figure: { columnGap: space.gap },
+  spread: { justifyContent: "space-between", columnGap: space.gap, rowGap: space.tiny },
 });

@@ -31,7 +31,7 @@ export function NoteRow({ note, person }: Props): ReactNode {
         {note.step.does === "set-interval" && (
           <Text variant="caption">A new interval redraws the chart.</Text>
         )}
-        <Row style={styles.actions}>
+        <Row gap="none" wrap style={styles.actions}>
           <StepButtons note={note} person={person} />
           <HideButton
             title={note.title}
@@ -50,7 +50,7 @@ function StepButtons({ note: { step }, person }: Props): ReactNode {
   if (step.does !== "reach-out" || person.phone === "")
     return <TextButton label={step.label} color="text" onPress={() => takeStep(step)} />;
   return (
-    <Row gap="none" wrap grow style={styles.ways}>
+    <Row gap="none" wrap style={styles.ways}>
       <TextButton label="Call them" color="text" onPress={() => reachOut("call")} />
       <TextButton label="Message" color="text" onPress={() => reachOut("message")} />
     </Row>
@@ -59,6 +59,6 @@ function StepButtons({ note: { step }, person }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { alignItems: "flex-start", paddingTop: space.gap },
-  actions: { justifyContent: "space-between" },
-  ways: { columnGap: space.screen },
+  actions: { justifyContent: "space-between", columnGap: space.screen },
+  ways: { maxWidth: "100%", columnGap: space.screen },
 });

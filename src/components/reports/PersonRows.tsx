@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import type { Face } from "@/domain/reports/bond";
 import type { Standing } from "@/domain/reports/standing";
 import { describeTrend } from "@/domain/reports/trend";
@@ -11,12 +11,16 @@ import { Text } from "@/ui/Text";
 import { Avatar } from "../people/Avatar";
 import { Sparkline } from "./Sparkline";
 
+/** On a narrower screen, or with larger text, the name needs the sparkline's room. */
+const SPARKLINE_FROM_WIDTH = 280;
+
 export function openReport(personId: string): void {
   router.navigate(`/people/${personId}/report`);
 }
 
 export function StandingRow({ standing }: { standing: Standing }): ReactNode {
   const { person, status, concern, trend, score } = standing;
+  const { width, fontScale } = useWindowDimensions();
   return (
     <ListRow
       leading={<Avatar person={person} size={40} />}
@@ -25,7 +29,9 @@ export function StandingRow({ standing }: { standing: Standing }): ReactNode {
       trailing={
         score !== null && (
           <Row gap="tiny">
-            <Sparkline trend={trend} color={concern ? "drifting" : "secondary"} />
+            {width / fontScale >= SPARKLINE_FROM_WIDTH && (
+              <Sparkline trend={trend} color={concern ? "drifting" : "secondary"} />
+            )}
             <Text variant="rowTitle" style={styles.score}>
               {score}
             </Text>

@@ -6,16 +6,23 @@ import { useColors } from "@/theme/themed";
 import { Row } from "@/ui/Layout";
 import { Text } from "@/ui/Text";
 
+// The scale reads only on one line.
+const LABEL_GROWTH = 1.4;
+
 /** It is decoration to a screen reader: each picture says its warmths in words. */
 export function WarmthLegend(): ReactNode {
   const colors = useColors();
   return (
     <Row gap="tiny" wrap aria-hidden style={styles.legend}>
-      <Text variant="caption">{warmthLabels[1]}</Text>
+      <Text variant="caption" maxFontSizeMultiplier={LABEL_GROWTH}>
+        {warmthLabels[1]}
+      </Text>
       {WARMTHS.map((warmth) => (
         <View key={warmth} style={[styles.dot, { backgroundColor: colors[`warmth${warmth}`] }]} />
       ))}
-      <Text variant="caption">{warmthLabels[5]}</Text>
+      <Text variant="caption" maxFontSizeMultiplier={LABEL_GROWTH}>
+        {warmthLabels[5]}
+      </Text>
     </Row>
   );
 }
