@@ -30,6 +30,7 @@ const BREAKAGES = [
   ["0 bytes", () => new Uint8Array()],
   ["cut short", (bytes) => bytes.slice(0, -5)],
   ["all zeros", (bytes) => new Uint8Array(bytes.length)],
+  ["a whole block of zeros", () => new Uint8Array(4096)],
 ];
 
 describe.each([

@@ -1,7 +1,9 @@
+import { isWholeJpeg } from "@/domain/backup/contents";
 import type { OnStep } from "@/domain/backup/steps";
 import type { Services } from "@/services/services";
 import { clearLeftovers } from "../clearLeftovers";
 import { scrubDatabase } from "../commit";
+import { syncNotifications } from "../notifications/syncNotifications";
 import { withPhotoFiles } from "../photos/photoFiles";
 import type { CheckedBackup } from "./checkBackup";
 import { replaceJournal } from "./replaceJournal";
@@ -12,22 +14,26 @@ export async function restoreBackup(
   { backup, photoPaths, passphraseCheck }: CheckedBackup,
   onStep?: OnStep,
 ): Promise<void> {
-  const { staging } = services.backupFolders;
-  // A photo never changes under its name, so of two copies the shorter one has lost something.
-  const isWorthTaking = (path: string): boolean =>
-    (staging.sizeOf(path) ?? 0) >= services.photos.sizeOf(path);
   try {
     await withPhotoFiles(async () => {
-      const paths = photoPaths.filter(isWorthTaking);
-      for (const [index, path] of paths.entries()) {
-        onStep?.({ name: "restoring", progress: { current: index + 1, total: paths.length } });
-        await staging.moveToJournal(path);
+      for (const [index, path] of photoPaths.entries()) {
+        onStep?.({ name: "restoring", progress: { current: index + 1, total: photoPaths.length } });
+        if (await isWorthTaking(services, path))
+          await services.backupFolders.staging.moveToJournal(path);
       }
       onStep?.({ name: "finishing" });
       await replaceJournal(services, backup, passphraseCheck);
     });
+    // A restored reminder does not know of a notification that was pending, and would repeat it.
+    await syncNotifications(services, { renewAll: true });
     await scrubDatabase(services);
   } finally {
     await clearLeftovers(services);
   }
+}
+
+/** A photo never changes under its name, so of two that look whole the shorter has lost something. */
+async function isWorthTaking({ backupFolders, photos }: Services, path: string): Promise<boolean> {
+  const isShorter = (backupFolders.staging.sizeOf(path) ?? 0) < photos.sizeOf(path);
+  return !isShorter || !isWholeJpeg(await photos.read(path));
 }

@@ -7,9 +7,9 @@ import type { BackupContents } from "@/domain/backup/contents";
 import type { Seal } from "@/domain/backup/seal";
 import type { OnStep } from "@/domain/backup/steps";
 import type { PickedFolder } from "@/services/backupFolders";
-import { filterPeople } from "@/state/peopleView";
 import { useServices } from "@/state/ServicesProvider";
 import { useAction } from "../useAction";
+import { useForgetJournal } from "../useForgetJournal";
 import { usePickFolder } from "../usePickFolder";
 import { type LongWork, useLongWork } from "./useLongWork";
 import type { TryPassphrase } from "./usePassphraseForm";
@@ -35,6 +35,7 @@ export function useRestoreBackup(restoreAction: typeof restoreBackup): Restoring
   const recall = useAction(recallKey);
   const check = useAction(checkBackup);
   const restore = useAction(restoreAction);
+  const forgetJournal = useForgetJournal();
   const work = useLongWork();
   const [phase, setPhase] = useState<Phase>({ name: "ready" });
   useEffect(() => () => void discardStagedBackup(services), [services]);
@@ -68,7 +69,7 @@ export function useRestoreBackup(restoreAction: typeof restoreBackup): Restoring
   function replace(checked: CheckedBackup): Promise<void> {
     return work.run(async (onStep) => {
       if (!(await restore(checked, onStep)).ok) return setPhase({ name: "ready" });
-      filterPeople("all");
+      forgetJournal();
       setPhase({ name: "done", contents: checked.contents });
     });
   }
