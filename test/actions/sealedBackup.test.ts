@@ -83,6 +83,10 @@ describe("a passphrase", () => {
     expect(await opens("cafe\u0301 1234", await findSeal(services, folder))).toBe(true);
   });
 
+  test("is the same with spaces pasted around it", async () => {
+    expect(await opens(` ${PASSPHRASE}\u00a0`, await findSeal(services, folder))).toBe(true);
+  });
+
   test.each(["1234567", "🌊🌊🌊🌊", "        "])("of only %j is too short", async (passphrase) => {
     await expect(createKey(services, passphrase)).rejects.toThrow("at least 8 characters");
   });

@@ -3,15 +3,15 @@ import { countCharacters } from "../text";
 
 export const MIN_PASSPHRASE_LENGTH = 8;
 
-/** The same passphrase, whichever keyboard typed it. */
+/** The same passphrase, whichever keyboard typed it and whatever space a paste put around it. */
 export function normalizePassphrase(typed: string): string {
-  return typed.normalize("NFKC");
+  return typed.normalize("NFKC").trim();
 }
 
 export const newPassphraseSchema = z
   .string()
   .refine(
-    (typed) => countCharacters(normalizePassphrase(typed).trim()) >= MIN_PASSPHRASE_LENGTH,
+    (typed) => countCharacters(normalizePassphrase(typed)) >= MIN_PASSPHRASE_LENGTH,
     `Use at least ${MIN_PASSPHRASE_LENGTH} characters.`,
   );
 
