@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { type BackupContents, describeContents, describeSavedAt } from "@/domain/backup/contents";
 import { counted } from "@/domain/wording";
+import { useIs24Hours } from "@/state/now";
 import { Notice } from "@/ui/Notice";
 import { Text } from "@/ui/Text";
 
@@ -12,10 +13,11 @@ interface Props {
 
 /** What a backup's folder was found to hold. */
 export function CheckedCard({ contents, warning, children }: Props): ReactNode {
+  const is24Hours = useIs24Hours();
   return (
     <Notice
       icon="book-outline"
-      title={`Saved on ${describeSavedAt(contents.savedAt)}`}
+      title={`Saved on ${describeSavedAt(contents.savedAt, is24Hours)}`}
       message={`It holds ${describeContents(contents)}.`}
     >
       {contents.missingPhotos > 0 && (

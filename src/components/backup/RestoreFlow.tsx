@@ -3,6 +3,7 @@ import { restoreBackup } from "@/actions/backup/restoreBackup";
 import { describeContents, describeSavedAt } from "@/domain/backup/contents";
 import { usePassphraseForm } from "@/hooks/backup/usePassphraseForm";
 import { useRestoreBackup } from "@/hooks/backup/useRestoreBackup";
+import { useIs24Hours } from "@/state/now";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { CheckedCard } from "./CheckedCard";
@@ -31,6 +32,7 @@ export function RestoreFlow({
 }: Props): ReactNode {
   const { phase, work, choose, unlock, replace } = useRestoreBackup(restore);
   const form = usePassphraseForm(false, unlock);
+  const is24Hours = useIs24Hours();
   const isRestoring = work.step !== null && phase.name === "checked";
   useEffect(() => {
     onWorkingChange?.(isRestoring);
@@ -56,7 +58,7 @@ export function RestoreFlow({
         <Notice
           icon="lock-closed-outline"
           title="This backup is sealed"
-          message={`Enter the passphrase that you used on ${describeSavedAt(phase.seal.savedAt)}.`}
+          message={`Enter the passphrase that you used on ${describeSavedAt(phase.seal.savedAt, is24Hours)}.`}
         >
           <PassphraseFields form={form} />
           <Button label="Open the backup" onPress={form.submit} />

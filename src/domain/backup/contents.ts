@@ -58,6 +58,6 @@ export function describeContents({
 }
 
 /** "March 10, 2027 at 12:00 PM" */
-export function describeSavedAt(savedAt: Date): string {
-  return `${formatFullDate(dayOf(savedAt))} at ${formatTimeOfDay(timeOfDayAt(savedAt))}`;
+export function describeSavedAt(savedAt: Date, is24Hours: boolean): string {
+  return `${formatFullDate(dayOf(savedAt))} at ${formatTimeOfDay(timeOfDayAt(savedAt), is24Hours)}`;
 }
