@@ -126,7 +126,7 @@ test.each([
   const input = edited((journal) => fill(journal, Array(300_000).fill({})))(savedText());
   const script = `
     const { readJournalFile } = require("./src/domain/backup/journalFile");
-    try { readJournalFile(fs.readFileSync(0)) } catch (error) { console.log(error.message) }`;
+    readJournalFile(fs.readFileSync(0)).catch((error) => console.log(error.message))`;
   const flags = ["--max-old-space-size=128", "--require=tsx/cjs", "--eval", script];
 
   expect(execFileSync(process.execPath, flags, { input, encoding: "utf8" })).toContain(cause);

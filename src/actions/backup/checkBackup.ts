@@ -54,7 +54,7 @@ export function checkBackup(
         "That folder holds no whole backup. Choose one whose name starts with “Stillnear”, and download it first if it is in the cloud.",
       );
     }
-    const backup = await unpackJournal(packing, packed);
+    const backup = await unpackJournal(packing, packed, onStep);
     // Backups with one passphrase share a key, so only the date tells their journals apart.
     if (key && (await readSeal(source))?.savedAt.getTime() !== backup.savedAt.getTime())
       throw new DamagedBackup("its files come from different backups");

@@ -2,8 +2,10 @@ import { DamagedBackup } from "@/domain/backup/damage";
 import { type Backup, JOURNAL_FILE } from "@/domain/backup/format";
 import { readJournalFile } from "@/domain/backup/journalFile";
 import { sealedPathOf } from "@/domain/backup/seal";
+import type { OnStep } from "@/domain/backup/steps";
 import type { Bytes } from "@/domain/bytes";
 import type { BackupKey } from "./backupKey";
+import { pausing } from "./pausing";
 
 /** How a backup's folder keeps each file. Every `path` is the one that a readable copy uses. */
 export interface Packing {
@@ -26,8 +28,12 @@ export function packingFor(key: BackupKey | null): Packing {
 }
 
 /** The checks that a journal file must pass, both once it is saved and before it is restored. */
-export async function unpackJournal({ pathOf, unpack }: Packing, packed: Bytes): Promise<Backup> {
+export async function unpackJournal(
+  { pathOf, unpack }: Packing,
+  packed: Bytes,
+  onStep?: OnStep,
+): Promise<Backup> {
   const bytes = await unpack(JOURNAL_FILE, packed);
   if (!bytes) throw new DamagedBackup(`${pathOf(JOURNAL_FILE)} is not as it was sealed`);
-  return readJournalFile(bytes);
+  return readJournalFile(bytes, pausing("reading", onStep));
 }

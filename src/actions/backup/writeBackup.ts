@@ -15,6 +15,7 @@ import type { FolderWriter } from "@/services/backupFolders";
 import type { Services } from "@/services/services";
 import type { BackupKey } from "./backupKey";
 import { packingFor, unpackJournal } from "./packing";
+import { pausing } from "./pausing";
 
 /** Android's gallery skips a folder that holds a file of this name. */
 export const NO_MEDIA_FILE = ".nomedia";
@@ -36,9 +37,9 @@ export async function writeBackup(services: Services, job: Job): Promise<BackupC
   }));
   if (!key) await folder.write(NO_MEDIA_FILE, new Uint8Array());
   const photos = await writePhotos(services, job, photoFilesOf(backup));
+  await writeJournal(job, backup);
 
   onStep?.({ name: "finishing" });
-  await writeJournal(job, backup);
   if (key) {
     const file = await folder.write(SEAL_FILE, writeSealFile({ savedAt, ...key.passphraseCheck }));
     readSealFile(await file.readBack());
@@ -64,10 +65,11 @@ async function writePhotos(
   return written;
 }
 
-async function writeJournal({ folder, key }: Job, backup: Backup): Promise<void> {
+async function writeJournal({ folder, key, onStep }: Job, backup: Backup): Promise<void> {
   const packing = packingFor(key);
-  const packed = await packing.pack(JOURNAL_FILE, writeJournalFile(backup));
+  const bytes = await writeJournalFile(backup, pausing("writing", onStep));
+  const packed = await packing.pack(JOURNAL_FILE, bytes);
   refuseIfTooLarge(packed.length);
   const file = await folder.write(packing.pathOf(JOURNAL_FILE), packed);
-  await unpackJournal(packing, await file.readBack());
+  await unpackJournal(packing, await file.readBack(), onStep);
 }

@@ -10,8 +10,10 @@ import { Text } from "@/ui/Text";
 import { ProgressLine } from "../common/ProgressLine";
 import { Working } from "../settings/Working";
 
-const KEY_LABEL = "Making the key from your passphrase";
-const verbs = {
+const labels = {
+  key: "Making the key from your passphrase",
+  writing: "Writing the journal",
+  reading: "Checking the journal",
   saving: "Saving photo",
   copying: "Copying photo",
   checking: "Checking photo",
@@ -32,14 +34,15 @@ export function WorkCard({ title, work }: { title: string; work: LongWork }): Re
 
 function StepLine({ step }: { step: Step }): ReactNode {
   const colors = useColors();
-  if ("progress" in step) return <ProgressLine verb={verbs[step.name]} progress={step.progress} />;
-  if (step.name !== "key") return <ActivityIndicator aria-label="Working" color={colors.caption} />;
+  if ("progress" in step) return <ProgressLine verb={labels[step.name]} progress={step.progress} />;
+  if (!("percent" in step))
+    return <ActivityIndicator aria-label="Working" color={colors.caption} />;
   return (
     <Column gap="tiny">
       <Text variant="label" color="secondary">
-        {KEY_LABEL}
+        {labels[step.name]}
       </Text>
-      <ProgressBar label={KEY_LABEL} value={step.percent} max={100} />
+      <ProgressBar label={labels[step.name]} value={step.percent} max={100} />
     </Column>
   );
 }

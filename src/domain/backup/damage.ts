@@ -11,8 +11,18 @@ export class DamagedBackup extends Refusal {
   }
 }
 
-export function describeFault({ issues }: z.ZodError): string {
-  const [list, index, field] = issues[0]?.path ?? [];
+/** Returns a part of a backup as its schema reads it, or refuses. `place` is the path to that part. */
+export function undamaged<Part>(
+  schema: z.ZodType<Part>,
+  saved: unknown,
+  place: PropertyKey[] = [],
+): Part {
+  const result = schema.safeParse(saved);
+  if (result.success) return result.data;
+  throw new DamagedBackup(describeFault([...place, ...(result.error.issues[0]?.path ?? [])]));
+}
+
+function describeFault([list, index, field]: PropertyKey[]): string {
   if (typeof index !== "number") return `its “${String(list)}” entry is missing or wrong`;
   if (field === "fileUri")
     return `the path of photo ${index + 1} does not lead to a file in its photos folder`;

@@ -14,7 +14,7 @@ export const instant = z
 export const day = dateTextSchema.transform(dayFromText);
 export const optionalDay = day.nullable().default(null);
 
-export function isDayField(field: z.ZodType): boolean {
+export function isDayField(field: z.ZodType | undefined): boolean {
   return field === day || field === optionalDay;
 }
 

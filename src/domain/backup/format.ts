@@ -2,7 +2,7 @@ import { z } from "zod";
 import { PHOTO_FOLDER, PHOTO_OWNER_TYPES, photoSchema } from "../photos";
 import { type Preferences, preferencesSchema } from "../settings";
 import { ARCHIVE_RECORDS } from "./archiveRecords";
-import { count, id, instant, listOf } from "./fields";
+import { count, id, instant } from "./fields";
 import { PEOPLE_RECORDS } from "./peopleRecords";
 import { TRACKER_RECORDS } from "./trackerRecords";
 
@@ -41,8 +41,12 @@ export interface Backup extends Records {
   settings: Preferences;
 }
 
-export const backupSchema = z.object({
+const uncheckedList = z.array(z.unknown());
+const uncheckedLists = Object.fromEntries(LIST_NAMES.map((name) => [name, uncheckedList]));
+
+/** A journal file whose records are still to be checked. */
+export const outlineSchema = z.object({
   savedAt: instant,
   settings: preferencesSchema,
-  ...Object.fromEntries(LIST_NAMES.map((name) => [name, listOf<object>(RECORDS[name])])),
-}) as z.ZodType as z.ZodType<Backup>;
+  ...(uncheckedLists as Record<ListName, typeof uncheckedList>),
+});

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { type Bytes, toUtf8 } from "../bytes";
 import { Refusal } from "../failures";
-import { DamagedBackup, describeFault } from "./damage";
+import { undamaged } from "./damage";
 import { instant } from "./fields";
 import { BACKUP_VERSION } from "./format";
 import { isAffordable, keyCostSchema } from "./keyCost";
@@ -40,9 +40,8 @@ export function writeSealFile({ savedAt, salt, scrypt, check }: Seal): Bytes {
 }
 
 export function readSealFile(bytes: Bytes): Seal {
-  const result = sealSchema.safeParse(readVersionedJson(SEAL_FILE, SEAL_FORMAT, bytes));
-  if (!result.success) throw new DamagedBackup(describeFault(result.error));
-  if (!isAffordable(result.data.scrypt))
+  const seal = undamaged(sealSchema, readVersionedJson(SEAL_FILE, SEAL_FORMAT, bytes));
+  if (!isAffordable(seal.scrypt))
     throw new Refusal("Opening that backup would take more memory or time than a phone has.");
-  return result.data;
+  return seal;
 }

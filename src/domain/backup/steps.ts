@@ -3,7 +3,7 @@ import type { Progress } from "../progress";
 
 /** Where long work on a backup stands. Once it is finishing, it can no longer be cancelled. */
 export type Step =
-  | { name: "key"; percent: number }
+  | { name: "key" | "writing" | "reading"; percent: number }
   | { name: "saving" | "copying" | "checking" | "restoring"; progress: Progress }
   | { name: "starting" | "finishing" };
 
