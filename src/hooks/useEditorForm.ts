@@ -49,9 +49,12 @@ export function useEditorForm<Input extends FieldValues, Output, Saved>({
     if (outcome.ok) leave(() => onSaved(outcome.value));
   }
 
-  return {
-    control: form.control,
-    submit: () => form.handleSubmit(saveAndLeave, revealFirstError)(),
-    leave,
-  };
+  async function submit(): Promise<void> {
+    let isRefused = false;
+    await form.handleSubmit(saveAndLeave, () => (isRefused = true))();
+    // The form publishes its errors only after it has called back.
+    if (isRefused) revealFirstError();
+  }
+
+  return { control: form.control, submit, leave };
 }

@@ -45,7 +45,7 @@ export const lightColors = {
 
   // The slideshow is dark in both themes.
   theatre: "#000000",
-  theatreScrim: "rgba(0, 0, 0, 0.62)",
+  theatreButton: "rgba(255, 255, 255, 0.14)",
   onTheatre: "#FFFFFF",
 };
 

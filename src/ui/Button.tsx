@@ -16,6 +16,8 @@ const labelColors: Record<Emphasis, ColorName> = {
 
 interface Props {
   label: string;
+  /** What a screen reader says, where the label alone would not tell two buttons apart. */
+  spokenLabel?: string;
   onPress: () => unknown;
   emphasis?: Emphasis;
   icon?: IconName;
@@ -25,13 +27,20 @@ interface Props {
   grow?: boolean;
 }
 
-export function Button({ label, emphasis = "primary", icon, grow, ...props }: Props): ReactNode {
+export function Button({
+  label,
+  spokenLabel,
+  emphasis = "primary",
+  icon,
+  grow,
+  ...props
+}: Props): ReactNode {
   const styles = useStyles();
   const color = labelColors[emphasis];
   return (
     <Touchable
       {...props}
-      aria-label={label}
+      aria-label={spokenLabel ?? label}
       style={[styles.button, styles[emphasis], grow && styles.grow]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
@@ -42,9 +51,7 @@ export function Button({ label, emphasis = "primary", icon, grow, ...props }: Pr
   );
 }
 
-type TextButtonProps = Pick<Props, "label" | "onPress" | "disabled"> & {
-  /** What a screen reader says, where the label alone would not tell two buttons apart. */
-  spokenLabel?: string;
+type TextButtonProps = Pick<Props, "label" | "spokenLabel" | "onPress" | "disabled"> & {
   color?: ColorName;
 };
 

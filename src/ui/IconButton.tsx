@@ -39,5 +39,5 @@ const useStyles = themedStyles((colors) => ({
   bare: {},
   primary: { backgroundColor: colors.action },
   raised: { backgroundColor: colors.bar },
-  theatre: { backgroundColor: colors.theatreScrim },
+  theatre: { backgroundColor: colors.theatreButton },
 }));

@@ -42,7 +42,7 @@ describe.each([
     ["danger", []],
     ["danger", ["card", "card"]],
     ["onAction", ["action"]],
-    ["onTheatre", ["knob", "theatreScrim"]],
+    ["onTheatre", ["theatre", "theatreButton"]],
   ])("%s text on %j keeps 4.5:1 over every part of the wash", (text, layers) => {
     const ratios = washes.map((wash) =>
       contrast(

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from "react";
 import { Keyboard } from "react-native";
-import { type Day, dayOf, instantOn, noonOn } from "@/domain/days";
+import type { Day } from "@/domain/days";
 import { useToday } from "@/state/now";
-import { useServices } from "@/state/ServicesProvider";
 import { ChoicePill } from "@/ui/ChoicePill";
 import { Row } from "@/ui/Layout";
+import { DayPicker } from "./DayPicker";
 
 interface Props<Value> {
   label: string;
@@ -19,7 +19,6 @@ interface Props<Value> {
 /** A few likely days, and any other from the system's picker. */
 export function DayChoices<Value extends Day | null>(props: Props<Value>): ReactNode {
   const { label, presets, nameOf, allowsFuture, value, onChange } = props;
-  const { DatePicker } = useServices();
   const today = useToday();
   const [isPicking, setIsPicking] = useState(false);
   const isOther = !presets.includes(value);
@@ -55,12 +54,11 @@ export function DayChoices<Value extends Day | null>(props: Props<Value>): React
         />
       </Row>
       {isPicking && (
-        <DatePicker
+        <DayPicker
           label={label}
-          mode="date"
-          value={noonOn(value ?? today)}
-          maximum={allowsFuture ? undefined : instantOn(today, 23, 59)}
-          onChange={(picked) => onChange(dayOf(picked))}
+          value={value ?? today}
+          allowsFuture={allowsFuture}
+          onChange={onChange}
           onClose={() => setIsPicking(false)}
         />
       )}
