@@ -64,7 +64,7 @@ export async function openDevJournal(): Promise<DevJournal> {
     await services.db.check().catch(() => startNewJournal(services));
     await deleteAllData(services);
     await services.db.write(async (tx) => {
-      await updateSettings(tx, { lockEnabled: false });
+      await updateSettings(tx, { lockEnabled: false, namesInNotifications: true });
       await updateDeviceState(tx, { welcomed: false });
     });
   }

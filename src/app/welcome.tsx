@@ -49,7 +49,7 @@ function Greeting({
         <ListRow
           leading={<IconTile name="checkmark-circle-outline" />}
           title="Say what is unsaid"
-          detail="Keep the words and plans that are waiting."
+          detail="Keep words and plans for later."
         />
         <ListRow
           leading={<IconTile name="leaf-outline" />}
@@ -59,7 +59,7 @@ function Greeting({
         <ListRow
           leading={<IconTile name="lock-closed-outline" />}
           title="Yours alone"
-          detail="No account. Everything stays on this phone."
+          detail="No account. It stays on this phone."
         />
       </Column>
       <Button label="Begin" onPress={onBegin} />

@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
+import { ActivityIndicator } from "react-native";
 import { deleteAllData } from "@/actions/settings/deleteAllData";
 import { Page } from "@/components/common/Page";
 import { Working } from "@/components/settings/Working";
@@ -9,6 +10,7 @@ import { useForgetJournal } from "@/hooks/useForgetJournal";
 import { useStayAwake } from "@/hooks/useStayAwake";
 import { useStayWhile } from "@/hooks/useStayWhile";
 import { hideToast, showToast } from "@/state/toast";
+import { useColors } from "@/theme/themed";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
 import { Notice } from "@/ui/Notice";
@@ -19,6 +21,7 @@ import { TextField } from "@/ui/TextField";
 type Phase = "asking" | "working" | "deleted" | "files-remain";
 
 export default function DeleteAllData(): ReactNode {
+  const colors = useColors();
   const [phase, setPhase] = useState<Phase>("asking");
   const remove = useAction(deleteAllData);
   const forgetJournal = useForgetJournal();
@@ -57,7 +60,9 @@ export default function DeleteAllData(): ReactNode {
               <Button label="Try again" onPress={deleteEverything} />
             </Notice>
           ) : (
-            <Working title="Deleting everything" />
+            <Working title="Deleting everything">
+              <ActivityIndicator aria-label="Working" color={colors.caption} />
+            </Working>
           )}
         </ScrollBody>
       )}
@@ -86,8 +91,8 @@ function Confirmation({ onConfirm }: { onConfirm: () => unknown }): ReactNode {
           phone, with any damaged files that were set aside. The settings are reset.
         </Text>
         <Text color="secondary">
-          The app lock, your phone’s photo library, and any backups or readable copies that you
-          saved stay as they are.
+          The app lock, your phone’s photo library, and any backups, readable copies or PDFs that
+          you saved stay as they are.
         </Text>
       </Card>
       <TextField

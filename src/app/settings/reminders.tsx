@@ -54,8 +54,8 @@ function ReminderForm({ saved }: { saved: Preferences }): ReactNode {
             )}
           />
           <Text variant="caption">
-            A reminder that falls in these hours waits until they end. Choose the same time twice to
-            have none.
+            A notification that falls in these hours waits until they end. Choose the same time
+            twice to have none.
           </Text>
         </Section>
       </ScrollBody>

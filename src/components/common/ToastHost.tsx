@@ -1,9 +1,10 @@
+import { usePathname } from "expo-router";
 import { type ReactNode, useEffect } from "react";
 import { AccessibilityInfo } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { isGeneralFailure } from "@/domain/failures";
 import { hideToast, type Offer, type Toast, useToast } from "@/state/toast";
-import { radius, space, tabBarHeight } from "@/theme/metrics";
+import { floatingButtonSize, radius, space, tabBarHeight } from "@/theme/metrics";
 import { themedStyles } from "@/theme/themed";
 import { TextButton } from "@/ui/Button";
 import { Row } from "@/ui/Layout";
@@ -13,6 +14,8 @@ import { Text } from "@/ui/Text";
 const BASE_MS = 3000;
 const MS_PER_CHARACTER = 50;
 const OFFER_MS = 4000;
+
+const TABS_WITH_ADD_BUTTON = ["/", "/trackers", "/archives"];
 
 function durationOf({ message, offers }: Toast): number {
   return BASE_MS + message.length * MS_PER_CHARACTER + (offers.length > 0 ? OFFER_MS : 0);
@@ -24,6 +27,9 @@ export function ToastHost({ isCovered }: { isCovered: boolean }): ReactNode {
   const { toast: latest } = useToast();
   const toast = latest && (!isCovered || isGeneralFailure(latest.message)) ? latest : null;
   const offset = useTabBarOffset();
+  const addButtonRoom = TABS_WITH_ADD_BUTTON.includes(usePathname())
+    ? floatingButtonSize + space.gap
+    : 0;
 
   useEffect(() => {
     if (!toast) return;
@@ -45,7 +51,7 @@ export function ToastHost({ isCovered }: { isCovered: boolean }): ReactNode {
       offset={{ opened: offset }}
       style={[
         styles.anchor,
-        { bottom: offset + tabBarHeight + space.gap },
+        { bottom: offset + tabBarHeight + space.gap + addButtonRoom },
         offers.length === 0 && styles.untouchable,
       ]}
     >
