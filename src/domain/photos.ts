@@ -42,6 +42,12 @@ export const photoSchema = z.object({
   takenAt: dateTextSchema.nullable(),
 });
 
+/** The largest size at which a photo lies whole inside a box. */
+export function fitInside({ width, height }: Size, box: Size): Size {
+  const scale = Math.min(box.width / width, box.height / height);
+  return { width: Math.round(width * scale), height: Math.round(height * scale) };
+}
+
 /** EXIF writes `2019:07:14 18:02:33`. It may be missing, or all zeros. */
 export function readExifDate(value: unknown): DateText | null {
   const date = typeof value === "string" ? value.slice(0, 10).replaceAll(":", "-") : "";

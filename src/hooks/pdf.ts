@@ -15,7 +15,7 @@ export function useKeepsake(archiveId: string): JournalQuery<Keepsake> {
 
 type PdfPhase =
   | { name: "choosing" }
-  | { name: "working"; progress?: Progress }
+  | { name: "working"; progress: Progress | null }
   | { name: "saved"; pdf: SavedPdf };
 
 export function useSavePdf(archiveId: string): {
@@ -31,8 +31,8 @@ export function useSavePdf(archiveId: string): {
   async function start(choice: PartChoice): Promise<void> {
     const folder = await pickFolder();
     if (!folder) return;
-    setPhase({ name: "working" });
-    const onProgress = (progress: Progress): void => setPhase({ name: "working", progress });
+    const onProgress = (progress: Progress | null): void => setPhase({ name: "working", progress });
+    onProgress(null);
     const outcome = await save({ archiveId, choice, folder, onProgress });
     setPhase(outcome.ok ? { name: "saved", pdf: outcome.value } : { name: "choosing" });
   }

@@ -3,12 +3,13 @@ import type { ArchiveNote } from "@/domain/archives";
 import { dayFromText } from "@/domain/days";
 import { type ItemGroup, type Keepsake, paragraphsOf } from "@/domain/keepsake";
 import type { EmbeddedFonts, Paper } from "@/domain/paper";
-import { formatTakenAt, type Photo, type Size } from "@/domain/photos";
+import { fitInside, formatTakenAt, type Photo, type Size } from "@/domain/photos";
+import { countCharacters } from "@/domain/text";
 import { formatFullDate } from "@/domain/wording";
 import { type Markup, markup } from "./markup";
 import { hills, sprig } from "./ornaments";
 import { pageStyle, PHOTO_GAP } from "./pageStyle";
-import { fitInside, pairUpright, safeArea } from "./photoLayout";
+import { inPages, safeArea } from "./photoLayout";
 
 export type EmbeddedPhoto = Photo & { dataUri: string };
 
@@ -17,9 +18,9 @@ export interface EmbeddedKeepsake extends Keepsake {
   photos: EmbeddedPhoto[];
 }
 
-// Shares of the page's height. They leave room for a title, or for a second row.
-const OPENING_SHARE = 0.58;
-const ROW_SHARE = 0.4;
+// A photo's greatest share of the page's height. The rest is for the longest words that go with it.
+const SHARES = { cover: 0.58, underHeading: 0.5, alone: 0.7, ofTwoRows: 0.4 };
+const SHORT_TITLE = 40;
 
 /** The whole keepsake as one page of HTML, which needs no other file. */
 export function keepsakePage(
@@ -29,9 +30,7 @@ export function keepsakePage(
 ): string {
   const { title, letter, story, done, unfinished, photos, notes } = keepsake;
   const area = safeArea(paper);
-  const rows = pairUpright(photos).map((row, index) =>
-    photoRow(row, { ...area, height: area.height * (index === 0 ? OPENING_SHARE : ROW_SHARE) }),
-  );
+  const album = inPages(photos).map((rows, index) => albumPage(rows, area, index === 0));
   const rail = story.length > 0 ? [markup`<div>${story.map(storyStop)}</div>`] : [];
   const items = [...done, ...unfinished].map(itemGroup);
 
@@ -47,19 +46,19 @@ export function keepsakePage(
         ${coverPage(keepsake, area)}
         ${chapter(letter.map(paragraph))}
         ${chapter([...rail, ...items], { title: story.length > 0 ? "Key dates and moments" : "" })}
-        ${chapter(rows, { title: "Photos", isWide: true })}
+        ${chapter(album, { title: "Photos", isWide: true })}
         ${chapter(notes.map(laterNote), { title: "Later notes" })}
       </body>
     </html>`.html;
 }
 
 function coverPage({ cover: [photo], dedication, title }: EmbeddedKeepsake, area: Size): Markup {
-  const box = { width: area.width, height: area.height * OPENING_SHARE };
+  const box = { width: area.width, height: area.height * SHARES.cover };
   return markup`
     <header class="cover">
       ${photo ? image(photo, box) : hills}
       <p class="overline">${dedication}</p>
-      <h1>${title}</h1>
+      <h1 class="${countCharacters(title) > SHORT_TITLE && "long"}">${title}</h1>
     </header>`;
 }
 
@@ -107,6 +106,14 @@ function itemGroup({ heading, items }: ItemGroup): Markup {
       </div>`,
   );
   return markup`<div class="group">${blocks}</div>`;
+}
+
+function albumPage(rows: EmbeddedPhoto[][], area: Size, isUnderHeading: boolean): Markup {
+  const rowsAt = (share: number): Markup[] =>
+    rows.map((row) => photoRow(row, { ...area, height: area.height * share }));
+  if (isUnderHeading) return markup`${rowsAt(SHARES.underHeading)}`;
+  const share = rows.length === 1 ? SHARES.alone : SHARES.ofTwoRows;
+  return markup`<div class="album-page">${rowsAt(share)}</div>`;
 }
 
 function photoRow(photos: EmbeddedPhoto[], box: Size): Markup {

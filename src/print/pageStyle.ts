@@ -39,6 +39,7 @@ export function pageStyle(paper: Paper, fonts: EmbeddedFonts): Markup {
       font-size: 30pt; line-height: 36pt; font-weight: 600; letter-spacing: -0.02em;
       text-wrap: balance;
     }
+    h1.long { font-size: 22pt; line-height: 29pt; }
     .hills { width: 220pt; height: 220pt; margin: 0 auto; }
 
     section { break-before: page; max-width: 384pt; margin: 0 auto; }
@@ -68,12 +69,14 @@ export function pageStyle(paper: Paper, fonts: EmbeddedFonts): Markup {
     .item + .item { margin-top: 10pt; }
     .note + .note { margin-top: 20pt; }
 
+    .album-page { break-before: page; min-height: ${safeArea(paper).height}pt; align-content: center; }
     .row + .row { padding-top: 22pt; }
     .row > div { display: flex; justify-content: center; }
     figure { flex: 1; min-width: 0; text-align: center; }
     figure + figure { margin-left: ${PHOTO_GAP}pt; }
     img { display: block; margin: 0 auto; border-radius: 3pt; }
     figcaption { max-width: 340pt; margin: 8pt auto 0; font-size: 10.5pt; line-height: 15pt; }
+    figcaption p { text-wrap: balance; }
 
     @media screen { section { margin: 64pt auto; } }
   </style>`;

@@ -82,6 +82,16 @@ test("the screen stays awake until the PDF is made", async () => {
   expect(isKeptAwake(services)).toBe(false);
 });
 
+test("once the photos are ready, it shows that it is still working", async () => {
+  await givenPhotos(services, archive, 1, "archive");
+  services.printer.print = () => new Promise(() => {});
+  await openChoices();
+
+  await save();
+
+  expect(screen.getByLabelText("Setting the pages")).toBeVisible();
+});
+
 test("a launch sweeps what an interrupted job left", async () => {
   const clearCache = jest.spyOn(services.printer, "clearCache");
 

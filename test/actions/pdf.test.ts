@@ -126,6 +126,13 @@ describe("photos", () => {
     expect([unreadable, photosIn(services.printer.jobs[0].html)]).toEqual([2, [whole]]);
   });
 
+  test.each([true, false])("count a missing cover once, with the others in: %s", async (photos) => {
+    const [cover] = await addPhotos(2);
+    loseFile(services, cover);
+
+    expect(await printArchive(services, archive, { photos })).toMatchObject({ unreadable: 1 });
+  });
+
   test("are not called unreadable when the phone is full", async () => {
     await addPhotos(1);
     jest.spyOn(services.printer, "embedPhoto").mockRejectedValue(new Error("No space left"));

@@ -1,8 +1,9 @@
 import { readFileSync } from "node:fs";
 import { expect, test } from "@playwright/test";
+import { chooseCover } from "@/actions/photos/chooseCover";
 import { givenArchive } from "../support/archives";
 import { EVERY_PART, givenKeepsake, printArchive } from "../support/keepsakes";
-import { givenCaptionedPhotos } from "../support/photos";
+import { givenCaptionedPhotos, givenPhotos } from "../support/photos";
 import { createPrintingServices } from "./chromiumPrinter";
 
 const SCRIPT = "<script>document.title='ran'</script>";
@@ -22,12 +23,13 @@ const CAPTIONS = ["The coast road", "Whitby", "", ARABIC, CHINESE, SCRIPT, "", L
 
 // Chromium leaves a PDF's structure uncompressed, so these need no PDF reader.
 const countOf = (pattern, pdf) => pdf.match(pattern)?.length ?? 0;
+const countPages = (pdf) => countOf(/\/Type \/Page\b/g, pdf);
 const sheetOf = (pdf) => /\/MediaBox \[0 0 (\S+) (\S+)\]/.exec(pdf).slice(1).map(Math.round);
 
-async function print(page, { region, name }, givenAnArchive) {
+async function print(page, { region, name, choice = EVERY_PART }, givenAnArchive) {
   const pdfPath = `${test.info().project.outputDir}/${name}.pdf`;
   const services = await createPrintingServices(page, { region, pdfPath });
-  await printArchive(services, await givenAnArchive(services), EVERY_PART);
+  await printArchive(services, await givenAnArchive(services), choice);
   return readFileSync(pdfPath, "latin1");
 }
 
@@ -41,6 +43,7 @@ async function givenFullKeepsake(services) {
 /** The page on which each matching element is printed, which a PDF records for a link's target. */
 async function pagesOf(page, selector) {
   const count = await page.locator(selector).evaluateAll((elements) => {
+    for (const earlier of document.querySelectorAll("[id]")) earlier.removeAttribute("id");
     for (const [index, element] of elements.entries()) {
       element.id = `target${index}`;
       const link = `<a href="#${element.id}" style="position: absolute; top: 0">.</a>`;
@@ -57,8 +60,21 @@ test("a title alone makes one page", async ({ page }) => {
     givenArchive(services, { title: "The garden years", personName: "", reason: "other" }),
   );
 
-  expect(countOf(/\/Type \/Page\b/g, pdf)).toBe(1);
+  expect(countPages(pdf)).toBe(1);
   await expect(page.locator("body")).toHaveText("A farewell The garden years");
+});
+
+test("the longest title and name share one page with an upright cover", async ({ page }) => {
+  const options = { region: "US", name: "longest-title", choice: { photos: false } };
+  const pdf = await print(page, options, async (services) => {
+    const words = { title: "W".repeat(80), personName: "W".repeat(60) };
+    const archive = await givenArchive(services, words);
+    const [, upright] = await givenPhotos(services, archive, 2, "archive");
+    await chooseCover(services, upright);
+    return archive;
+  });
+
+  expect(countPages(pdf)).toBe(1);
 });
 
 for (const { region, sheet } of [
@@ -95,6 +111,12 @@ for (const { region, sheet } of [
 
     test("run no script", async () => {
       await expect(page).toHaveTitle("The long way home");
+    });
+
+    test("fit each page of photos on one sheet", async () => {
+      const sheets = new Set(await pagesOf(page, ".album-page img"));
+
+      expect(sheets.size).toBe(await page.locator(".album-page").count());
     });
 
     test("keep each photo on the page of its caption's last line", async () => {

@@ -1,8 +1,8 @@
 import { findKeepsake } from "@/db/keepsakes";
 import { existing, isStorageFull, Refusal } from "@/domain/failures";
-import { type PartChoice, pdfFileName, withChosenParts } from "@/domain/keepsake";
+import { type Keepsake, type PartChoice, pdfFileName, withChosenParts } from "@/domain/keepsake";
 import { paperFor } from "@/domain/paper";
-import type { OnProgress } from "@/domain/progress";
+import type { Progress } from "@/domain/progress";
 import { keepsakePage } from "@/print/keepsakePage";
 import type { PickedFolder } from "@/services/backupFolders";
 import type { Services } from "@/services/services";
@@ -12,7 +12,8 @@ export interface PdfRequest {
   archiveId: string;
   choice: PartChoice;
   folder: PickedFolder;
-  onProgress?: OnProgress;
+  /** Follows the photos, and then gets null while the pages are set. */
+  onProgress?: (progress: Progress | null) => void;
 }
 
 export interface SavedPdf {
@@ -30,6 +31,7 @@ export async function savePdf(
   const keepsake = withChosenParts(whole, choice);
   const cover = await embedPhotos(services, keepsake.cover);
   const photos = await embedPhotos(services, keepsake.photos, onProgress);
+  onProgress?.(null);
   const paper = paperFor(printer.region());
   const html = keepsakePage({ ...keepsake, cover, photos }, paper, await printer.embedFonts());
   const pdf = await printer.print(html, paper);
@@ -41,5 +43,10 @@ export async function savePdf(
     const problem = isStorageFull(cause) ? "has no room for it" : "could not be written to";
     throw new Refusal(`No PDF was saved: that folder ${problem}. Try another place.`, { cause });
   }
-  return { fileName, unreadable: keepsake.photos.length - photos.length };
+  return { fileName, unreadable: countPhotos(keepsake) - countPhotos({ cover, photos }) };
+}
+
+// The cover is often among the photos too.
+function countPhotos({ cover, photos }: Pick<Keepsake, "cover" | "photos">): number {
+  return new Set([...cover, ...photos].map(({ id }) => id)).size;
 }

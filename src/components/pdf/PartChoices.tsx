@@ -74,5 +74,5 @@ function describeItems(groups: ItemGroup[]): string {
 
 function describePhotos(count: number): string {
   if (count <= PDF_PHOTO_LIMIT) return counted(count, "photo");
-  return `The first ${PDF_PHOTO_LIMIT} of ${formatNumber(count)}, which is all that a PDF holds`;
+  return `The first ${PDF_PHOTO_LIMIT} of ${formatNumber(count)}, which is as many as it can hold`;
 }

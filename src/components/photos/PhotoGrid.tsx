@@ -1,7 +1,13 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
-import { foldPhotos, GRID_COLUMNS, inEvenRows, inRowsOfFour } from "@/domain/photoGrid";
+import {
+  CELLS_PER_STEP,
+  foldPhotos,
+  GRID_COLUMNS,
+  inEvenRows,
+  inRowsOfFour,
+} from "@/domain/photoGrid";
 import { type Photo, photoLabel } from "@/domain/photos";
 import { radius, space } from "@/theme/metrics";
 import { TextButton } from "@/ui/Button";
@@ -9,13 +15,12 @@ import { Touchable, type TouchableProps } from "@/ui/Touchable";
 import { PhotoFrame } from "./PhotoFrame";
 
 const CELLS_AT_FIRST = 2 * GRID_COLUMNS;
-const CELLS_PER_STEP = 10 * GRID_COLUMNS;
 
 interface Props {
   photos: Photo[];
   /** Changes what a tile does and shows. By default it opens the photo. */
   tileProps?: ((photo: Photo) => Partial<TouchableProps>) | undefined;
-  /** How many of the last photos are new. They are never folded away. */
+  /** How many of the last photos are new. The grid grows to show them. */
   justAdded?: number;
   /** The tile that adds more. Without one, the photos widen to fill every row. */
   children?: ReactNode;

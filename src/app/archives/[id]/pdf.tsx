@@ -3,7 +3,7 @@ import { LoadedPage } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
 import { PartChoices } from "@/components/pdf/PartChoices";
 import { PdfSaved } from "@/components/pdf/PdfSaved";
-import { Working } from "@/components/settings/Working";
+import { PdfWorking } from "@/components/pdf/PdfWorking";
 import { DEFAULT_CHOICE, type Keepsake } from "@/domain/keepsake";
 import { paperFor } from "@/domain/paper";
 import { useRouteId } from "@/hooks/navigation";
@@ -40,7 +40,7 @@ function PdfForm({ archiveId, keepsake }: { archiveId: string; keepsake: Keepsak
             </Text>
           </>
         )}
-        {phase.name === "working" && <Working title="Making your PDF" progress={phase.progress} />}
+        {phase.name === "working" && <PdfWorking progress={phase.progress} />}
         {phase.name === "saved" && <PdfSaved {...phase.pdf} />}
       </ScrollBody>
     </Page>
