@@ -5,6 +5,8 @@ import { insertRows } from "./insertRows";
 import { isAmong } from "./isAmong";
 import { archives, people, photos } from "./schema";
 
+const OWNER_TABLES = { person: people, archive: archives };
+
 function selectPhotos(tx: Tx, where: SQL | undefined): Promise<Photo[]> {
   const { id, ownerType, ownerId, fileUri, width, height, caption, takenAt } = photos;
   return tx
@@ -68,11 +70,17 @@ export async function deletePhotoRow(tx: Tx, id: string): Promise<void> {
   await tx.delete(photos).where(eq(photos.id, id));
 }
 
+export async function findOwner(tx: Tx, owner: PhotoOwner): Promise<{ id: string } | undefined> {
+  const table = OWNER_TABLES[owner.ownerType];
+  const [row] = await tx.select({ id: table.id }).from(table).where(eq(table.id, owner.ownerId));
+  return row;
+}
+
 export async function updateCover(
   tx: Tx,
   owner: PhotoOwner,
   coverPhotoId: string | null,
 ): Promise<void> {
-  const table = owner.ownerType === "person" ? people : archives;
+  const table = OWNER_TABLES[owner.ownerType];
   await tx.update(table).set({ coverPhotoId }).where(eq(table.id, owner.ownerId));
 }

@@ -93,10 +93,11 @@ describe("adding three photos", () => {
     expect(services.device.openSettings).toHaveBeenCalledTimes(1);
   });
 
-  test("keeps the screen awake until the last is in", async () => {
+  test("keeps the screen awake until the last is in, also after Back", async () => {
     let finish;
     onSecondImport(() => new Promise((resolve) => (finish = resolve)));
     await tap("Add photos");
+    await tap("Back");
     expect(isKeptAwake(services)).toBe(true);
 
     finish({ width: 800, height: 600 });

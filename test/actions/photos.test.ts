@@ -1,3 +1,4 @@
+import { deletePerson } from "@/actions/people/deletePerson";
 import { editPhoto } from "@/actions/photos/editPhoto";
 import { orderPhotos } from "@/actions/photos/orderPhotos";
 import { listPhotos } from "@/db/photos";
@@ -14,6 +15,26 @@ beforeEach(async () => {
 
 const photosOf = (owner) => services.db.read((tx) => listPhotos(tx, owner));
 const idsOf = async (owner) => (await photosOf(owner)).map(({ id }) => id);
+
+describe("adding photos to someone who was deleted meanwhile", () => {
+  let maya;
+  beforeEach(async () => {
+    maya = await givenPerson(services);
+    await deletePerson(services, maya);
+  });
+
+  test("says so, and does not blame the photos", async () => {
+    await expect(givenPhotos(services, maya, 3)).rejects.toThrow("This person is no longer");
+  });
+
+  test("leaves only other people's files", async () => {
+    const [other] = await givenPhotos(services, await givenPerson(services), 1);
+
+    await Promise.allSettled([givenPhotos(services, maya, 3)]);
+
+    expect(await services.photos.list()).toEqual([`photos/${other}.jpg`]);
+  });
+});
 
 describe("a caption and a date", () => {
   const BEACH = { caption: "The beach", takenAt: "2019-07-14" };

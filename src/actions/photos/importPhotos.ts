@@ -1,5 +1,5 @@
-import { insertPhotos, updateCover } from "@/db/photos";
-import { isStorageFull, Refusal } from "@/domain/failures";
+import { findOwner, insertPhotos, updateCover } from "@/db/photos";
+import { existing, isStorageFull, Refusal } from "@/domain/failures";
 import { PHOTO_FOLDER, type PhotoOwner, type PickedPhoto } from "@/domain/photos";
 import type { OnProgress } from "@/domain/progress";
 import { counted } from "@/domain/wording";
@@ -30,6 +30,7 @@ export async function importPhotos(
     try {
       savedIds.push(await withPhotoFiles(() => importPhoto(services, owner, photo, asCover)));
     } catch (error) {
+      if (error instanceof Refusal) throw error;
       services.errors.report(error);
       if (isStorageFull(error)) throw shortfall("Your phone’s storage is full.");
     }
@@ -51,6 +52,7 @@ async function importPhoto(
     const size = await services.photos.importImage(uri, fileUri);
     const row = { ...owner, ...size, id, fileUri, takenAt, createdAt: services.clock.now() };
     await commit(services, async (change) => {
+      existing(await findOwner(change.tx, owner), owner.ownerType);
       await insertPhotos(change.tx, [row]);
       if (asCover) await updateCover(change.tx, owner, id);
       if (owner.ownerType === "archive") await beginDraft(change, owner.ownerId);
