@@ -1,6 +1,9 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
-import { useRef, useState } from "react";
+import { useCallback, useRef, useState } from "react";
+import { reorderItems } from "react-native-reorderable-list";
 import { addPhotos } from "@/actions/photos/addPhotos";
+import { orderPhotos } from "@/actions/photos/orderPhotos";
 import { pickPhotos, requestPhotoAccess } from "@/actions/photos/pickPhotos";
 import { findPhoto, listPhotos } from "@/db/photos";
 import { readSettings } from "@/db/settings";
@@ -9,8 +12,7 @@ import type { Progress } from "@/domain/progress";
 import { onSystemScreen } from "@/state/lock";
 import { useServices } from "@/state/ServicesProvider";
 import { useAction } from "./useAction";
-import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
-import { useStayAwake } from "./useStayAwake";
+import { type JournalQuery, useJournalQuery, useScreenScope } from "./useJournalQuery";
 
 export function usePhotos(ownerId: string): JournalQuery<Photo[]> {
   return useJournalQuery(["photos", ownerId], (tx) => listPhotos(tx, ownerId));
@@ -29,12 +31,34 @@ export function usePhotosBeside(id: string): JournalQuery<Photo[]> {
   });
 }
 
-export function useCanPlay(ownerId: string): boolean {
+/** Someone's photos, and whether any of them has a file to play. */
+export function useAlbum(ownerId: string): JournalQuery<{ photos: Photo[]; canPlay: boolean }> {
   const store = useServices().photos;
-  const query = useJournalQuery(["can-play", ownerId], async (tx) =>
-    (await listPhotos(tx, ownerId)).some(({ fileUri }) => store.exists(fileUri)),
+  return useJournalQuery(["album", ownerId], async (tx) => {
+    const photos = await listPhotos(tx, ownerId);
+    return { photos, canPlay: photos.some(({ fileUri }) => store.exists(fileUri)) };
+  });
+}
+
+export function useCanPlay(ownerId: string): boolean {
+  return useAlbum(ownerId).data?.canPlay ?? false;
+}
+
+/** Moves a photo in `usePhotos` at once. If saving fails, the next read takes the move back. */
+export function useMovePhoto(archiveId: string): (from: number, to: number) => void {
+  const save = useAction(orderPhotos);
+  const queryClient = useQueryClient();
+  const [{ queryKey }] = useState(useScreenScope(["photos", archiveId]));
+  return useCallback(
+    (from, to) => {
+      const photos = reorderItems(queryClient.getQueryData<Photo[]>(queryKey) ?? [], from, to);
+      const ids = photos.map(({ id }) => id);
+      void queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, photos);
+      void save(archiveId, ids);
+    },
+    [archiveId, queryClient, queryKey, save],
   );
-  return query.data ?? false;
 }
 
 export function useSlides(ownerId: string): JournalQuery<{ photos: Photo[]; seconds: number }> {
@@ -72,7 +96,6 @@ export function useAddPhotos(owner: PhotoOwner): {
   const save = useAction(addPhotos);
   const [progress, setProgress] = useState<Progress | null>(null);
   const [justAdded, setJustAdded] = useState(0);
-  useStayAwake(progress !== null);
 
   async function add(): Promise<void> {
     const picked = await pick("several");

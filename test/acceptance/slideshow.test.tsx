@@ -1,11 +1,11 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 import { editPhoto } from "@/actions/photos/editPhoto";
-import { doubleTap, openApp, relaunch, tap, wait } from "../support/app";
+import { doubleTap, openApp, relaunch, settle, tap, wait } from "../support/app";
 import { givenArchive } from "../support/archives";
 import { givenPerson } from "../support/builders";
 import { givenCaptionedPhotos, givenPhotos, loseFile } from "../support/photos";
-import { gesture } from "../support/photoScreens";
+import { gesture, isKeptAwake } from "../support/photoScreens";
 import { createTestServices, fillDisk } from "../support/services";
 
 let services, maya;
@@ -18,6 +18,11 @@ const openHerPage = () => openApp(services, { url: `/people/${maya}` });
 
 describe("the slideshow", () => {
   const styleOf = (turn) => getAnimatedStyle(screen.getByTestId(`${turn}-slide`));
+  const tapOn = (part, event) =>
+    fireEvent.press(
+      screen.getAllByTestId("tap-area", { includeHiddenElements: true })[part === "photo" ? 0 : 1],
+      event,
+    );
 
   async function play() {
     await openHerPage();
@@ -48,7 +53,13 @@ describe("the slideshow", () => {
       await play();
     });
 
-    test("takes taps and swipes on the caption too", () => {
+    test("pauses on a tap on the caption", () => {
+      tapOn("caption");
+
+      expect(screen.getByRole("button", { name: "Resume" })).toBeVisible();
+    });
+
+    test("takes swipes on the caption too", () => {
       expect(screen.getByTestId("gesture-area")).toContainElement(screen.getByText(caption));
     });
 
@@ -56,11 +67,23 @@ describe("the slideshow", () => {
       expect(screen.getByText(caption)).toHaveProp("numberOfLines", 2);
     });
 
-    test("shows all of it when paused", async () => {
-      await gesture("slide-tap");
+    test("shows all of it when paused", () => {
+      tapOn("photo");
 
       expect(screen.getByText(caption).props.numberOfLines).toBeUndefined();
     });
+  });
+
+  test("is not paused by the second half of a double tap on Play", async () => {
+    const touchAt = (timeStamp) => ({ timeStamp, nativeEvent: { pageX: 300, pageY: 480 } });
+    await givenPhotos(services, maya, 1);
+    await openHerPage();
+    fireEvent.press(screen.getByRole("button", { name: "Play slideshow" }), touchAt(0));
+    await settle();
+
+    tapOn("photo", touchAt(250));
+
+    expect(screen.getByRole("button", { name: "Pause" })).toBeVisible();
   });
 
   test("skips a missing file", async () => {
@@ -108,7 +131,7 @@ describe("the slideshow", () => {
 
     test("a tap pauses it, motion included", async () => {
       await wait(2000);
-      await gesture("slide-tap");
+      tapOn("photo");
       await wait(50);
       const { transform } = styleOf("current");
 
@@ -142,6 +165,10 @@ describe("the slideshow", () => {
       await doubleTap("Close", "button", [/^Edit/, "button"]);
 
       expect(screen).toHavePathname(`/people/${maya}`);
+    });
+
+    test("keeps the screen awake", () => {
+      expect(isKeptAwake(services)).toBe(true);
     });
 
     test("closes with the X", async () => {

@@ -33,6 +33,22 @@ test("a large sideways photo is stored upright at 1536 × 2048, and outlives a r
   await expect(image).toHaveJSProperty("naturalHeight", 2048);
 });
 
+test("a swipe in the slideshow skips, and does not also count as a tap", async ({ page }) => {
+  await button(page, /^Maya,/).click();
+  await button(page, "Play slideshow").click({ delay: 450 });
+  await button(page, "Pause").click({ delay: 450 });
+  const place = page.getByText(/^\d of 3/);
+  const before = await place.textContent();
+
+  await page.mouse.move(300, 400);
+  await page.mouse.down();
+  await page.mouse.move(100, 400, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(place).not.toHaveText(before);
+  await expect(button(page, "Resume")).toBeVisible();
+});
+
 test("a letter typed key by key is whole after a reload", async ({ page }) => {
   const letter = "Dear Dad, the shed door sticks again.";
   await openTab(page, "Archives");

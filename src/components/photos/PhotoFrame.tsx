@@ -6,7 +6,7 @@ import type { PhotoFile } from "@/domain/photos";
 import { useAction } from "@/hooks/useAction";
 import { useConfirmedDelete } from "@/hooks/useConfirmedDelete";
 import { useServices } from "@/state/ServicesProvider";
-import { space } from "@/theme/metrics";
+import { radius } from "@/theme/metrics";
 import { themedStyles } from "@/theme/themed";
 import { Icon } from "@/ui/Icon";
 import { Picture, type PictureProps } from "@/ui/Picture";
@@ -39,6 +39,7 @@ export function PhotoFrame({ photo, fit, size = "full", style, children }: Props
 }
 
 function MissingPhoto({ id, onRetry }: { id: string; onRetry: () => void }): ReactNode {
+  const styles = useStyles();
   const navigation = useNavigation();
   // A restore may have brought the file back since this screen was last in front.
   useEffect(() => navigation.addListener("focus", onRetry), [navigation, onRetry]);
@@ -51,24 +52,31 @@ function MissingPhoto({ id, onRetry }: { id: string; onRetry: () => void }): Rea
   });
 
   return (
-    <Touchable aria-label="Remove missing photo" onPress={askAndRemove} style={useStyles().missing}>
-      <Icon name="image-outline" size={18} color="secondary" />
-      <Text variant="tab" color="secondary" maxFontSizeMultiplier={1.2}>
-        Missing
-      </Text>
-      <Text variant="chip" maxFontSizeMultiplier={1.2}>
-        Remove
-      </Text>
-    </Touchable>
+    <View style={styles.middle}>
+      <Touchable aria-label="Remove missing photo" onPress={askAndRemove} style={styles.missing}>
+        <Icon name="image-outline" size={18} color="secondary" />
+        <Text variant="tab" color="secondary" maxFontSizeMultiplier={1.2}>
+          Missing
+        </Text>
+        <Text variant="chip" maxFontSizeMultiplier={1.2}>
+          Remove
+        </Text>
+      </Touchable>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
   frame: { overflow: "hidden", backgroundColor: colors.well },
+  middle: { ...StyleSheet.absoluteFill, alignItems: "center", justifyContent: "center" },
+  // It fills a thumbnail, and is a tile in the middle of anything larger.
   missing: {
-    ...StyleSheet.absoluteFill,
+    width: "100%",
+    height: "100%",
+    maxWidth: 128,
+    maxHeight: 128,
     alignItems: "center",
-    padding: space.tiny,
+    borderRadius: radius.tile,
     backgroundColor: colors.raised,
   },
 }));

@@ -1,13 +1,13 @@
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useMemo } from "react";
 import { StyleSheet } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
-import ReorderableList, { reorderItems } from "react-native-reorderable-list";
+import ReorderableList from "react-native-reorderable-list";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { orderPhotos } from "@/actions/photos/orderPhotos";
 import type { Photo } from "@/domain/photos";
-import { useAction } from "@/hooks/useAction";
+import { useMovePhoto } from "@/hooks/photos";
 import { space } from "@/theme/metrics";
 import { Text } from "@/ui/Text";
+import { underTitle } from "@/ui/underTitle";
 import { PhotoOrderRow } from "./PhotoOrderRow";
 
 interface Props {
@@ -15,20 +15,13 @@ interface Props {
   photos: Photo[];
 }
 
-export function PhotoOrder({ archiveId, photos: stored }: Props): ReactNode {
-  const { bottom } = useSafeAreaInsets();
-  const save = useAction(orderPhotos);
-  // A move shows at once, and is taken back if it cannot be saved.
-  const [movedIds, setMovedIds] = useState<string[] | null>(null);
-  const byId = new Map(stored.map((photo) => [photo.id, photo]));
-  const photos = movedIds?.flatMap((id) => byId.get(id) ?? []) ?? stored;
-  const dragGesture = useMemo(() => Gesture.Pan().activeOffsetY([-8, 8]), []);
+// In screens. The default of 21 would hold about 200 thumbnails.
+const WINDOW_SIZE = 7;
 
-  async function move(from: number, to: number): Promise<void> {
-    const ids = reorderItems(photos, from, to).map(({ id }) => id);
-    setMovedIds(ids);
-    if (!(await save(archiveId, ids)).ok) setMovedIds(null);
-  }
+export function PhotoOrder({ archiveId, photos }: Props): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const move = useMovePhoto(archiveId);
+  const dragGesture = useMemo(() => Gesture.Pan().activeOffsetY([-8, 8]), []);
 
   return (
     <ReorderableList
@@ -39,15 +32,22 @@ export function PhotoOrder({ archiveId, photos: stored }: Props): ReactNode {
           photo={item}
           index={index}
           isLast={index === photos.length - 1}
-          onMove={(by) => move(index, index + by)}
+          onMove={move}
         />
       )}
-      onReorder={({ from, to }) => void move(from, to)}
+      onReorder={({ from, to }) => move(from, to)}
       panGesture={dragGesture}
-      contentContainerStyle={[styles.content, { paddingBottom: bottom + space.screen }]}
+      windowSize={WINDOW_SIZE}
+      style={underTitle.scroller}
+      contentContainerStyle={[
+        underTitle.content,
+        styles.content,
+        { paddingBottom: bottom + space.screen },
+      ]}
       ListHeaderComponent={
         <Text color="secondary" style={styles.hint}>
-          Drag a photo, or use its arrows. The slideshow and the PDF follow this order.
+          Drag a photo by its handle, or use its arrows. The slideshow and the PDF follow this
+          order.
         </Text>
       }
     />

@@ -1,5 +1,6 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { dotted } from "@/domain/itemWording";
 import { formatTakenAt, type Photo, photoLabel } from "@/domain/photos";
 import { radius, space } from "@/theme/metrics";
 import { CardSlice } from "@/ui/Card";
@@ -13,20 +14,23 @@ interface Props {
   photo: Photo;
   index: number;
   isLast: boolean;
-  onMove: (places: 1 | -1) => unknown;
+  onMove: (from: number, to: number) => void;
 }
 
-export function PhotoOrderRow({ photo, index, isLast, onMove }: Props): ReactNode {
+export const PhotoOrderRow = memo(function PhotoOrderRow({
+  photo,
+  index,
+  isLast,
+  onMove,
+}: Props): ReactNode {
   const label = photoLabel(photo, index);
   return (
     <CardSlice isFirst={index === 0} isLast={isLast}>
       <Row gap="none">
         <PhotoFrame photo={photo} size="thumbnail" style={styles.thumbnail} />
         <Column gap="none" grow>
-          <Text numberOfLines={2} color={photo.caption ? "text" : "caption"}>
-            {photo.caption || "No caption"}
-          </Text>
-          {photo.takenAt !== null && <Text variant="caption">{formatTakenAt(photo)}</Text>}
+          {photo.caption !== "" && <Text numberOfLines={2}>{photo.caption}</Text>}
+          <Text variant="caption">{dotted(`No. ${index + 1}`, formatTakenAt(photo))}</Text>
         </Column>
         <Column gap="none">
           <IconButton
@@ -34,21 +38,21 @@ export function PhotoOrderRow({ photo, index, isLast, onMove }: Props): ReactNod
             label={`Move up: ${label}`}
             look="bare"
             disabled={index === 0}
-            onPress={() => onMove(-1)}
+            onPress={() => onMove(index, index - 1)}
           />
           <IconButton
             icon="chevron-down"
             label={`Move down: ${label}`}
             look="bare"
             disabled={isLast}
-            onPress={() => onMove(1)}
+            onPress={() => onMove(index, index + 1)}
           />
         </Column>
         <DragHandle />
       </Row>
     </CardSlice>
   );
-}
+});
 
 const styles = StyleSheet.create({
   thumbnail: { width: 68, height: 68, marginRight: space.gap, borderRadius: radius.tile },

@@ -61,7 +61,7 @@ export function PhotoViewer({ photos, startId }: { photos: Photo[]; startId: str
   );
 
   return (
-    <Theatre photos={photos} current={current} gesture={swipe} controls={controls}>
+    <Theatre photos={photos} current={current} swipe={swipe} controls={controls}>
       {[index - 1, index, index + 1].map((place) => {
         const photo = photos[place];
         return photo && <Pane key={photo.id} photo={photo} place={place} scrolled={scrolled} />;

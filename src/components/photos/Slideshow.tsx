@@ -1,18 +1,21 @@
-import type { ReactNode } from "react";
-import { Gesture } from "react-native-gesture-handler";
+import { useIsFocused } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { StyleSheet } from "react-native";
 import type { Photo } from "@/domain/photos";
 import { useSlideTimer } from "@/hooks/useSlideTimer";
 import { useStayAwake } from "@/hooks/useStayAwake";
 import { useServices } from "@/state/ServicesProvider";
 import { IconButton } from "@/ui/IconButton";
-import { sidewaysSwipe, SWIPE_POINTS } from "./sidewaysSwipe";
+import { Touchable } from "@/ui/Touchable";
+import { sidewaysSwipe } from "./sidewaysSwipe";
 import { Slide } from "./Slide";
 import { CAPTION_LINES, Theatre } from "./Theatre";
 
 const TURNS = ["previous", "current", "next"] as const;
 
 export function Slideshow({ photos, seconds }: { photos: Photo[]; seconds: number }): ReactNode {
-  useStayAwake(true);
+  useStayAwake(useIsFocused());
+  const [hasSwiped, setHasSwiped] = useState(false);
   const store = useServices().photos;
   const durationMs = seconds * 1000;
   const { position, isPlaying, togglePause, skip } = useSlideTimer(durationMs);
@@ -20,11 +23,18 @@ export function Slideshow({ photos, seconds }: { photos: Photo[]; seconds: numbe
   const current = photoAt(position);
   if (!current) return null;
 
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(SWIPE_POINTS)
-    .onStart(togglePause)
-    .withTestId("slide-tap");
+  // A `Touchable` and not a tap gesture, so that a double tap on "Play slideshow" does not pause.
+  const tapArea = (
+    <Touchable
+      aria-hidden
+      accessible={false}
+      tabIndex={-1}
+      testID="tap-area"
+      onPressIn={() => setHasSwiped(false)}
+      onPress={() => !hasSwiped && togglePause()}
+      style={StyleSheet.absoluteFill}
+    />
+  );
 
   const controls = (
     <>
@@ -55,7 +65,8 @@ export function Slideshow({ photos, seconds }: { photos: Photo[]; seconds: numbe
     <Theatre
       photos={photos}
       current={current}
-      gesture={Gesture.Race(sidewaysSwipe(skip), tap)}
+      swipe={sidewaysSwipe(skip).onStart(() => setHasSwiped(true))}
+      tapArea={tapArea}
       captionLines={isPlaying ? CAPTION_LINES : undefined}
       controls={controls}
     >

@@ -1,13 +1,10 @@
 import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import {
-  type ComposedGesture,
-  GestureDetector,
-  type GestureType,
-} from "react-native-gesture-handler";
+import { ScrollView, View } from "react-native";
+import { GestureDetector, type PanGesture } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { dotted } from "@/domain/itemWording";
 import { formatTakenAt, type Photo } from "@/domain/photos";
 import { useCloseScreen } from "@/hooks/navigation";
 import { space } from "@/theme/metrics";
@@ -19,25 +16,26 @@ import { Text } from "@/ui/Text";
 
 /** A caption always has room for this many lines, so that a short one never moves the photo. */
 export const CAPTION_LINES = 2;
-// The longest caption must leave room for its photo.
-const CAPTION_GROWTH = 1.4;
 
 interface Props {
   photos: Photo[];
   current: Photo;
   /** Works on the caption as well as on the photo. */
-  gesture: ComposedGesture | GestureType;
+  swipe: PanGesture;
+  /** Is laid over the photo, and over the caption. */
+  tapArea?: ReactNode;
   /** Without it, the caption is shown whole. */
   captionLines?: number | undefined;
   controls: ReactNode;
   children: ReactNode;
 }
 
-/** The dark, full screen on which photos are viewed and played. Nothing lies over the photo. */
+/** The dark, full screen on which photos are viewed and played. Nothing hides the photo. */
 export function Theatre({
   photos,
   current,
-  gesture,
+  swipe,
+  tapArea,
   captionLines,
   controls,
   children,
@@ -51,24 +49,30 @@ export function Theatre({
       <Row style={styles.top}>
         <IconButton icon="close" label="Close" look="theatre" onPress={useCloseScreen()} />
       </Row>
-      <GestureDetector gesture={gesture}>
+      <GestureDetector gesture={swipe}>
         <View collapsable={false} testID="gesture-area" style={styles.stage}>
-          <View style={styles.stage}>{children}</View>
-          <Column gap="tiny" style={styles.caption}>
-            {current.caption !== "" && (
-              <Text
-                color="onTheatre"
-                centered
-                numberOfLines={captionLines}
-                maxFontSizeMultiplier={CAPTION_GROWTH}
-              >
-                {current.caption}
+          <View style={styles.stage}>
+            {children}
+            {tapArea}
+          </View>
+          <ScrollView
+            indicatorStyle="white"
+            persistentScrollbar
+            alwaysBounceVertical={false}
+            style={styles.captionScroller}
+          >
+            <Column gap="tiny" style={styles.caption}>
+              {current.caption !== "" && (
+                <Text color="onTheatre" centered numberOfLines={captionLines}>
+                  {current.caption}
+                </Text>
+              )}
+              <Text variant="caption" color="onTheatre" centered style={styles.place}>
+                {dotted(place, formatTakenAt(current))}
               </Text>
-            )}
-            <Text variant="caption" color="onTheatre" centered style={styles.place}>
-              {[place, formatTakenAt(current)].filter(Boolean).join(" · ")}
-            </Text>
-          </Column>
+              {tapArea}
+            </Column>
+          </ScrollView>
         </View>
       </GestureDetector>
       <Row gap="wide" style={styles.controls}>
@@ -82,11 +86,12 @@ const useStyles = themedStyles((colors) => ({
   theatre: { flex: 1, backgroundColor: colors.theatre },
   top: { justifyContent: "flex-end", paddingHorizontal: space.screen, paddingVertical: space.gap },
   stage: { flex: 1, overflow: "hidden" },
+  // The longest caption in the largest text still leaves room for its photo.
+  captionScroller: { flexGrow: 0, maxHeight: "30%", marginTop: space.gap },
   caption: {
     minHeight:
       CAPTION_LINES * typography.body.lineHeight + space.tiny + typography.caption.lineHeight,
     justifyContent: "flex-end",
-    marginTop: space.gap,
     paddingHorizontal: space.screen,
   },
   place: { opacity: 0.7 },

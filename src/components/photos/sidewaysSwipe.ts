@@ -1,6 +1,6 @@
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 
-export const SWIPE_POINTS = 30;
+const SWIPE_POINTS = 30;
 
 /** Steps to the next photo on a swipe to the left, and back on one to the right. */
 export function sidewaysSwipe(step: (photos: 1 | -1) => void): PanGesture {

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
+import { StyleSheet } from "react-native";
 import { chooseCover } from "@/actions/photos/chooseCover";
 import { editPhoto } from "@/actions/photos/editPhoto";
 import { removePhoto } from "@/actions/photos/removePhoto";
@@ -8,7 +9,7 @@ import { DeleteButton } from "@/components/common/DeleteButton";
 import { LoadedPage } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
 import { PhotoFrame } from "@/components/photos/PhotoFrame";
-import { type Photo, photoSchema } from "@/domain/photos";
+import { fitInside, type Photo, photoSchema } from "@/domain/photos";
 import { goBack, useRouteId } from "@/hooks/navigation";
 import { usePhoto } from "@/hooks/photos";
 import { useAction } from "@/hooks/useAction";
@@ -18,6 +19,9 @@ import { radius } from "@/theme/metrics";
 import { Button, TextButton } from "@/ui/Button";
 import { FormText } from "@/ui/FormText";
 import { ScrollBody } from "@/ui/ScrollBody";
+
+// Small enough to leave the fields in view on a narrow phone.
+const PREVIEW = { width: 280, height: 176 };
 
 export default function EditPhoto(): ReactNode {
   return (
@@ -44,15 +48,16 @@ function PhotoForm({ photo }: { photo: Photo }): ReactNode {
   return (
     <Page title="Edit photo">
       <ScrollBody footer={<Button label="Save" onPress={form.submit} />}>
-        <PhotoFrame
-          photo={photo}
-          fit="contain"
-          style={{
-            aspectRatio: Math.max(0.75, Math.min(photo.width / photo.height, 3)),
-            borderRadius: radius.card,
-          }}
+        <PhotoFrame photo={photo} style={[styles.preview, fitInside(photo, PREVIEW)]} />
+        <FormText
+          control={form.control}
+          name="caption"
+          label="Caption"
+          placeholder="Who, where, or what you remember"
+          multiline
+          submitBehavior="blurAndSubmit"
+          returnKeyType="done"
         />
-        <FormText control={form.control} name="caption" label="Caption" placeholder="Optional" />
         <Controller
           control={form.control}
           name="takenAt"
@@ -69,7 +74,7 @@ function PhotoForm({ photo }: { photo: Photo }): ReactNode {
         <DeleteButton
           verb="Remove"
           noun="photo"
-          consequence={`It is removed from this ${photo.ownerType} only. Your phone’s library is not changed.`}
+          consequence={`It is removed from this ${photo.ownerType}’s photos only. Your phone’s library is not changed.`}
           action={() => remove(photo.id)}
           onDone={() => form.leave(goBack)}
         />
@@ -77,3 +82,7 @@ function PhotoForm({ photo }: { photo: Photo }): ReactNode {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  preview: { alignSelf: "center", borderRadius: radius.field },
+});
