@@ -38,13 +38,22 @@ export function defaultsToTake(
     return { photos: [], coverFile: null, notes: [] };
   const isUndecided = ({ id }: { id: string }): boolean => draftChoices[id] === undefined;
   const closest = holdings.theirNotes
-    .filter(({ warmth, day }) => warmth === MOMENT_WARMTH && day <= lastCountedDay(today))
+    .filter((note) => isClose(note) && note.day <= lastCountedDay(today))
     .slice(0, DEFAULT_MOMENTS);
   return {
     photos: photosNotHeld(holdings.theirPhotos, holdings.photos).filter(isUndecided),
     coverFile: holdings.theirCoverFile,
     notes: notesNotHeld(closest, holdings.moments).filter(isUndecided),
   };
+}
+
+/** So that among years of notes, those that are chosen by default are all in view. */
+export function closestFirst(notes: ContactNote[]): ContactNote[] {
+  return [...notes.filter(isClose), ...notes.filter((note) => !isClose(note))];
+}
+
+function isClose({ warmth }: ContactNote): boolean {
+  return warmth === MOMENT_WARMTH;
 }
 
 export function photosNotHeld(theirs: Photo[], held: Photo[]): Photo[] {

@@ -57,7 +57,7 @@ describe("an edit of the letter", () => {
   });
 
   test("is not applied by adding to the story", async () => {
-    await tapThrough("Back", "Add moments", "Done");
+    await tapThrough("Back", "Add dates and moments", "Done");
 
     expect(screen.getByText("Dear Tomas")).toBeVisible();
   });
@@ -133,7 +133,7 @@ describe("a key date", () => {
 
 describe("a moment", () => {
   test("can be written with only a year", async () => {
-    await tapThrough("Add moments", "Write a memory");
+    await tapThrough("Add dates and moments", "Write a memory");
     await type("What you remember", "The pier");
     await type("Year", "1994");
 

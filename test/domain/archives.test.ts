@@ -1,4 +1,5 @@
 import { assert, nat, property, string } from "fast-check";
+import { closestFirst } from "@/domain/archiveDefaults";
 import { tellStory } from "@/domain/archiveMoments";
 import { withParagraphs } from "@/domain/archives";
 import { groupSnapshot, unsaidItems } from "@/domain/archiveSnapshots";
@@ -21,6 +22,12 @@ test("the story runs through key dates and moments by date", () => {
     ["February 14, 2027 · Visit", "Chips"],
     ["April 4, 2027", "Died"],
   ]);
+});
+
+test("the closest notes are offered first, and the others keep their order", () => {
+  const notes = [2, 5, 4, 5].map((warmth, id) => ({ id, warmth }));
+
+  expect(closestFirst(notes).map(({ id }) => id)).toEqual([1, 3, 0, 2]);
 });
 
 describe("a snapshot", () => {

@@ -17,13 +17,7 @@ import { Page } from "../common/Page";
 import { DISCARD_EDIT } from "./WaitingEdit";
 import { WriterBody } from "./WriterBody";
 
-const PARTS = optionsOf({
-  title: "Title",
-  letter: "Letter",
-  dates: "Dates",
-  moments: "Moments",
-  photos: "Photos",
-});
+const PARTS = optionsOf({ title: "Title", letter: "Letter", photos: "Photos" });
 
 export function ArchiveEditor({ archive }: { archive: Archive }): ReactNode {
   const writer = useArchiveWriter(archive, stepOfEdit(archive));

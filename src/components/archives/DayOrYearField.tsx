@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { birthdayFromDay, birthdayToDay } from "@/domain/birthdays";
 import { formatKeyDate, narrowedTo, type Precision, precisionOf } from "@/domain/keyDates";
 import { Column } from "@/ui/Layout";
-import { Segments } from "@/ui/Segments";
+import { PillChoices } from "@/ui/PillChoices";
 import { TextField } from "@/ui/TextField";
 import { DayField } from "../common/DayField";
 
@@ -42,7 +42,7 @@ export function DayOrYearField({
 
   return (
     <Column>
-      <Segments
+      <PillChoices
         label="How it is dated"
         options={ways.map((one) => ({ value: one, label: LABELS[one] }))}
         value={way}

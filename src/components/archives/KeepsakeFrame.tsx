@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Archive } from "@/domain/archives";
 import { dedicationOf } from "@/domain/farewellWording";
 import { useCloseScreen } from "@/hooks/navigation";
-import { space, touchSize } from "@/theme/metrics";
+import { space } from "@/theme/metrics";
 import { EdgeFade } from "@/ui/EdgeFade";
 import { IconButton } from "@/ui/IconButton";
 import { Column, Row } from "@/ui/Layout";
@@ -15,7 +15,6 @@ import { Touchable } from "@/ui/Touchable";
 import { ArchiveCover } from "./ArchiveCover";
 
 const COVER_HEIGHT = 244;
-const BAR_HEIGHT = touchSize + space.gap + space.small;
 
 interface Props {
   archive: Archive;
@@ -28,6 +27,7 @@ export function KeepsakeFrame({ archive, children }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const [isPastCover, setIsPastCover] = useState(false);
   const [height, setHeight] = useState(0);
+  const [barHeight, setBarHeight] = useState(0);
   const close = useCloseScreen();
   const look = isPastCover ? "card" : "raised";
   return (
@@ -40,7 +40,7 @@ export function KeepsakeFrame({ archive, children }: Props): ReactNode {
         onLayout={({ nativeEvent }) => setHeight(top + nativeEvent.layout.height)}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) =>
-          setIsPastCover(nativeEvent.contentOffset.y > COVER_HEIGHT - BAR_HEIGHT)
+          setIsPastCover(nativeEvent.contentOffset.y > COVER_HEIGHT - barHeight)
         }
       >
         <ArchiveCover cover={cover} style={styles.cover}>
@@ -63,9 +63,12 @@ export function KeepsakeFrame({ archive, children }: Props): ReactNode {
         </Column>
       </ScrollView>
       {isPastCover && (
-        <EdgeFade edge="top" covers={top + BAR_HEIGHT} fades={space.gap} screenHeight={height} />
+        <EdgeFade edge="top" covers={top + barHeight} fades={space.gap} screenHeight={height} />
       )}
-      <Row style={[styles.bar, { paddingTop: top + space.gap }, isPastCover && styles.solid]}>
+      <Row
+        style={[styles.bar, { top }, isPastCover && styles.solid]}
+        onLayout={({ nativeEvent }) => setBarHeight(nativeEvent.layout.height)}
+      >
         <IconButton icon="chevron-back" label="Back" look={look} onPress={close} />
         {isPastCover && (
           <Column aria-hidden gap="none" grow>
@@ -97,6 +100,7 @@ const styles = StyleSheet.create({
     right: 0,
     justifyContent: "space-between",
     paddingHorizontal: space.screen,
+    paddingTop: space.gap,
     paddingBottom: space.small,
     pointerEvents: "box-none",
   },

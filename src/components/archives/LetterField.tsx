@@ -43,7 +43,7 @@ export function LetterField({
         onSelectionChange={({ nativeEvent }) => onCursor(nativeEvent.selection.end)}
         style={styles.paper}
       />
-      <Row style={styles.status}>
+      <Row gap="tiny" wrap style={styles.status}>
         <SaveStatus archive={archive} writer={writer} />
         <Text variant="caption">
           {formatNumber(length)} / {formatNumber(LETTER_LIMIT)}

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
 import { chooseMoment } from "@/actions/archives/archiveMoments";
-import type { ContactNote } from "@/domain/archiveDefaults";
+import { closestFirst, type ContactNote } from "@/domain/archiveDefaults";
 import { type MomentDetails, tellStory, whenOf } from "@/domain/archiveMoments";
 import { warmthLabels } from "@/domain/contacts";
 import { dayToText } from "@/domain/days";
@@ -42,7 +42,7 @@ export function MomentsStep({ archive: { id }, holdings, defaults }: ArchiveCont
             </Text>
           }
         >
-          <Folded all={theirNotes} atFirst={SHOWN_AT_FIRST}>
+          <Folded all={closestFirst(theirNotes)} atFirst={SHOWN_AT_FIRST}>
             {(shown) => (
               <RowCard>
                 {shown.map((note) => {

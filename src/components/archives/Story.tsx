@@ -19,11 +19,11 @@ export const Story = memo(function Story({ archiveId, keyDates }: Props): ReactN
     <Loaded query={useArchiveMoments(archiveId)}>
       {(moments) =>
         keyDates.length + moments.length === 0 ? (
-          <Button label="Add moments" icon="add" emphasis="quiet" onPress={add} />
+          <Button label="Add dates and moments" icon="add" emphasis="quiet" onPress={add} />
         ) : (
           <Section
             title="Key dates and moments"
-            action={<TextButton label="Add" spokenLabel="Add moments" onPress={add} />}
+            action={<TextButton label="Add" spokenLabel="Add dates and moments" onPress={add} />}
           >
             <StoryRail archiveId={archiveId} story={tellStory(keyDates, moments)} />
           </Section>
