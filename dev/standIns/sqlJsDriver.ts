@@ -1,5 +1,5 @@
 import type { SqlDriver, SqlValue } from "@/db/driver";
-import initSqlJs from "sql.js";
+import initSqlJs, { type Statement } from "sql.js";
 
 export interface MemoryDriver extends SqlDriver {
   /** The database as a file would hold it. */
@@ -10,34 +10,39 @@ export interface MemoryDriver extends SqlDriver {
   discard: () => void;
 }
 
-/** Real SQLite in memory, for Node. */
+/** Real SQLite in memory, for Node. Like the phone's driver, it keeps its prepared statements. */
 export async function openMemoryDriver(bytes?: Uint8Array): Promise<MemoryDriver> {
   const { Database } = await initSqlJs();
-  let file = bytes;
-  let database = new Database(file);
+  let database = new Database(bytes);
+  const prepared = new Map<string, Statement>();
+
+  // Exporting frees every statement, closes the connection and opens a new one.
+  function exportBytes(): Uint8Array {
+    prepared.clear();
+    return database.export();
+  }
+
   return {
     runScript: async (script) => void database.exec(script),
     async runQuery(source, values) {
-      const statement = database.prepare(source);
+      const statement = prepared.get(source) ?? database.prepare(source);
+      prepared.set(source, statement);
       try {
         statement.bind(values);
         const rows: SqlValue[][] = [];
         while (statement.step()) rows.push(statement.get());
         return rows;
       } finally {
-        statement.free();
+        statement.reset();
       }
     },
-    // sql.js deletes its file on closing.
-    close: async () => {},
-    exportBytes: () => database.export(),
+    close: async () => void exportBytes(),
+    exportBytes,
     discard: () => database.close(),
     replaceBytes(others) {
-      const replaced = file ?? new Uint8Array();
+      prepared.clear();
       database.close();
-      file = others;
-      database = new Database(file);
-      return replaced;
+      database = new Database(others);
     },
   };
 }

@@ -58,11 +58,12 @@ export function createDatabase(driver: SqlDriver, migrations: readonly string[])
 }
 
 async function setUp(driver: SqlDriver, migrations: readonly string[]): Promise<void> {
+  // Before migrating, or a rebuilt table's old text would stay in the file.
+  await driver.runScript("pragma secure_delete = on");
   await migrate(driver, migrations);
   await driver.runScript(`
     pragma foreign_keys = on;
     pragma journal_mode = wal;
-    pragma secure_delete = on;
     pragma cache_size = -${MAX_CACHE_KIB};
   `);
 }

@@ -18,5 +18,5 @@ export function Figures({ figures }: { figures: { value: string; label: string }
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1 },
+  figure: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -1,11 +1,14 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import type { ColorName } from "@/theme/colors";
 import { radius } from "@/theme/metrics";
 import { themedStyles, useColors } from "@/theme/themed";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
+
+// Larger text needs the room that a tile takes.
+const TILES_UP_TO_SCALE = 1.5;
 
 interface Props {
   name: IconName;
@@ -19,8 +22,10 @@ export function Icon({ name, size = 20, color = "text" }: Props): ReactNode {
 }
 
 export function IconTile({ name, color }: Omit<Props, "size">): ReactNode {
+  const styles = useStyles();
+  if (useWindowDimensions().fontScale > TILES_UP_TO_SCALE) return null;
   return (
-    <View style={useStyles().tile}>
+    <View style={styles.tile}>
       <Icon name={name} size={18} color={color} />
     </View>
   );

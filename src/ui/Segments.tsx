@@ -1,12 +1,12 @@
-import { type ReactNode, useEffect, useRef } from "react";
-import { ScrollView, View } from "react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { radius, space } from "@/theme/metrics";
 import { themedStyles } from "@/theme/themed";
 import type { ChoiceProps } from "./options";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-/** A row of pills with one chosen. It scrolls sideways when they do not fit. */
+/** A row of pills with one chosen. It wraps when they do not fit. */
 export function Segments<Value extends string | number>({
   label,
   options,
@@ -14,61 +14,51 @@ export function Segments<Value extends string | number>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const styles = useStyles();
-  const scroller = useRef<ScrollView>(null);
-  const isNearEnd = options.slice(-2).some((option) => option.value === value);
-
-  // The choice can be made from another screen, and must not stay out of sight.
-  useEffect(() => {
-    if (isNearEnd) scroller.current?.scrollToEnd();
-  }, [isNearEnd]);
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      <ScrollView
-        ref={scroller}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.pills}
-      >
-        {options.map((option) => {
-          const isChosen = option.value === value;
-          const color = isChosen ? "text" : "secondary";
-          return (
-            <Touchable
-              key={option.value}
-              role="radio"
-              aria-checked={isChosen}
-              onPress={() => onChange(option.value)}
-              style={styles.grow}
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        const color = isChosen ? "text" : "secondary";
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChange(option.value)}
+            style={styles.grow}
+          >
+            <View
+              style={[
+                styles.pill,
+                option.detail !== undefined && styles.twoLines,
+                isChosen && styles.chosen,
+              ]}
             >
-              <View
-                style={[
-                  styles.pill,
-                  option.detail !== undefined && styles.twoLines,
-                  isChosen && styles.chosen,
-                ]}
-              >
-                <Text variant="label" color={color}>
-                  {option.label}
+              <Text variant="label" color={color}>
+                {option.label}
+              </Text>
+              {option.detail !== undefined && (
+                <Text variant="tab" color={color}>
+                  {option.detail}
                 </Text>
-                {option.detail !== undefined && (
-                  <Text variant="tab" color={color}>
-                    {option.detail}
-                  </Text>
-                )}
-              </View>
-            </Touchable>
-          );
-        })}
-      </ScrollView>
+              )}
+            </View>
+          </Touchable>
+        );
+      })}
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  track: { borderRadius: radius.card, backgroundColor: colors.well, overflow: "hidden" },
-  pills: { flexGrow: 1, paddingHorizontal: space.tiny },
-  grow: { flexGrow: 1 },
+  track: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    paddingHorizontal: space.tiny,
+    borderRadius: radius.card,
+    backgroundColor: colors.well,
+  },
+  grow: { flexGrow: 1, maxWidth: "100%" },
   pill: {
     flexGrow: 1,
     alignItems: "center",

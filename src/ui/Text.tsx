@@ -17,7 +17,11 @@ interface Props extends TextProps {
 export function Text({ variant = "body", color, centered, style, ...props }: Props): ReactNode {
   const colors = useColors();
   const isFaint = variant === "caption" || variant === "overline";
-  const look = { color: colors[color ?? (isFaint ? "caption" : "text")], flexShrink: 1 };
+  const look = {
+    color: colors[color ?? (isFaint ? "caption" : "text")],
+    flexShrink: 1,
+    minWidth: 0,
+  };
   return (
     <NativeText
       maxFontSizeMultiplier={variant === "figure" ? FIGURE_GROWTH : undefined}

@@ -59,12 +59,26 @@ export function TextBox({
   );
 }
 
-export type TextFieldProps = FieldProps & Omit<TextBoxProps, "isFaulty" | "style">;
+export interface TextFieldProps extends FieldProps, Omit<TextBoxProps, "isFaulty" | "style"> {
+  /** For one line of text that may run long: it wraps, and Return ends it. */
+  wraps?: boolean;
+}
 
-export function TextField({ hint, error, ...props }: TextFieldProps): ReactNode {
+const WRAPPING = {
+  multiline: true,
+  submitBehavior: "blurAndSubmit",
+  enterKeyHint: "done",
+} as const;
+
+export function TextField({ hint, error, wraps, ...props }: TextFieldProps): ReactNode {
   return (
     <Field label={props.label} hint={hint} error={error}>
-      <TextBox {...props} isFaulty={Boolean(error)} style={props.multiline && styles.tall} />
+      <TextBox
+        {...(wraps && WRAPPING)}
+        {...props}
+        isFaulty={Boolean(error)}
+        style={props.multiline && styles.tall}
+      />
     </Field>
   );
 }

@@ -53,9 +53,10 @@ describe("the sample journal", () => {
     expect(new Set(counts.map(({ kind }) => kind))).toEqual(new Set(["experiences", "words"]));
   });
 
-  test("has two archives with covers", async () => {
+  test("has two archives with a cover photo, and one that is kept covered", async () => {
     expect(await services.db.read(listArchives)).toMatchObject([
       { cover: expect.anything() },
+      { isCovered: true },
       { cover: expect.anything() },
     ]);
   });

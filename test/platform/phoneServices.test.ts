@@ -17,24 +17,42 @@ jest.mock("expo-notifications", () => ({
   setNotificationCategoryAsync() {},
 }));
 
-let services, driver, openStatements;
-beforeEach(async () => {
-  driver = await openMemoryDriver();
-  openStatements = 0;
-  openDatabaseAsync.mockReset().mockResolvedValue({
+/** As strict as the module: a statement ends with its connection, and fails again as it is finalized. */
+function connectTo(driver) {
+  const own = [];
+  return {
     execAsync: driver.runScript,
-    closeAsync: driver.close,
+    async closeAsync() {
+      for (const statement of own) statement.isFinalized = true;
+      await driver.close();
+    },
     async prepareAsync(source) {
-      openStatements += 1;
+      const statement = { source, isFinalized: false, failure: null };
+      own.push(statement);
+      statements.push(statement);
       return {
         async executeForRawResultAsync(values) {
-          const rows = await driver.runQuery(source, values);
+          if (statement.isFinalized) throw new Error("Access to closed resource");
+          const rows = await driver.runQuery(source, values).catch((error) => {
+            statement.failure = error;
+            throw error;
+          });
           return { getAllAsync: async () => rows };
         },
-        finalizeAsync: async () => (openStatements -= 1),
+        async finalizeAsync() {
+          statement.isFinalized = true;
+          if (statement.failure) throw new Error("Calling finalizeAsync has failed");
+        },
       };
     },
-  });
+  };
+}
+
+let services, driver, statements;
+beforeEach(async () => {
+  driver = await openMemoryDriver();
+  statements = [];
+  openDatabaseAsync.mockReset().mockImplementation(async () => connectTo(driver));
   services = await createPhoneServices();
   await services.db.open();
 });
@@ -63,7 +81,16 @@ test("a statement that fails is finalized, and its cause comes through", async (
   const explanation = await givenPerson(services).catch(explainFailure);
 
   expect(explanation).toMatch("storage is full");
-  expect(openStatements).toBe(0);
+  expect(statements.filter(({ failure }) => failure)).toMatchObject([{ isFinalized: true }]);
+});
+
+test("a statement that is run again is not prepared again", async () => {
+  statements.length = 0;
+
+  await services.db.read(listPeople);
+  await services.db.read(listPeople);
+
+  expect(statements).toHaveLength(1);
 });
 
 test("every statement shares one connection", async () => {

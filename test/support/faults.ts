@@ -21,7 +21,7 @@ const STEPS = [
   ["runQuery", "runScript"],
   ["importImage", "list", "remove", "clearCaches", "discardCopies", "clear"],
   ["createFolder", "read", "write", "readBack", "stage", "take", "put", "moveToJournal"],
-  ["permissionState", "schedule", "cancel", "listPending", "listDeliveredIds"],
+  ["permissionState", "schedule", "cancel", "listPending", "listDelivered"],
 ].flat();
 
 /** Makes the step with this number fail. Returns a function that stops, and says how many ran. */

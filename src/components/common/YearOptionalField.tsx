@@ -11,18 +11,11 @@ interface Props {
   /** `1990-03-14`, or `--03-14` without its year. */
   value: string | null;
   error?: string | undefined;
-  allowsFuture?: boolean;
   onChange: (value: string | null) => void;
 }
 
 /** A date whose year may be unknown. It has no year until the user has picked one. */
-export function YearOptionalField({
-  label,
-  value,
-  error,
-  allowsFuture = false,
-  onChange,
-}: Props): ReactNode {
+export function YearOptionalField({ label, value, error, onChange }: Props): ReactNode {
   const [asksForYear, setAsksForYear] = useState(value === null || hasYear(value));
   // Remembered, so that ticking "I don't know the year" and unticking it loses nothing.
   const [withYear, setWithYear] = useState(asksForYear ? value : null);
@@ -48,7 +41,7 @@ export function YearOptionalField({
         text={value === null ? undefined : formatBirthday(value)}
         hint={lacksYear ? "Pick the date to give it a year." : undefined}
         error={error}
-        allowsFuture={allowsFuture || !asksForYear}
+        allowsFuture={!asksForYear}
         onChange={pick}
       />
       <Row>
