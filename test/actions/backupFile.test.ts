@@ -41,6 +41,7 @@ test.each([
   ["Windows line ends", (text) => text.replaceAll("\n", "\r\n")],
   ["old Mac line ends", (text) => text.replaceAll("\n", "\r")],
   ["a space between date and time", (text) => text.replace(/(\d)T(\d)/g, "$1 $2")],
+  ["a NUL in an archive's title", (text) => text.replaceAll('"The garden', '"\\u0000The garden')],
   ["other indentation", (text) => JSON.stringify(JSON.parse(text), null, "\t")],
 ])("a file saved again with %s restores the same", async (_variation, rewrite) => {
   const before = await dump();

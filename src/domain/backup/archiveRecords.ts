@@ -5,14 +5,16 @@ import { CLOSING_KINDS } from "../closings";
 import { CONTACT_KINDS } from "../contacts";
 import { dateTextSchema as date } from "../days";
 import { keyDateFields } from "../keyDates";
+import { withoutControls } from "../text";
 import { TRACKER_KINDS } from "../trackers";
 import { count, id, instant, listOf } from "./fields";
 
+const typed = z.string().overwrite(withoutControls);
 const typedWords = z.object({
-  title: z.string(),
-  personName: z.string(),
+  title: typed,
+  personName: typed,
   reason: z.enum(FAREWELL_REASONS),
-  letter: z.string(),
+  letter: typed,
 });
 
 const frozenItem = z.object({
