@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { deleteAllData } from "@/actions/settings/deleteAllData";
 import { filterPeople } from "@/state/peopleView";
 import { openApp, settle, tap, type } from "../support/app";
@@ -92,9 +92,11 @@ describe("a later backup", () => {
     expect(files.size).toBe(0);
   });
 
-  test("is saved on a second try", async () => {
+  test("is saved on a second try, from the keyboard", async () => {
     await type("Passphrase", PASSPHRASE);
-    await tap("Save the backup");
+
+    fireEvent(screen.getByLabelText("Passphrase"), "submitEditing");
+    await settle();
 
     expect(screen.getByText("Backup saved")).toBeVisible();
   });

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from "react";
-import { FolderFacts } from "@/components/backup/FolderFacts";
 import { PassphraseFields } from "@/components/backup/PassphraseFields";
 import { SavingPage } from "@/components/backup/SavingPage";
 import { LoadedPage } from "@/components/common/Loaded";
@@ -46,11 +45,6 @@ function BackupForm({ known }: { known: PassphraseCheck | null }): ReactNode {
           />
         )}
       </PassphraseFields>
-      <FolderFacts
-        icon="lock-closed-outline"
-        title="Only the passphrase opens it"
-        detail="Your words and photos are encrypted."
-      />
     </SavingPage>
   );
 }

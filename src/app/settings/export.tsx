@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { FolderFacts } from "@/components/backup/FolderFacts";
 import { SavingPage } from "@/components/backup/SavingPage";
 import { useSaveBackup } from "@/hooks/backup/useSaveBackup";
 import { Text } from "@/ui/Text";
@@ -17,11 +16,6 @@ export default function ExportReadableCopy(): ReactNode {
         Your journal as a text file, beside your photos. It opens without Stillnear, and can be
         restored like a backup.
       </Text>
-      <FolderFacts
-        icon="lock-open-outline"
-        title="It is not encrypted"
-        detail="Anyone who can open the folder can read your journal and see its photos."
-      />
     </SavingPage>
   );
 }

@@ -14,13 +14,14 @@ interface Props {
 /** What a backup's folder was found to hold. */
 export function CheckedCard({ contents, warning, children }: Props): ReactNode {
   const is24Hours = useIs24Hours();
+  const isWhole = contents.missingPhotos === 0;
   return (
     <Notice
       icon="book-outline"
-      title={`Saved on ${describeSavedAt(contents.savedAt, is24Hours)}`}
-      message={`It holds ${describeContents(contents)}.`}
+      title={isWhole ? "This backup is whole" : "This backup lacks photos"}
+      message={`Saved on ${describeSavedAt(contents.savedAt, is24Hours)}. It holds ${describeContents(contents)}.`}
     >
-      {contents.missingPhotos > 0 && (
+      {!isWhole && (
         <Text color="danger" centered>
           The folder lacks {counted(contents.missingPhotos, "photo")}: missing, damaged or still in
           the cloud. Any that this phone does not have will show as a placeholder.

@@ -11,7 +11,8 @@ interface Props {
   children?: ReactNode;
 }
 
-export function PassphraseFields({ form: { isNew, control }, children }: Props): ReactNode {
+export function PassphraseFields({ form, children }: Props): ReactNode {
+  const { isNew, control, focusRepeated, submit } = form;
   const [isShown, setIsShown] = useState(false);
   // `autoComplete` is what has a password manager offer to fill the field, on both systems.
   const secret = {
@@ -32,8 +33,19 @@ export function PassphraseFields({ form: { isNew, control }, children }: Props):
             ? `At least ${MIN_PASSPHRASE_LENGTH} characters. Four unrelated words are hard to guess.`
             : undefined
         }
+        returnKeyType={isNew ? "next" : "done"}
+        submitBehavior={isNew ? "submit" : "blurAndSubmit"}
+        onSubmitEditing={isNew ? focusRepeated : () => void submit()}
       />
-      {isNew && <FormText {...secret} name="repeated" label="Type it again" />}
+      {isNew && (
+        <FormText
+          {...secret}
+          name="repeated"
+          label="Type it again"
+          returnKeyType="done"
+          onSubmitEditing={() => void submit()}
+        />
+      )}
       <Row gap="screen" wrap>
         <TextButton
           label={isShown ? "Hide passphrase" : "Show passphrase"}

@@ -9,6 +9,7 @@ import { Notice } from "@/ui/Notice";
 import { ScrollBody } from "@/ui/ScrollBody";
 import { Text } from "@/ui/Text";
 import { Page } from "../common/Page";
+import { FolderFacts } from "./FolderFacts";
 import { WorkCard } from "./WorkCard";
 
 interface Props {
@@ -29,6 +30,7 @@ export function SavingPage({ title, kind, saving, onSave, children }: Props): Re
     <Page overline="Your data" title={title}>
       <ScrollBody footer={isReady && <Button label={label} onPress={onSave} />}>
         {isReady && children}
+        {isReady && <FolderFacts kind={kind} />}
         <WorkCard title={`Saving your ${kind}`} work={work} />
         {saved && !work.step && <Saved kind={kind} contents={saved} />}
       </ScrollBody>

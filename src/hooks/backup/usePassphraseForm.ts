@@ -13,12 +13,13 @@ export interface PassphraseForm {
   /** A new one is typed twice. */
   isNew: boolean;
   control: Control<PassphraseInput>;
+  focusRepeated: () => void;
   submit: () => Promise<void>;
   clear: () => void;
 }
 
 export function usePassphraseForm(isNew: boolean, tryPassphrase: TryPassphrase): PassphraseForm {
-  const { control, handleSubmit, reset, setError } = useForm<PassphraseInput>({
+  const { control, handleSubmit, reset, setError, setFocus } = useForm<PassphraseInput>({
     resolver: standardSchemaResolver(isNew ? choosePassphraseSchema : enterPassphraseSchema),
     defaultValues: { passphrase: "", repeated: "" },
   });
@@ -30,6 +31,7 @@ export function usePassphraseForm(isNew: boolean, tryPassphrase: TryPassphrase):
   return {
     isNew,
     control,
+    focusRepeated: () => setFocus("repeated"),
     submit: () => handleSubmit(({ passphrase }) => tryPassphrase(passphrase, sayItIsWrong))(),
     clear: () => reset(),
   };
