@@ -51,7 +51,7 @@ export function keepsakeOf(
   archive: Archive,
   { moments, photos, notes }: { moments: ArchiveMoment[]; photos: Photo[]; notes: ArchiveNote[] },
 ): Keepsake {
-  const groups = groupSnapshot(archive.trackerSnapshot);
+  const groups = groupSnapshot(archive.trackerSnapshot, archive.reason);
   const isDone = ({ items }: SnapshotGroup): boolean => items[0]?.doneOn !== null;
   const inWords = ({ heading, items }: SnapshotGroup): ItemGroup => ({
     heading,

@@ -53,6 +53,12 @@ test("an item says how it was closed", async () => {
   expect(await pageOf(EVERY_PART)).toContain("Said in my letter · March 9, 2027");
 });
 
+test("someone who had to leave is not told that anything is still with them", async () => {
+  const left = await givenKeepsake(services, { reason: "had-to-leave" });
+
+  expect(await pageOf(EVERY_PART, left)).toContain("Left unfinished");
+});
+
 test("nothing of another archive is in", async () => {
   await givenKeepsake(services, { ending: " elsewhere" });
 

@@ -1,8 +1,8 @@
-import fc from "fast-check";
+import { assert, oneof, property, string } from "fast-check";
 import { pdfFileName } from "@/domain/keepsake";
 import { markup } from "@/print/markup";
 
-const anyText = fc.oneof(fc.string(), fc.string({ unit: "binary", minLength: 80, maxLength: 80 }));
+const anyText = oneof(string(), string({ unit: "binary", minLength: 80, maxLength: 80 }));
 const nameOf = (title, isCovered = false) =>
   pdfFileName({ title, isCovered }, new Date("2027-03-10T12:00"));
 
@@ -25,27 +25,22 @@ describe("a PDF's name", () => {
   });
 
   test("holds nothing that a file system refuses", () => {
-    fc.assert(
-      fc.property(
-        anyText,
-        (title) => void expect(nameOf(title)).toMatch(/^[^./\\:*?"<>|%#]+\.pdf$/),
-      ),
+    assert(
+      property(anyText, (title) => void expect(nameOf(title)).toMatch(/^[^./\\:*?"<>|%#]+\.pdf$/)),
     );
   });
 });
 
 describe("text in markup", () => {
   test("opens no tag and ends no attribute", () => {
-    fc.assert(
-      fc.property(anyText, (text) => void expect(markup`${text}`.html).not.toMatch(/[<>"']/)),
-    );
+    assert(property(anyText, (text) => void expect(markup`${text}`.html).not.toMatch(/[<>"']/)));
   });
 
   test("reads as it was typed", () => {
     const read = (html) => html.replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code));
 
-    fc.assert(
-      fc.property(anyText, (text) => void expect(read(markup`${text}`.html)).toBe(text)),
+    assert(
+      property(anyText, (text) => void expect(read(markup`${text}`.html)).toBe(text)),
       {
         examples: [["&#60;"]],
       },

@@ -1,11 +1,11 @@
-import fc from "fast-check";
+import { array, assert, constantFrom, nat, property } from "fast-check";
 import { foldPhotos, inEvenRows, inRowsOfFour } from "@/domain/photoGrid";
 import { fitInside } from "@/domain/photos";
 import { inPages } from "@/print/photoLayout";
 
 const upTo = (count) => Array.from({ length: count }, (_, index) => index + 1);
 const lengthsOf = (rows) => rows.map((row) => row.length);
-const someTiles = fc.nat(200).map(upTo);
+const someTiles = nat(200).map(upTo);
 
 describe("the grid", () => {
   test("shows an eighth photo, and does not hide it behind a button", () => {
@@ -21,8 +21,8 @@ describe("the grid", () => {
   });
 
   test("shows all photos, or fills every row with different ones", () => {
-    fc.assert(
-      fc.property(someTiles, fc.nat(300), (tiles, justAdded) => {
+    assert(
+      property(someTiles, nat(300), (tiles, justAdded) => {
         const { size } = new Set(foldPhotos(tiles, 8, justAdded));
 
         expect(size === tiles.length || size % 4 === 0).toBe(true);
@@ -39,7 +39,7 @@ describe("the grid", () => {
   });
 
   test.each([inEvenRows, inRowsOfFour])("keeps every photo in order: %p", (inRows) => {
-    fc.assert(fc.property(someTiles, (tiles) => void expect(inRows(tiles).flat()).toEqual(tiles)));
+    assert(property(someTiles, (tiles) => void expect(inRows(tiles).flat()).toEqual(tiles)));
   });
 });
 
@@ -64,8 +64,8 @@ describe("on paper", () => {
   });
 
   test("every photo keeps its place", () => {
-    fc.assert(
-      fc.property(fc.array(fc.constantFrom(wide, upright, withStory)), (shapes) => {
+    assert(
+      property(array(constantFrom(wide, upright, withStory)), (shapes) => {
         const photos = shapes.map((shape, id) => ({ ...shape, id }));
 
         expect(inPages(photos).flat(2)).toEqual(photos);

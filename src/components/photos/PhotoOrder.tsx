@@ -1,11 +1,10 @@
-import { type ReactNode, useMemo } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { Gesture } from "react-native-gesture-handler";
-import ReorderableList from "react-native-reorderable-list";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Photo } from "@/domain/photos";
 import { useMovePhoto } from "@/hooks/photos";
 import { space } from "@/theme/metrics";
+import { DraggableList } from "@/ui/DraggableList";
 import { Text } from "@/ui/Text";
 import { underTitle } from "@/ui/underTitle";
 import { PhotoOrderRow } from "./PhotoOrderRow";
@@ -21,10 +20,8 @@ const WINDOW_SIZE = 7;
 export function PhotoOrder({ archiveId, photos }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const move = useMovePhoto(archiveId);
-  const dragGesture = useMemo(() => Gesture.Pan().activeOffsetY([-8, 8]), []);
-
   return (
-    <ReorderableList
+    <DraggableList
       data={photos}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
@@ -36,7 +33,6 @@ export function PhotoOrder({ archiveId, photos }: Props): ReactNode {
         />
       )}
       onReorder={({ from, to }) => move(from, to)}
-      panGesture={dragGesture}
       windowSize={WINDOW_SIZE}
       style={underTitle.scroller}
       contentContainerStyle={[
