@@ -15,7 +15,7 @@ import type { Archive } from "@/domain/archives";
 import { timeTogetherLine } from "@/domain/snapshotWording";
 import { useArchive } from "@/hooks/archives";
 import { useRouteId } from "@/hooks/navigation";
-import { useCanPlay, usePhotos } from "@/hooks/photos";
+import { useAlbum } from "@/hooks/photos";
 import { Button, TextButton } from "@/ui/Button";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
@@ -37,8 +37,7 @@ export default function ArchivePage(): ReactNode {
 
 function Keepsake({ archive }: { archive: Archive }): ReactNode {
   const { id, letter, timeTogether, pendingWords } = archive;
-  const photos = usePhotos(id).data ?? [];
-  const canPlay = useCanPlay(id);
+  const { photos = [], canPlay } = useAlbum(id).data ?? {};
   const putInOrder = (
     <TextButton
       label="Put in order"
