@@ -1,5 +1,5 @@
 import { eq, sql } from "drizzle-orm";
-import { type Day, dayToText } from "@/domain/days";
+import { type Day, dayToText, lastCountedDay } from "@/domain/days";
 import { latestWeeksStart } from "@/domain/history";
 import { type Bond, GAPS_CONSIDERED } from "@/domain/reports/bond";
 import { gapsReach, packedContacts, scoringReach, unpackContactLog } from "./contactLogs";
@@ -8,7 +8,7 @@ import { itemIs } from "./itemState";
 import { coverAndReminder } from "./people";
 import { latestStageChange } from "./placed";
 import { people, photos, reminders } from "./schema";
-import { concerns, type Whom } from "./whom";
+import { builtForWhom, type Whom } from "./whom";
 
 /** How much of each person's past to read. */
 export interface Slice {
@@ -31,22 +31,17 @@ const oldestUnsaid = sql`(
   having count(*) > 0
 )`.mapWith((json: string) => JSON.parse(json) as Bond["oldestUnsaid"]);
 
-/** One person's bond, or everyone's, in one statement. */
-export async function listBonds(
-  tx: Tx,
-  { today, days, weeks }: Slice,
-  whom?: Whom,
-): Promise<Bond[]> {
-  const { id, name, type, stage, reminderDays, birthday, createdAt, firstContactDay } = people;
-  const firstMonday = latestWeeksStart(weeks, today);
-  const finishedWeeks = sql`(
-    select json_group_array(score) from (
-      select score from score_history
-      where person_id = people.id and week_start >= ${dayToText(firstMonday)} order by week_start
-    )
-  )`.mapWith((json: string) => JSON.parse(json) as number[]);
+const finishedWeeks = sql`(
+  select json_group_array(score) from (
+    select score from score_history
+    where person_id = people.id and week_start >= ${sql.placeholder("firstWeek")} order by week_start
+  )
+)`.mapWith((json: string) => JSON.parse(json) as number[]);
 
-  const rows = await tx
+const { id, name, type, stage, reminderDays, birthday, createdAt, firstContactDay } = people;
+
+const selectBonds = builtForWhom((tx, isConcerned) =>
+  tx
     .select({
       id,
       name,
@@ -58,21 +53,31 @@ export async function listBonds(
       firstContactDay,
       ...coverAndReminder,
       suggestionDeclinedAt: people.suggestionDeclinedAt,
-      stageChange: latestStageChange(today, sql`to_stage = people.stage`),
+      stageChange: latestStageChange(sql`to_stage = people.stage`),
       hiddenNotes,
       oldestUnsaid,
       finishedWeeks,
-      contacts: packedContacts(
-        sql`min(${scoringReach(today - days)}, ${gapsReach(GAPS_CONSIDERED, today)})`,
-        today,
-      ),
+      contacts: packedContacts(sql`min(${scoringReach}, ${gapsReach(GAPS_CONSIDERED)})`),
     })
     .from(people)
     .innerJoin(reminders, eq(reminders.personId, people.id))
     .leftJoin(photos, eq(photos.id, people.coverPhotoId))
-    .where(concerns(people.id, whom));
-  return rows.map((row) => ({
-    ...row,
-    log: unpackContactLog(row.contacts, row.firstContactDay, today),
-  }));
+    .where(isConcerned),
+);
+
+/** One person's bond, or everyone's, in one statement. */
+export async function listBonds(
+  tx: Tx,
+  { today, days, weeks }: Slice,
+  whom?: Whom,
+): Promise<Bond[]> {
+  const rows = await selectBonds(tx, whom, {
+    today,
+    lastDay: lastCountedDay(today),
+    firstScoredDay: today - days,
+    firstWeek: dayToText(latestWeeksStart(weeks, today)),
+  });
+  return rows.map((row) =>
+    Object.assign(row, { log: unpackContactLog(row.contacts, row.firstContactDay, today) }),
+  );
 }

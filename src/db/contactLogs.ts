@@ -1,6 +1,6 @@
 import { type SQL, sql } from "drizzle-orm";
 import type { ContactKind, ContactLog, Warmth } from "@/domain/contacts";
-import { type Day, lastCountedDay } from "@/domain/days";
+import type { Day } from "@/domain/days";
 import { FREQUENCY_WINDOW_DAYS, WARMTH_SAMPLE_SIZE } from "@/domain/score";
 
 // These fragments go in a select from `people`. Each person's contacts come back packed into one
@@ -8,28 +8,29 @@ import { FREQUENCY_WINDOW_DAYS, WARMTH_SAMPLE_SIZE } from "@/domain/score";
 
 type PackedContact = [day: Day, at: number, kind: ContactKind, warmth: Warmth];
 
-/** The day from which a person's contacts are needed to score `day` and any later day. */
-export function scoringReach(day: Day): SQL<Day> {
-  return sql`min(${day - FREQUENCY_WINDOW_DAYS}, coalesce((
-    select day from interactions where person_id = people.id and day < ${day}
-    order by day desc limit 1 offset ${WARMTH_SAMPLE_SIZE - 1}
-  ), people.first_contact_day))`;
-}
+const firstScoredDay = sql.placeholder("firstScoredDay");
 
-/** The day from which a person's contacts hold their latest gaps. */
-export function gapsReach(gaps: number, today: Day): SQL<Day> {
+/** The day from which a person's contacts are needed to score `firstScoredDay` and any later day. */
+export const scoringReach = sql<Day>`min(${firstScoredDay} - ${FREQUENCY_WINDOW_DAYS}, coalesce((
+  select day from interactions where person_id = people.id and day < ${firstScoredDay}
+  order by day desc limit 1 offset ${WARMTH_SAMPLE_SIZE - 1}
+), people.first_contact_day))`;
+
+/** The day from which a person's contacts hold their latest gaps before `today`. */
+export function gapsReach(gaps: number): SQL<Day> {
   return sql`coalesce((
-    select distinct day from interactions where person_id = people.id and day <= ${today}
+    select distinct day from interactions
+    where person_id = people.id and day <= ${sql.placeholder("today")}
     order by day desc limit 1 offset ${gaps}
   ), people.first_contact_day)`;
 }
 
-/** A person's contacts that count today, from a day on, for `unpackContactLog`. */
-export function packedContacts(from: SQL<Day>, today: Day): SQL<string> {
+/** A person's contacts from a day until `lastDay`, for `unpackContactLog`. */
+export function packedContacts(from: SQL<Day>): SQL<string> {
   return sql`(
     select json_group_array(json_array(day, at, kind, warmth)) from (
       select day, at, kind, warmth from interactions
-      where person_id = people.id and day between ${from} and ${lastCountedDay(today)}
+      where person_id = people.id and day between ${from} and ${sql.placeholder("lastDay")}
       order by day desc, at desc, sequence desc
     )
   )`;

@@ -1,12 +1,15 @@
 import { sql } from "drizzle-orm";
 import { existing } from "@/domain/failures";
+import { builtOnce } from "./builtOnce";
 import type { Tx } from "./database";
 import { deviceState } from "./schema";
 
 export type DeviceState = Omit<typeof deviceState.$inferSelect, "id">;
 
+const selectState = builtOnce((tx) => tx.select().from(deviceState));
+
 export async function readDeviceState(tx: Tx): Promise<DeviceState> {
-  return existing(await tx.select().from(deviceState).get(), "setting");
+  return existing(await selectState(tx).get(), "setting");
 }
 
 export async function updateDeviceState(tx: Tx, changes: Partial<DeviceState>): Promise<void> {

@@ -1,5 +1,5 @@
 import { type SQL, sql } from "drizzle-orm";
-import { type Day, lastCountedDay, type Placed } from "@/domain/days";
+import type { Day, Placed } from "@/domain/days";
 
 function readPlaced(json: string): Placed | null {
   const [day, time] = JSON.parse(json) as [Day | null, number];
@@ -11,11 +11,11 @@ export function placedBy(day: SQL, at: SQL): SQL<Placed | null> {
   return sql`json_array(${day}, ${at})`.mapWith(readPlaced);
 }
 
-/** For a select from `people`: their latest stage change that counts, and meets a condition. */
-export function latestStageChange(today: Day, condition: SQL): SQL<Placed | null> {
+/** For a select from `people`: their latest stage change until `lastDay` that meets a condition. */
+export function latestStageChange(condition: SQL): SQL<Placed | null> {
   return sql`(
     select json_array(day, at) from stage_changes
-    where person_id = people.id and day <= ${lastCountedDay(today)} and ${condition}
+    where person_id = people.id and day <= ${sql.placeholder("lastDay")} and ${condition}
     order by sequence desc limit 1
   )`.mapWith(readPlaced);
 }

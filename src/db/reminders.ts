@@ -1,12 +1,13 @@
 import { eq, gt, min, sql } from "drizzle-orm";
-import type { Day } from "@/domain/days";
+import { type Day, lastCountedDay } from "@/domain/days";
 import type { Reminder, ReminderFacts } from "@/domain/reminders";
+import { builtOnce } from "./builtOnce";
 import type { Tx } from "./database";
 import { insertRows } from "./insertRows";
 import { latestStageChange, placedBy } from "./placed";
 import { restReason } from "./rest";
 import { people, reminders } from "./schema";
-import { concerns, type Whom } from "./whom";
+import { builtForWhom, type Whom } from "./whom";
 
 export type ReminderRow = Reminder & { id: string; personId: string };
 
@@ -15,22 +16,26 @@ interface ReminderInput extends ReminderFacts {
   current: ReminderRow | null;
 }
 
-/** What it takes to plan the reminder of one person, or of everyone. */
-export function listReminderInputs(tx: Tx, today: Day, whom?: Whom): Promise<ReminderInput[]> {
-  return tx
+const selectInputs = builtForWhom((tx, isConcerned) =>
+  tx
     .select({
       personId: people.id,
       reminderDays: people.reminderDays,
       createdAt: people.createdAt,
       rest: restReason,
       lastContact: placedBy(sql`last_contact_day`, sql`last_contact_at`),
-      leftFarewell: latestStageChange(today, sql`from_stage = 'farewell'`),
+      leftFarewell: latestStageChange(sql`from_stage = 'farewell'`),
       spaceEnded: placedBy(sql`space_ended_on`, sql`space_ended_at`),
       current: reminders,
     })
     .from(people)
     .leftJoin(reminders, eq(reminders.personId, people.id))
-    .where(concerns(people.id, whom));
+    .where(isConcerned),
+);
+
+/** What it takes to plan the reminder of one person, or of everyone. */
+export function listReminderInputs(tx: Tx, today: Day, whom?: Whom): Promise<ReminderInput[]> {
+  return selectInputs(tx, whom, { lastDay: lastCountedDay(today) });
 }
 
 export function findReminder(tx: Tx, personId: string): Promise<ReminderRow | undefined> {
@@ -41,11 +46,14 @@ export function replaceReminders(tx: Tx, rows: ReminderRow[]): Promise<void> {
   return insertRows(tx, reminders, rows, "replace");
 }
 
-export async function findNextDueTime(tx: Tx, now: Date): Promise<Date | null> {
-  const next = await tx
+const selectNextDue = builtOnce((tx) =>
+  tx
     .select({ dueAt: min(reminders.dueAt) })
     .from(reminders)
-    .where(gt(reminders.dueAt, now))
-    .get();
+    .where(gt(reminders.dueAt, sql.placeholder("now"))),
+);
+
+export async function findNextDueTime(tx: Tx, now: Date): Promise<Date | null> {
+  const next = await selectNextDue(tx).get({ now: now.getTime() });
   return next?.dueAt ?? null;
 }

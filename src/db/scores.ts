@@ -1,12 +1,12 @@
 import { and, gte, lt, or, sql } from "drizzle-orm";
 import type { ContactLog } from "@/domain/contacts";
-import { type Day, dayToText, mondayOf } from "@/domain/days";
+import { type Day, dayToText, lastCountedDay, mondayOf } from "@/domain/days";
 import { historyStart, type WeekScore } from "@/domain/history";
 import { packedContacts, scoringReach, unpackContactLog } from "./contactLogs";
 import type { Tx } from "./database";
 import { insertRows } from "./insertRows";
 import { people, scoreHistory } from "./schema";
-import { concerns, type Whom } from "./whom";
+import { builtForWhom, concerns, type Whom } from "./whom";
 
 export interface ScoreInput {
   personId: string;
@@ -15,6 +15,19 @@ export interface ScoreInput {
   log: ContactLog;
 }
 
+const selectInputs = builtForWhom((tx, isConcerned) =>
+  tx
+    .select({
+      id: people.id,
+      reminderDays: people.reminderDays,
+      score: people.score,
+      firstContactDay: people.firstContactDay,
+      contacts: packedContacts(scoringReach),
+    })
+    .from(people)
+    .where(isConcerned),
+);
+
 /** What it takes to score any day from `firstDay` to today, for one person or for everyone. */
 export async function listScoreInputs(
   tx: Tx,
@@ -22,16 +35,10 @@ export async function listScoreInputs(
   today: Day,
   whom?: Whom,
 ): Promise<ScoreInput[]> {
-  const rows = await tx
-    .select({
-      id: people.id,
-      reminderDays: people.reminderDays,
-      score: people.score,
-      firstContactDay: people.firstContactDay,
-      contacts: packedContacts(scoringReach(firstDay), today),
-    })
-    .from(people)
-    .where(concerns(people.id, whom));
+  const rows = await selectInputs(tx, whom, {
+    firstScoredDay: firstDay,
+    lastDay: lastCountedDay(today),
+  });
   return rows.map((row) => ({
     personId: row.id,
     reminderDays: row.reminderDays,

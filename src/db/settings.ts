@@ -1,10 +1,13 @@
 import { existing } from "@/domain/failures";
 import type { Settings } from "@/domain/settings";
+import { builtOnce } from "./builtOnce";
 import type { Tx } from "./database";
 import { settings } from "./schema";
 
+const selectSettings = builtOnce((tx) => tx.select().from(settings));
+
 export async function readSettings(tx: Tx): Promise<Settings> {
-  return existing(await tx.select().from(settings).get(), "setting");
+  return existing(await selectSettings(tx).get(), "setting");
 }
 
 export async function updateSettings(tx: Tx, changes: Partial<Settings>): Promise<void> {

@@ -1,5 +1,7 @@
-import { eq, type SQL } from "drizzle-orm";
+import { eq, type SQL, sql } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
+import { builtOnce, type Preparable } from "./builtOnce";
+import type { Tx } from "./database";
 import { isAmong } from "./isAmong";
 
 /** One person's id, or several. Where it is left out, it means everyone. */
@@ -9,4 +11,19 @@ export type Whom = string | readonly string[];
 export function concerns(column: SQLiteColumn, whom: Whom | undefined): SQL | undefined {
   if (whom === undefined) return undefined;
   return typeof whom === "string" ? eq(column, whom) : isAmong(column, whom);
+}
+
+type Values = Record<string, string | number>;
+
+/** Like `builtOnce`, for a select from `people` that is run for some of them or for everyone. */
+export function builtForWhom<Row>(
+  build: (tx: Tx, isConcerned?: SQL) => Preparable<{ all: (values: Values) => Promise<Row[]> }>,
+): (tx: Tx, whom: Whom | undefined, values: Values) => Promise<Row[]> {
+  const isListed = sql`people.id in (select value from json_each(${sql.placeholder("whom")}))`;
+  const forSome = builtOnce((tx) => build(tx, isListed));
+  const forEveryone = builtOnce(build);
+  return (tx, whom, values) =>
+    whom === undefined
+      ? forEveryone(tx).all(values)
+      : forSome(tx).all({ ...values, whom: JSON.stringify([whom].flat()) });
 }
