@@ -130,7 +130,7 @@ export interface SnapshotGroup {
 }
 
 /** The snapshot as the keepsake tells it. An empty group is left out. */
-export function groupSnapshot(snapshot: TrackerSnapshot, reason?: FarewellReason): SnapshotGroup[] {
+export function groupSnapshot(snapshot: TrackerSnapshot, reason: FarewellReason): SnapshotGroup[] {
   const all = keptItems(snapshot);
   const unfinished = reason === "had-to-leave" ? "Left unfinished" : "Still with you";
   return Object.entries({ ...SETTLED, [unfinished]: wasLeftOpen })
