@@ -1,4 +1,4 @@
-import { type ReactNode, use, useEffect } from "react";
+import { type ReactNode, use, useEffect, useRef } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { radius, space } from "@/theme/metrics";
 import { themedStyles } from "@/theme/themed";
@@ -38,13 +38,16 @@ export function FieldError({ message }: { message: string }): ReactNode {
   }, [message]);
 
   const shownErrors = use(ShownErrors);
-  function register(view: View): () => void {
+  const frame = useRef<View>(null);
+  useEffect(() => {
+    const view = frame.current;
+    if (!view) return;
     shownErrors?.add(view);
     return () => void shownErrors?.delete(view);
-  }
+  }, [shownErrors]);
 
   return (
-    <View ref={register} collapsable={false}>
+    <View ref={frame} collapsable={false}>
       <Text variant="caption" color="danger" role="alert">
         {message}
       </Text>
