@@ -13,15 +13,9 @@ export interface MemoryDriver extends SqlDriver {
 /** Real SQLite in memory, for Node. Like the phone's driver, it keeps its prepared statements. */
 export async function openMemoryDriver(bytes?: Uint8Array): Promise<MemoryDriver> {
   const { Database } = await initSqlJs();
-  let database = new Database(bytes);
+  let file = bytes;
+  let database = new Database(file);
   const prepared = new Map<string, Statement>();
-
-  // Exporting frees every statement, closes the connection and opens a new one.
-  function exportBytes(): Uint8Array {
-    prepared.clear();
-    return database.export();
-  }
-
   return {
     runScript: async (script) => void database.exec(script),
     async runQuery(source, values) {
@@ -36,13 +30,21 @@ export async function openMemoryDriver(bytes?: Uint8Array): Promise<MemoryDriver
         statement.reset();
       }
     },
-    close: async () => void exportBytes(),
-    exportBytes,
+    // sql.js deletes its file on closing.
+    close: async () => {},
+    exportBytes() {
+      // Exporting frees every statement.
+      prepared.clear();
+      return database.export();
+    },
     discard: () => database.close(),
     replaceBytes(others) {
+      const replaced = file ?? new Uint8Array();
       prepared.clear();
       database.close();
-      database = new Database(others);
+      file = others;
+      database = new Database(file);
+      return replaced;
     },
   };
 }
