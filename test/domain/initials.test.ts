@@ -3,7 +3,9 @@ import { initialsOf } from "@/domain/initials";
 test.each([
   ["Amara Ngozi Okafor", "AO"],
   ["émile", "É"],
-  ["Sam (work)", "SW"],
+  ["Sam (colleague)", "S"],
+  ["Robert (Bob) Lind", "RL"],
+  ["Robert (Bob) Lind (2)", "RL"],
   ["陈伟", "陈"],
 ])("the initials of %s are %s", (name, initials) => {
   expect(initialsOf(name)).toBe(initials);
