@@ -47,3 +47,18 @@ test("a 60-letter name leaves its Due badge clear of the score", async ({ page }
 
   expect(badge.x + badge.width).toBeLessThan(ring.x);
 });
+
+test("a refused Save brings a birthday's error into view", async ({ page }) => {
+  await button(page, "Add a person").click();
+  await field(page, "Name").fill("Noor");
+  await button(page, "Birthday: Not set").click();
+  await page.getByLabel("Pick Birthday").fill("2999-03-14");
+  const reason = page.getByText("A birthday can’t be in the future.");
+  await expect(reason).toBeAttached();
+  await button(page, "Choose a cover photo").scrollIntoViewIfNeeded();
+  await expect(reason).not.toBeInViewport();
+
+  await button(page, "Save").click();
+
+  await expect(reason).toBeInViewport({ ratio: 1 });
+});
