@@ -70,24 +70,23 @@ export function ListControls({ order, dueCount }: Props): ReactNode {
           />
         )}
       </Row>
-      {openMenu === "stage" && (
+      {openMenu !== null && (
         <Card>
-          <PillChoices
-            label="Stage"
-            options={optionsOf(stageFilterLabels)}
-            value={stage}
-            onChange={closingMenu(filterPeople)}
-          />
-        </Card>
-      )}
-      {openMenu === "order" && (
-        <Card>
-          <PillChoices
-            label="Sort by"
-            options={optionsOf(peopleOrderLabels)}
-            value={order}
-            onChange={closingMenu(saveOrder)}
-          />
+          {openMenu === "stage" ? (
+            <PillChoices
+              label="Stage"
+              options={optionsOf(stageFilterLabels)}
+              value={stage}
+              onChange={closingMenu(filterPeople)}
+            />
+          ) : (
+            <PillChoices
+              label="Sort by"
+              options={optionsOf(peopleOrderLabels)}
+              value={order}
+              onChange={closingMenu(saveOrder)}
+            />
+          )}
         </Card>
       )}
     </Column>
