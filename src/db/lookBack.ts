@@ -1,4 +1,4 @@
-import { eq, sql } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import type { Day } from "@/domain/days";
 import {
   type Company,
@@ -19,15 +19,13 @@ import {
   type Period,
   quartersOf,
 } from "@/domain/lookBack/periods";
-import type { Face } from "@/domain/reports/bond";
 import type { Moment } from "@/domain/reports/moments";
-import { withTellingNames } from "@/domain/reports/names";
 import { nearestWarmth } from "@/domain/reports/phrases";
 import type { Tx } from "./database";
 import { listPhotosDated } from "./datedPhotos";
+import { readFaces } from "./faces";
 import { isUnmentioned, listMoments } from "./moments";
 import { notAtRest } from "./rest";
-import { people, photos } from "./schema";
 
 /** A month or a year across everyone, in the same few statements however many they are. */
 export async function readLookBack(tx: Tx, period: Period, today: Day): Promise<LookBack> {
@@ -80,8 +78,8 @@ async function readTotals(tx: Tx, { first, last }: DayRange, today: Day): Promis
       where done_on between ${first} and ${last} and ${notAtRest}
     )
   `);
-  const [days = 0, reached = 0, said = 0, shared = 0] = row;
-  return { days, people: reached, said, shared };
+  const [days = 0, people = 0, said = 0, shared = 0] = row;
+  return { days, people, said, shared };
 }
 
 type MeetingRow = [
@@ -113,14 +111,4 @@ async function listCompany(
     const face = faces.get(personId);
     return face ? { contacts, meanWarmth, gapDays, day, ...face } : [];
   });
-}
-
-/** Everyone by id, with namesakes told apart. */
-async function readFaces(tx: Tx): Promise<Map<string, Face & { reminderDays: number }>> {
-  const { id, name, type, createdAt, reminderDays } = people;
-  const everyone = await tx
-    .select({ id, name, type, createdAt, reminderDays, coverPath: photos.fileUri })
-    .from(people)
-    .leftJoin(photos, eq(photos.id, people.coverPhotoId));
-  return new Map(withTellingNames(everyone).map((person) => [person.id, person]));
 }

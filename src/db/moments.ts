@@ -11,7 +11,7 @@ export const isUnmentioned = sql`(${atRest} or exists (
 ))`;
 
 /** For a select from `interactions as contact`: true unless such a person was there. */
-export const isQuotable = sql`not exists (
+const isQuotable = sql`not exists (
   select 1 from people where people.id = contact.person_id and ${isUnmentioned}
 ) and not exists (
   select 1 from interactions as company join people on people.id = company.person_id

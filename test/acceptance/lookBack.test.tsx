@@ -26,7 +26,7 @@ test("a day of an earlier month leads to its contact", async () => {
 
 test("a small month of the year opens that month", async () => {
   await tap("Year", "radio");
-  await tap("February, 1 day in touch: 1 cool");
+  await tap("February, 1 day in touch, cool");
 
   expect(screen.getByRole("heading", { name: "February 2027" })).toBeVisible();
 });

@@ -144,6 +144,16 @@ test("a day lists a gathering once", async () => {
   expect(await entriesOn(TODAY)).toMatchObject([{ names: ["Dad", "Mum"], note: "Dinner" }]);
 });
 
+test("a day tells namesakes apart", async () => {
+  for (const type of ["friend", "colleague"])
+    await givenPerson(services, { name: "Sam", type, contactsAgo: [0] });
+
+  expect(await entriesOn(TODAY)).toMatchObject([
+    { names: ["Sam (friend)"] },
+    { names: ["Sam (colleague)"] },
+  ]);
+});
+
 test("a day neither names nor quotes someone whose archive is covered", async () => {
   const personId = await givenPerson(services, { name: "Alex" });
   await logContact(services, personId, aContact({ note: "Alex shouted" }));

@@ -94,6 +94,7 @@ test("a snoozed friend past their interval is not said to be within it", () => {
 
 test.each([
   [null, []],
+  ["You were last in touch 30 days ago.", [{ ago: 30, kind: "other", warmth: 3 }]],
   ["You were last in touch yesterday, and it felt warm.", [1]],
   ["You were last in touch about 2 years ago, and the last two times felt warm.", [730, 740]],
   [

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { type Day, dayToText } from "@/domain/days";
 import { describeDays, type LookBack } from "@/domain/lookBack/lookBack";
 import { monthsOf, type Period, weeksOf } from "@/domain/lookBack/periods";
@@ -39,9 +39,11 @@ interface MonthProps extends Pick<LookBack, "dayWarmths"> {
 function SmallMonth({ month, dayWarmths, disabled }: MonthProps): ReactNode {
   const colors = useColors();
 
-  function colorOf(day: Day): string {
+  function markFor(day: Day): StyleProp<ViewStyle> {
     const warmth = dayWarmths[day];
-    return warmth ? colors[`warmth${warmth}`] : colors.well;
+    return warmth
+      ? { backgroundColor: colors[`warmth${warmth}`] }
+      : [styles.emptyDay, { backgroundColor: colors.line }];
   }
 
   return (
@@ -59,10 +61,7 @@ function SmallMonth({ month, dayWarmths, disabled }: MonthProps): ReactNode {
       {weeksOf(month).map((week, row) => (
         <View key={row} style={styles.week}>
           {week.map((day, column) => (
-            <View
-              key={column}
-              style={[styles.day, day !== null && { backgroundColor: colorOf(day) }]}
-            />
+            <View key={column} style={[styles.day, day !== null && markFor(day)]} />
           ))}
         </View>
       ))}
@@ -79,4 +78,6 @@ const styles = StyleSheet.create({
   month: { width: "25%", justifyContent: "flex-start", gap: 2, paddingHorizontal: space.small },
   week: { flexDirection: "row", gap: 2 },
   day: { flex: 1, aspectRatio: 1, borderRadius: 3 },
+  // Size tells it from a neutral day, whose colour is much the same.
+  emptyDay: { transform: [{ scale: 0.5 }] },
 });

@@ -1,9 +1,10 @@
-import { type ContactKind, type Warmth, warmthLabels, WARMTHS } from "../contacts";
+import { type ContactKind, type Warmth, WARMTHS } from "../contacts";
 import type { Day } from "../days";
 import type { Photo } from "../photos";
 import type { Face } from "../reports/bond";
 import type { Moment } from "../reports/moments";
 import { isLongGap } from "../reports/notes/backInTouch";
+import { warmthWord } from "../reports/phrases";
 import { compareNames } from "../text";
 import { counted } from "../wording";
 import type { DayRange, Period } from "./periods";
@@ -120,11 +121,13 @@ export function describeDays({ first, last }: DayRange, dayWarmths: DayWarmths):
   const warmths = Array.from(
     { length: last - first + 1 },
     (_, index) => dayWarmths[first + index],
-  ).filter(Boolean);
-  if (warmths.length === 0) return "no contact logged";
+  ).filter((warmth) => warmth !== undefined);
+  const [only, second] = warmths;
+  if (!only) return "no contact logged";
+  if (!second) return `1 day in touch, ${warmthWord(only)}`;
   const counts = WARMTHS.flatMap((warmth) => {
     const days = warmths.filter((one) => one === warmth).length;
-    return days === 0 ? [] : `${days} ${warmthLabels[warmth].toLowerCase()}`;
+    return days === 0 ? [] : `${days} ${warmthWord(warmth)}`;
   });
   return `${counted(warmths.length, "day")} in touch: ${counts.join(", ")}`;
 }

@@ -9,7 +9,7 @@ import {
 } from "../days";
 import { formatMonth, formatMonthYear, formatShortMonthDay } from "../wording";
 
-export type PeriodLength = "month" | "year";
+type PeriodLength = "month" | "year";
 
 /** Both days are included. */
 export interface DayRange {

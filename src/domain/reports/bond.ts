@@ -56,7 +56,7 @@ export function isSince(contact: DatedContact, { day, at }: Placed): boolean {
 }
 
 /** The days between two neighbouring days that have a contact. */
-export interface Gap {
+interface Gap {
   days: number;
   endedBy: DatedContact;
 }

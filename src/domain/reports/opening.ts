@@ -1,5 +1,6 @@
 import type { ContactLog } from "../contacts";
 import type { Day } from "../days";
+import { UNDESCRIBED_CONTACT } from "../lastInTouch";
 import { WARMTH_SAMPLE_SIZE } from "../score";
 import { capitalized } from "../wording";
 import { isStrained } from "./bond";
@@ -20,9 +21,15 @@ export function openingSentence(log: ContactLog, today: Day): string | null {
   const feeling = feelingClause(log, isStrained(log) ? WARMTH_SAMPLE_SIZE : LAST_FEW);
 
   if (!isStrained(log) && !isStrained(log, LAST_FEW))
-    return capitalized(`${pace}, and ${feeling}.`);
+    return capitalized(isUndescribed(log) ? `${pace}.` : `${pace}, and ${feeling}.`);
   if (log.contacts.length === 1) return capitalized(`${feeling} when ${pace}.`);
   return capitalized(`${feeling}, ${rhythm && !rhythm.hasEnded ? "though" : "and"} ${pace}.`);
+}
+
+/** "Last in touch" and Catch up log a neutral contact without asking how it felt. */
+function isUndescribed({ contacts }: ContactLog): boolean {
+  const { kind, warmth } = UNDESCRIBED_CONTACT;
+  return contacts.slice(0, LAST_FEW).every((one) => one.kind === kind && one.warmth === warmth);
 }
 
 function paceClause(rhythm: Rhythm | null, silence: number, today: Day): string {
