@@ -5,7 +5,7 @@ import { undoDeleteItem } from "@/actions/trackers/undoDeleteItem";
 import { findItem, listOpenItemsFor } from "@/db/trackerItems";
 import { findTracker } from "@/db/trackers";
 import { listComingUp, listNextTimeItems } from "@/db/waitingItems";
-import { dayOf } from "@/domain/days";
+import { type Day, dayOf } from "@/domain/days";
 import type {
   ComingItem,
   Tracker,
@@ -14,7 +14,7 @@ import type {
   WaitingItem,
 } from "@/domain/trackers";
 import { showToast } from "@/state/toast";
-import { trackerKey } from "./trackers";
+import { ANY_TRACKER_KEY, trackerKey } from "./trackers";
 import { useAction } from "./useAction";
 import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
 
@@ -52,6 +52,20 @@ export function useDropItem(tracker: TrackerWithItems): (from: number, to: numbe
     queryClient.setQueriesData({ queryKey: trackerKey(tracker.id) }, { ...tracker, items });
     void move(dropped.id, to);
   };
+}
+
+/** Shows a tick or untick on its tracker's page at once. The read that follows the save corrects it. */
+export function useShowTick(itemId: string): (doneOn: Day | null) => void {
+  const queryClient = useQueryClient();
+  return (doneOn) =>
+    queryClient.setQueriesData<TrackerWithItems | null>(
+      { queryKey: ANY_TRACKER_KEY, type: "active" },
+      (tracker) =>
+        tracker && {
+          ...tracker,
+          items: tracker.items.map((item) => (item.id === itemId ? { ...item, doneOn } : item)),
+        },
+    );
 }
 
 /** Deletes at once, and offers Undo. Returns whether it was deleted. */

@@ -9,7 +9,8 @@ import type { Tracker, TrackerCount, TrackerKind, TrackerWithItems } from "@/dom
 import { type JournalPages, useJournalPages } from "./useJournalPages";
 import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
 
-export const trackerKey = (id: string): string[] => ["tracker", id];
+export const ANY_TRACKER_KEY = ["tracker"];
+export const trackerKey = (id: string): string[] => [...ANY_TRACKER_KEY, id];
 
 export function useTrackerCounts(): JournalQuery<{ counts: TrackerCount[]; hasAny: boolean }> {
   return useJournalQuery(["tracker-counts"], async (tx) => {

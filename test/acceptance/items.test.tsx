@@ -20,6 +20,22 @@ describe("an item", () => {
     expect(services.device.lightHaptic).toHaveBeenCalledTimes(1);
   });
 
+  test("shows its tick before a slow disk has saved it", async () => {
+    services.db.write = () => new Promise(() => {});
+
+    await tick("Two");
+
+    expect(screen.getByRole("checkbox", { name: "Two" })).toBeChecked();
+  });
+
+  test("loses a tick that could not be saved", async () => {
+    fillDisk(services);
+
+    await tick("Two");
+
+    expect(screen.getByRole("checkbox", { name: "Two" })).not.toBeChecked();
+  });
+
   test("can be reworded", async () => {
     await tap("Two");
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { choose, openApp, settle, tap, type, wait } from "../support/app";
 import { givenPerson } from "../support/builders";
 import { createTestServices, fillDisk } from "../support/services";
@@ -112,6 +113,15 @@ describe("adding items", () => {
 
     expect(itemNames()).toEqual(["Thanks"]);
     expect(screen.getByLabelText("New item")).toHaveDisplayValue("");
+  });
+
+  test("the starters make room for an added item while the keyboard is up", async () => {
+    const keyboardUp = jest.replaceProperty(useKeyboardState(), "isVisible", true);
+
+    await addItem("Thanks");
+
+    keyboardUp.restore();
+    expect(screen.queryByText("Need a start?")).toBeNull();
   });
 
   test("pasted lines become one item each", async () => {

@@ -61,7 +61,7 @@ function ItemForm({ item, tracker }: { item: TrackerItem; tracker: Tracker }): R
       trailing={<TrackerButton trackerId={tracker.id} />}
     >
       <ScrollBody footer={<Button label="Save" onPress={save} />}>
-        <FormText control={form.control} name="text" label="Item" multiline />
+        <FormText control={form.control} name="text" label="Item" wraps />
         <StandingButtons item={item} kind={tracker.kind} />
         <StandingFields
           control={form.control}

@@ -2,6 +2,8 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import type { TrackerKind } from "@/domain/trackers";
 import { useItemStanding } from "@/hooks/itemStanding";
+import { useShowTick } from "@/hooks/trackerItems";
+import { useToday } from "@/state/now";
 import { Checkbox } from "@/ui/Checkbox";
 
 interface Props {
@@ -14,6 +16,8 @@ interface Props {
 
 /** The box that ticks an item. Its words are a control of their own. */
 export function ItemTick({ item: { id, text }, kind, isTicked, onTick }: Props): ReactNode {
+  const today = useToday();
+  const showTick = useShowTick(id);
   const { tick, reopen } = useItemStanding(id, kind, onTick);
   const addOutcome = {
     label: "Add how it went",
@@ -21,6 +25,7 @@ export function ItemTick({ item: { id, text }, kind, isTicked, onTick }: Props):
   };
 
   async function change(checked: boolean): Promise<void> {
+    showTick(checked ? today : null);
     onTick?.(checked);
     if (!(await (checked ? tick(addOutcome) : reopen()))) onTick?.(!checked);
   }

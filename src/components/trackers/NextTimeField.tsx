@@ -34,13 +34,16 @@ export function NextTimeField({ value, error, onChange }: Props): ReactNode {
   return (
     <Field label={LABEL} error={error}>
       <Column gap="small">
-        <Row gap="none" style={[field.box, Boolean(error) && field.faulty, styles.box]}>
-          <Column gap="tiny" grow>
+        <Row gap="none" wrap style={[field.box, Boolean(error) && field.faulty, styles.box]}>
+          <Column gap="tiny" style={styles.words}>
             <TextBox
               label={LABEL}
               placeholder="How the trip went"
               value={value.text}
               onChangeText={(text) => onChange({ ...value, text })}
+              multiline
+              submitBehavior="blurAndSubmit"
+              enterKeyHint="done"
               style={styles.input}
             />
           </Column>
@@ -48,6 +51,7 @@ export function NextTimeField({ value, error, onChange }: Props): ReactNode {
             aria-label={day ? `When to ask: ${day}` : "Add a day"}
             aria-expanded={showsDays}
             onPress={toggleDays}
+            style={styles.day}
           >
             <DayChip label={day ?? "Add a day"} />
           </Touchable>
@@ -66,6 +70,8 @@ export function NextTimeField({ value, error, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  box: { paddingVertical: 0, paddingHorizontal: 0, paddingEnd: space.gap },
+  box: { paddingVertical: 0, paddingHorizontal: 0 },
+  words: { flexGrow: 1, flexBasis: 190 },
+  day: { marginHorizontal: space.gap },
   input: { borderWidth: 0, backgroundColor: "transparent" },
 });

@@ -20,7 +20,7 @@ export function PersonTrackers({ personId }: { personId: string }): ReactNode {
       <Loaded query={useTrackers(personId)}>
         {(trackers) =>
           trackers.length === 0 ? (
-            <Text variant="caption">Keep a list of what you still want to say or do together.</Text>
+            <Text variant="caption">Keep a list of what you still want to say or do.</Text>
           ) : (
             <Cards personId={personId} trackers={trackers} />
           )

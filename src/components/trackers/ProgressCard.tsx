@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import { dotted } from "@/domain/itemWording";
 import { doneLabels, type Tracker } from "@/domain/trackers";
 import { formatNumber, formatShortDate } from "@/domain/wording";
@@ -35,11 +36,11 @@ export function ProgressCard({ tracker }: { tracker: Tracker }): ReactNode {
   );
   return (
     <Card>
-      <Row>
+      <Row wrap>
         <Text variant="figure">
           {done}/{total}
         </Text>
-        <Column gap="none" grow>
+        <Column gap="none" style={styles.words}>
           <Text variant="link" color="secondary">
             {status === "complete" ? "Complete" : `${doneLabels[kind]} so far`}
           </Text>
@@ -50,3 +51,7 @@ export function ProgressCard({ tracker }: { tracker: Tracker }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  words: { flexGrow: 1, flexBasis: 130 },
+});

@@ -53,6 +53,7 @@ function DoneFields({ control, item, tracker, startsAtOutcome }: Props): ReactNo
         name="outcome"
         label="How it went"
         placeholder="A line to remember it by"
+        wraps
         autoFocus={startsAtOutcome}
       />
     </>
@@ -67,6 +68,7 @@ function LetGoFields({ control, item }: Props): ReactNode {
       name="letGoReason"
       label="Why you let it go"
       placeholder="Only if you want to say"
+      wraps
       hint={letGoLabel(item.letGoOn ?? today, today)}
     />
   );

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { type ReactNode, useRef, useState } from "react";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { itemStarters, type TrackerWithItems } from "@/domain/trackers";
 import { PillButton, TextButton } from "@/ui/Button";
 import { Row } from "@/ui/Layout";
@@ -11,10 +12,12 @@ import { ItemList } from "./ItemList";
 export function TrackerBoard({ tracker }: { tracker: TrackerWithItems }): ReactNode {
   const composer = useRef<Composer>(null);
   const [addedId, setAddedId] = useState<string>();
+  // Above the keyboard there is room for the item that was just added, or for the starters.
+  const isAdding = useKeyboardState((keyboard) => keyboard.isVisible) && addedId !== undefined;
   return (
     <>
       <ItemList tracker={tracker} addedId={addedId}>
-        {!tracker.isAtRest && (
+        {!tracker.isAtRest && !isAdding && (
           <Section title="Need a start?">
             <Row gap="small" wrap>
               {itemStarters[tracker.kind].map((starter) => (

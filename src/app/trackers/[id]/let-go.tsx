@@ -57,6 +57,7 @@ function LetGoForm({ id, title, done, total }: Tracker): ReactNode {
           name="letGoReason"
           label="A line on why"
           placeholder="Only if you want to say"
+          wraps
         />
       </ScrollBody>
     </Page>
