@@ -14,7 +14,7 @@ import {
 const NO_CONTACT = "No contact yet";
 
 /** "24 days ago", or null for someone with no contact. */
-export function sinceLastContact(lastContactDay: Day | null, today: Day): string | null {
+function sinceLastContact(lastContactDay: Day | null, today: Day): string | null {
   const days = lastContactDay === null ? null : daysSince(lastContactDay, today);
   return days === null ? null : daysAgo(days);
 }
