@@ -31,7 +31,7 @@ function timeFormat(hourCycle: "h12" | "h23"): Intl.DateTimeFormat {
 const twelveHourFormat = timeFormat("h12");
 const twentyFourHourFormat = timeFormat("h23");
 
-export function formatTimeOfDay(time: TimeOfDay, uses24Hours = false): string {
+export function formatTimeOfDay(time: TimeOfDay, uses24Hours: boolean): string {
   const format = uses24Hours ? twentyFourHourFormat : twelveHourFormat;
   return format.format(Date.UTC(2000, 0, 1, 0, minutesIntoDay(time)));
 }

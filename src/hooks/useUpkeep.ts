@@ -1,5 +1,6 @@
 import { min } from "date-fns/min";
 import { useCallback, useEffect, useState } from "react";
+import { scrubDatabase } from "@/actions/commit";
 import { refreshScores } from "@/actions/scores/refreshScores";
 import { type Arrival, tidyUp } from "@/actions/tidyUp";
 import { findNextDueTime } from "@/db/reminders";
@@ -8,7 +9,7 @@ import { GENERAL_FAILURES, isStorageFull, Refusal } from "@/domain/failures";
 import type { Services } from "@/services/services";
 import { useServices } from "@/state/ServicesProvider";
 import { useAction } from "./useAction";
-import { useOnReturn } from "./useAppStateWatch";
+import { useOnLeave, useOnReturn } from "./useAppStateWatch";
 import { useJournalQuery } from "./useJournalQuery";
 
 /**
@@ -16,7 +17,8 @@ import { useJournalQuery } from "./useJournalQuery";
  * when a reminder falls due. Returns false until the first time, while scores may be stale.
  */
 export function useUpkeep(): boolean {
-  const { clock } = useServices();
+  const services = useServices();
+  const { clock } = services;
   const refresh = useAction(refreshUnasked);
   const tidy = useAction(tidyUp);
   const nextDueTime = useJournalQuery(["next-due-time"], findNextDueTime).data?.getTime();
@@ -35,6 +37,8 @@ export function useUpkeep(): boolean {
 
   useEffect(() => catchUp("launch"), [catchUp]);
   useOnReturn(() => catchUp("return"));
+  // An edit can leave a stray copy of the old text. Rewriting the file is too slow to follow each.
+  useOnLeave(() => void scrubDatabase(services));
 
   useEffect(() => {
     if (!caughtUpAt) return;

@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { chooseCover } from "@/actions/photos/chooseCover";
-import { openApp, settle, tap } from "../support/app";
+import { moveAppTo, openApp, settle, tap } from "../support/app";
 import { givenPerson } from "../support/builders";
 import { exportCopy } from "../support/journal";
 import { givenPhotos } from "../support/photos";
@@ -37,6 +37,17 @@ test("a full phone still opens the journal for reading", async () => {
   await openApp(services);
 
   expect(screen.getByText("Maya")).toBeVisible();
+});
+
+test("the database is rewritten on leaving the app, and not before", async () => {
+  const vacuum = jest.spyOn(services.db, "vacuum");
+  await openApp(services);
+  await moveAppTo("inactive");
+  expect(vacuum).not.toHaveBeenCalled();
+
+  await moveAppTo("background");
+
+  expect(vacuum).toHaveBeenCalledTimes(1);
 });
 
 test("a link that leads nowhere says so", async () => {
