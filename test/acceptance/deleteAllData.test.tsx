@@ -51,6 +51,7 @@ test("no old row is drawn while People is read again", async () => {
 
 describe("while it works", () => {
   beforeEach(async () => {
+    jest.clearAllMocks();
     services.db.vacuum = never;
     await deleteEverything();
   });

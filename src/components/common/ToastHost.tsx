@@ -59,18 +59,22 @@ export function ToastHost({ isCovered }: { isCovered: boolean }): ReactNode {
         <Text
           role="alert"
           color="onAction"
-          style={[styles.message, offers.length > 1 && styles.ownLine]}
+          style={[styles.message, offers.length < 2 && styles.wrapsBesideOffer]}
         >
           {message}
         </Text>
-        {offers.map((offer) => (
-          <TextButton
-            key={offer.label}
-            label={offer.label}
-            color="onAction"
-            onPress={() => accept(offer)}
-          />
-        ))}
+        {offers.length > 0 && (
+          <Row gap="none" wrap style={styles.offers}>
+            {offers.map((offer) => (
+              <TextButton
+                key={offer.label}
+                label={offer.label}
+                color="onAction"
+                onPress={() => accept(offer)}
+              />
+            ))}
+          </Row>
+        )}
       </Row>
     </KeyboardStickyView>
   );
@@ -89,6 +93,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.action,
     boxShadow: `0 6px 18px ${colors.shadow}`,
   },
-  message: { flexGrow: 1, flexBasis: 140, paddingVertical: space.gap },
-  ownLine: { flexBasis: "100%", paddingBottom: 0 },
+  message: { flexGrow: 1, maxWidth: "100%", paddingVertical: space.gap },
+  wrapsBesideOffer: { flexBasis: 140 },
+  offers: { maxWidth: "100%", justifyContent: "flex-end", columnGap: space.card },
 }));
