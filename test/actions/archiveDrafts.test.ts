@@ -3,7 +3,6 @@ import { addMoment } from "@/actions/archives/archiveMoments";
 import { changeKeyDates } from "@/actions/archives/changeKeyDates";
 import { closeWriter } from "@/actions/archives/closeWriter";
 import { coverArchive } from "@/actions/archives/coverArchive";
-import { finishArchive } from "@/actions/archives/finishArchive";
 import { saveArchiveWords } from "@/actions/archives/saveArchiveWords";
 import { startArchive } from "@/actions/archives/startArchive";
 import { commit } from "@/actions/commit";

@@ -5,21 +5,21 @@ import {
   editMoment,
   removeMoment,
 } from "@/actions/archives/archiveMoments";
-import { closeItem } from "@/actions/archives/closeItem";
-import { coverArchive } from "@/actions/archives/coverArchive";
-import { leaveOutPhoto } from "@/actions/archives/leaveOutPhoto";
-import { deletePerson } from "@/actions/people/deletePerson";
 import {
   addArchiveNote,
   deleteArchiveNote,
   editArchiveNote,
 } from "@/actions/archives/archiveNotes";
 import { changeKeyDates } from "@/actions/archives/changeKeyDates";
+import { closeItem } from "@/actions/archives/closeItem";
+import { coverArchive } from "@/actions/archives/coverArchive";
 import { deleteArchive } from "@/actions/archives/deleteArchive";
 import { finishArchive } from "@/actions/archives/finishArchive";
 import { includePhotos } from "@/actions/archives/includePhotos";
+import { leaveOutPhoto } from "@/actions/archives/leaveOutPhoto";
 import { saveArchiveWords } from "@/actions/archives/saveArchiveWords";
 import { startArchive } from "@/actions/archives/startArchive";
+import { deletePerson } from "@/actions/people/deletePerson";
 import { givenDraft, givenNote, momentsOf, someWords } from "../archives";
 import { givenPerson } from "../builders";
 import { givenPhotos } from "../photos";
