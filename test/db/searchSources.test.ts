@@ -87,7 +87,7 @@ describe("an archive whose person has been deleted", () => {
     ["tomas", "archives", "archive"],
     ["garden", "archives", "archive"],
     ["dear", "archives", "archive"],
-    ["bike", "archiveMoments", "archive"],
+    ["bike", "archiveMoments", "moment"],
     ["dreamt", "archiveNotes", "note"],
     ["married", "keyDates", "archive"],
     ["thanks", "snapshots", "archive"],
@@ -104,8 +104,9 @@ describe("an archive whose person has been deleted", () => {
     await changeKeyDates(services, archive, { add: { label: "Married", date: "1978" } });
     const photo = await givenCaption(archive, "archive", "The headstone");
     const [[note]] = await select(services, "select id from archive_notes");
+    const [[moment]] = await select(services, "select id from archive_moments where date = '1994'");
     await deletePerson(services, the.tomas);
-    the = { archive, photo, note };
+    the = { archive, photo, note, moment };
   });
 
   test.each(WORDS)("has “%s” in %s, which opens the %s", async (typed, source, place) => {

@@ -59,10 +59,11 @@ function placeOf(source: SourceName, { placeId, isDraft }: Hit): Href {
     case "photos":
     case "archivePhotos":
       return `/photos/${placeId}`;
+    case "archiveMoments":
+      return `/moments/${placeId}`;
     case "archiveNotes":
       return `/notes/${placeId}`;
     case "archives":
-    case "archiveMoments":
     case "keyDates":
     case "snapshots":
       return isDraft ? `/archives/${placeId}/write` : `/archives/${placeId}`;

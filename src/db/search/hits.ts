@@ -17,12 +17,12 @@ export async function readHits(
   matches: Matches,
   labels: Map<string, string>,
 ): Promise<Hit[]> {
-  const { from, text, placeId, personId, personIds, holder, kind, day, isInArchive } = source;
+  const { from, text, personId, personIds, holder, kind, day, isInArchive } = source;
   const rows = await tx
     .select({
       key: sql<number>`entry.rowid`,
       text: sql<string>`coalesce(${text}, '')`,
-      placeId: sql<string>`${placeId}`,
+      placeId: sql<string>`entry.id`,
       personIds: sql<string>`${personIds ?? sql`json_array(${personId})`}`,
       keptName: sql<string | null>`${isInArchive ? sql`archives.person_name` : null}`,
       isDraft: sql`${isInArchive ? sql`archives.finished_at is null` : 0}`.mapWith(Boolean),

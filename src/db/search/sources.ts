@@ -8,7 +8,6 @@ export interface Source {
   where?: SQL;
   text: SQL;
   personId: SQL;
-  placeId: SQL;
   /** The key of the entry that is shown in place of this one, where that can be another. */
   shownKey?: SQL;
   /** A JSON list of everyone whom it is about, where that can be more than one person. */
@@ -31,7 +30,6 @@ function inArchive(table: SQL, archiveId: SQL, text: SQL): Source {
     where: sql`not archives.is_covered and (archives.is_begun or archives.finished_at is not null)`,
     text,
     personId: sql`archives.person_id`,
-    placeId: sql`archives.id`,
     holder: sql`archives.title`,
     isInArchive: true,
   };
@@ -49,7 +47,6 @@ export const SOURCES: Record<SourceName, Source> = {
     from: sql`people as entry`,
     text: joined(sql`entry.notes, entry.phone`),
     personId: sql`entry.id`,
-    placeId: sql`entry.id`,
   },
   contacts: {
     from: sql`interactions as entry`,
@@ -61,7 +58,6 @@ export const SOURCES: Record<SourceName, Source> = {
       select json_group_array(person_id) from interactions
       where sequence = entry.sequence or gathering_id = entry.gathering_id
     )`,
-    placeId: sql`entry.id`,
     kind: sql`entry.kind`,
     day: sql`entry.day`,
   },
@@ -69,13 +65,11 @@ export const SOURCES: Record<SourceName, Source> = {
     from: sql`trackers as entry`,
     text: sql`entry.title`,
     personId: sql`entry.person_id`,
-    placeId: sql`entry.id`,
   },
   items: {
     from: sql`tracker_items as entry join trackers on trackers.id = entry.tracker_id`,
     text: joined(sql`entry.text, entry.private_note, entry.outcome, entry.let_go_reason`),
     personId: sql`trackers.person_id`,
-    placeId: sql`entry.id`,
     holder: sql`trackers.title`,
   },
   photos: {
@@ -83,7 +77,6 @@ export const SOURCES: Record<SourceName, Source> = {
     where: sql`entry.owner_type = 'person'`,
     text: sql`entry.caption`,
     personId: sql`entry.person_id`,
-    placeId: sql`entry.id`,
   },
   archives: ofArchive(
     joined(sql`
@@ -92,10 +85,7 @@ export const SOURCES: Record<SourceName, Source> = {
     `),
   ),
   archiveMoments: inArchive(sql`archive_moments`, sql`entry.archive_id`, sql`entry.text`),
-  archiveNotes: {
-    ...inArchive(sql`archive_notes`, sql`entry.archive_id`, sql`entry.text`),
-    placeId: sql`entry.id`,
-  },
+  archiveNotes: inArchive(sql`archive_notes`, sql`entry.archive_id`, sql`entry.text`),
   keyDates: ofArchive(
     sql`(select group_concat(value ->> 'label', ${FIELD_END}) from json_each(entry.key_dates))`,
   ),
@@ -103,8 +93,5 @@ export const SOURCES: Record<SourceName, Source> = {
     select group_concat(atom, ${FIELD_END}) from json_tree(entry.tracker_snapshot)
     where key in ('title', 'text', 'privateNote', 'outcome', 'why') and atom <> ''
   )`),
-  archivePhotos: {
-    ...inArchive(sql`photos`, sql`entry.archive_id`, sql`entry.caption`),
-    placeId: sql`entry.id`,
-  },
+  archivePhotos: inArchive(sql`photos`, sql`entry.archive_id`, sql`entry.caption`),
 };
