@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { deleteAllData } from "@/actions/settings/deleteAllData";
 import { filterPeople } from "@/state/peopleView";
 import { openApp, settle, tap, type } from "../support/app";
+import { givenArchive } from "../support/archives";
 import { givenPerson } from "../support/builders";
 import { backUp, exportCopy, PASSPHRASE } from "../support/journal";
 import { givenPhotos } from "../support/photos";
@@ -203,6 +204,12 @@ describe("restoring", () => {
 
     expect(screen.getByRole("button", { name: /^Maya,/ })).toBeVisible();
   });
+});
+
+test("an archive that has just been finished offers a backup", async () => {
+  await openApp(services, { url: `/archives/${await givenArchive(services)}` });
+
+  expect(screen.getByText(/new or lost phone/)).toBeVisible();
 });
 
 describe("the card on People", () => {

@@ -1,6 +1,9 @@
 import { execFileSync } from "node:child_process";
 import { readFileSync } from "node:fs";
 import { deleteAllData } from "@/actions/settings/deleteAllData";
+import { readRecords } from "@/db/records";
+import { readJournalFile } from "@/domain/backup/journalFile";
+import { createNodeServices } from "../../dev/standIns/nodeServices";
 import { dumpSettled, edited } from "../support/backups";
 import {
   checkFolder,
@@ -36,6 +39,15 @@ test("a file of version 1 restores whole", async () => {
   expect(JSON.parse(savedText())).toMatchObject(records);
 });
 
+test("the first release's backup gets the same defaults as its database", async () => {
+  const stored = (name) => readFileSync(`test/fixtures/release-1/${name}`);
+  const upgraded = await createNodeServices("2027-01-08T12:00", stored("journal.db"));
+
+  const backup = await readJournalFile(stored("backup/journal.json"));
+
+  expect(backup).toMatchObject(await upgraded.db.read(readRecords));
+});
+
 test.each([
   ["a byte-order mark", (text) => `\uFEFF${text}`],
   ["Windows line ends", (text) => text.replaceAll("\n", "\r\n")],
@@ -57,6 +69,12 @@ test.each([
   ["cut short", (text) => text.slice(0, 900), "journal.json is cut short"],
   ["another app's", () => `{"entries": []}`, "not a Stillnear backup"],
   ["dated in words", edited((journal) => (journal.savedAt = "yesterday")), "its “savedAt” entry"],
+  ["numbered in text", edited((journal) => (journal.version = "2")), "its “version” entry"],
+  [
+    "wrong in one setting",
+    edited(({ settings }) => (settings.slideSeconds = null)),
+    "its “slideSeconds” entry",
+  ],
   ["newer", edited((journal) => (journal.version = 3)), "saved by a newer Stillnear"],
   [
     "without a list",

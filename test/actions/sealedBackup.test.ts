@@ -198,7 +198,7 @@ describe("tampering", () => {
   });
 
   test.each([
-    [{ scrypt: { N: 1000, r: 8, p: 1 } }, "its “scrypt” entry"],
+    [{ scrypt: { N: 1000, r: 8, p: 1 } }, "its “N” entry"],
     [{ salt: "not hex" }, "its “salt” entry"],
     [{ check: "" }, "its “check” entry"],
     [{ version: 3 }, "saved by a newer Stillnear"],

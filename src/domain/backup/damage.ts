@@ -22,11 +22,11 @@ export function undamaged<Part>(
   throw new DamagedBackup(describeFault([...place, ...(result.error.issues[0]?.path ?? [])]));
 }
 
-function describeFault([list, index, field]: PropertyKey[]): string {
-  if (typeof index !== "number") return `its “${String(list)}” entry is missing or wrong`;
+function describeFault([list, key, field]: PropertyKey[]): string {
+  if (typeof key !== "number") return `its “${String(key ?? list)}” entry is missing or wrong`;
   if (field === "fileUri")
-    return `the path of photo ${index + 1} does not lead to a file in its photos folder`;
-  const record = `record ${index + 1} of “${String(list)}”`;
+    return `the path of photo ${key + 1} does not lead to a file in its photos folder`;
+  const record = `record ${key + 1} of “${String(list)}”`;
   return field === undefined
     ? `${record} is not valid`
     : `${record} has a missing or wrong “${String(field)}”`;

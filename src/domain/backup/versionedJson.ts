@@ -1,23 +1,24 @@
 import { z } from "zod";
 import { type Bytes, fromUtf8 } from "../bytes";
 import { Refusal } from "../failures";
-import { DamagedBackup } from "./damage";
+import { DamagedBackup, undamaged } from "./damage";
 import { BACKUP_VERSION } from "./format";
 
-const headerSchema = z.looseObject({ format: z.string(), version: z.int().min(1) });
+const versionedSchema = z.looseObject({ version: z.int().min(1) });
 
 /** Reads a JSON file of a backup, or refuses one of another format or a later version. */
 export function readVersionedJson(
   name: string,
   format: string,
   bytes: Bytes,
-): z.output<typeof headerSchema> {
-  const { data } = headerSchema.safeParse(parseJson(name, bytes));
-  if (data?.format !== format)
+): z.output<typeof versionedSchema> {
+  const json = parseJson(name, bytes);
+  if (!z.object({ format: z.literal(format) }).safeParse(json).success)
     throw new Refusal(`That folder’s ${name} is not a Stillnear backup.`);
-  if (data.version > BACKUP_VERSION)
+  const file = undamaged(versionedSchema, json);
+  if (file.version > BACKUP_VERSION)
     throw new Refusal("That backup was saved by a newer Stillnear. Update the app to restore it.");
-  return data;
+  return file;
 }
 
 function parseJson(name: string, bytes: Bytes): unknown {
