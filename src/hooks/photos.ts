@@ -36,12 +36,8 @@ export function useAlbum(ownerId: string): JournalQuery<{ photos: Photo[]; canPl
   const store = useServices().photos;
   return useJournalQuery(["album", ownerId], async (tx) => {
     const photos = await listPhotos(tx, ownerId);
-    return { photos, canPlay: photos.some(({ fileUri }) => store.exists(fileUri)) };
+    return { photos, canPlay: photos.some(({ fileUri }) => store.sizeOf(fileUri) > 0) };
   });
-}
-
-export function useCanPlay(ownerId: string): boolean {
-  return useAlbum(ownerId).data?.canPlay ?? false;
 }
 
 /** Moves a photo in `usePhotos` at once. If saving fails, the next read takes the move back. */
@@ -64,7 +60,7 @@ export function useMovePhoto(archiveId: string): (from: number, to: number) => v
 export function useSlides(ownerId: string): JournalQuery<{ photos: Photo[]; seconds: number }> {
   const store = useServices().photos;
   return useJournalQuery(["slides", ownerId], async (tx) => ({
-    photos: (await listPhotos(tx, ownerId)).filter(({ fileUri }) => store.exists(fileUri)),
+    photos: (await listPhotos(tx, ownerId)).filter(({ fileUri }) => store.sizeOf(fileUri) > 0),
     seconds: (await readSettings(tx)).slideSeconds,
   }));
 }

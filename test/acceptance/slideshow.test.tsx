@@ -95,6 +95,15 @@ describe("the slideshow", () => {
     expect(screen.getByText("1 of 2")).toBeVisible();
   });
 
+  test("skips a file that is empty", async () => {
+    const [first] = await givenPhotos(services, maya, 3);
+    await services.photos.write(`photos/${first}.jpg`, new Uint8Array());
+
+    await play();
+
+    expect(screen.getByText("1 of 2")).toBeVisible();
+  });
+
   test("holds three photos of twelve", async () => {
     await givenPhotos(services, maya, 12);
 
