@@ -8,15 +8,13 @@ import { tickItem } from "@/actions/trackers/tickItem";
 import { undoDeleteItem } from "@/actions/trackers/undoDeleteItem";
 import { aContact, ago, givenPerson, TODAY } from "../support/builders";
 import { countRows, createTestServices, fillDisk, select } from "../support/services";
-import { givenTracker, itemOf, trackerOf } from "../support/trackers";
+import { givenThanksAndSorry, itemOf, trackerOf } from "../support/trackers";
 
 let services, maya, tracker, thanks, sorry;
 beforeEach(async () => {
   services = await createTestServices();
   maya = await givenPerson(services);
-  const given = await givenTracker(services, { personId: maya, items: ["Thanks", "Sorry"] });
-  tracker = given.id;
-  [thanks, sorry] = given.itemIds;
+  ({ tracker, thanks, sorry } = await givenThanksAndSorry(services, maya));
 });
 
 describe("an item ticked in a contact 8 days ago", () => {

@@ -11,13 +11,14 @@ import { finishPrivateNote, savePrivateNote } from "@/actions/trackers/privateNo
 import { tickItem } from "@/actions/trackers/tickItem";
 import { completionMessage } from "@/domain/trackers";
 import { givenArchive } from "../support/archives";
-import { aContact, ago, givenPerson, TODAY } from "../support/builders";
+import { aContact, givenPerson, TODAY } from "../support/builders";
 import { backUp, restore } from "../support/journal";
 import { countStatements, createTestServices, select } from "../support/services";
 import {
   givenItem,
   givenLetGoTracker,
   givenQuestion,
+  givenThanksAndSorry,
   givenTracker,
   itemOf,
   trackerOf,
@@ -27,9 +28,7 @@ let services, maya, tracker, thanks, sorry;
 beforeEach(async () => {
   services = await createTestServices();
   maya = await givenPerson(services);
-  const given = await givenTracker(services, { personId: maya, items: ["Thanks", "Sorry"] });
-  tracker = given.id;
-  [thanks, sorry] = given.itemIds;
+  ({ tracker, thanks, sorry } = await givenThanksAndSorry(services, maya));
 });
 
 describe("ticking", () => {

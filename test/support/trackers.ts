@@ -20,6 +20,11 @@ export async function givenTracker(services, { items = [], ...details } = {}) {
   return { id, itemIds };
 }
 
+export async function givenThanksAndSorry(services, personId) {
+  const { id, itemIds } = await givenTracker(services, { personId, items: ["Thanks", "Sorry"] });
+  return { tracker: id, thanks: itemIds[0], sorry: itemIds[1] };
+}
+
 export const numberedItems = (length) => Array.from({ length }, (_, index) => `Item ${index}`);
 
 export const trackerOf = (services, id) => services.db.read((tx) => findTrackerWithItems(tx, id));

@@ -1,10 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
-import { dotted, plannedLabel } from "@/domain/itemWording";
-import type { WaitingItem } from "@/domain/trackers";
 import { useNextTimeItems } from "@/hooks/trackerItems";
 import { useLingering } from "@/hooks/useLingering";
-import { useToday } from "@/state/now";
 import { themedStyles } from "@/theme/themed";
 import { MoreItems } from "./MoreItems";
 import { WaitingRow } from "./WaitingRow";
@@ -14,18 +11,15 @@ const SHOWN_AT_FIRST = 4;
 /** What to bring up with someone, as rows for a card. Each has a hairline above it. */
 export function NextTimeItems({ personId }: { personId: string }): ReactNode {
   const styles = useStyles();
-  const today = useToday();
   const [limit, setLimit] = useState(SHOWN_AT_FIRST);
   const { shown, hold } = useLingering(useNextTimeItems(personId).data ?? []);
   if (shown.length === 0) return null;
 
-  const captionOf = ({ trackerTitle, plannedOn }: WaitingItem): string =>
-    dotted(trackerTitle, plannedOn !== null && plannedLabel(plannedOn, today));
   return (
     <View>
       {shown.slice(0, limit).map(({ row, isTicked }) => (
         <View key={row.id} style={styles.divided}>
-          <WaitingRow item={row} caption={captionOf(row)} isTicked={isTicked} onTick={hold} />
+          <WaitingRow item={row} isTicked={isTicked} onTick={hold} />
         </View>
       ))}
       {shown.length > limit && (

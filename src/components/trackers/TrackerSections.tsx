@@ -1,5 +1,4 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import { dotted, plannedLabel } from "@/domain/itemWording";
 import type {
   Tracker,
   TrackerCount,
@@ -8,7 +7,6 @@ import type {
   WaitingItem,
 } from "@/domain/trackers";
 import { useLingering } from "@/hooks/useLingering";
-import { useToday } from "@/state/now";
 import { type ListSection, SectionedList } from "@/ui/SectionedList";
 import { RestFold } from "../common/RestFold";
 import { TrackerCard } from "./TrackerCard";
@@ -26,7 +24,6 @@ interface Props {
 }
 
 export function TrackerSections({ kind, comingUp, trackers, counts, ...list }: Props): ReactNode {
-  const today = useToday();
   const items = useLingering(comingUp);
   const cards = useLingering(trackers);
   const [showsAtRest, setShowsAtRest] = useState(false);
@@ -36,16 +33,7 @@ export function TrackerSections({ kind, comingUp, trackers, counts, ...list }: P
   const itemRows = items.shown
     .filter(({ row }) => isShown(row))
     .map(({ row, isTicked }) => (
-      <WaitingRow
-        key={row.id}
-        item={row}
-        caption={dotted(
-          row.plannedOn !== null && plannedLabel(row.plannedOn, today),
-          row.personName ?? row.trackerTitle,
-        )}
-        isTicked={isTicked}
-        onTick={items.hold}
-      />
+      <WaitingRow key={row.id} item={row} showsPerson isTicked={isTicked} onTick={items.hold} />
     ));
 
   const cardsWhere = (belongs: (tracker: Tracker) => boolean): ReactElement[] =>

@@ -1,5 +1,7 @@
 import { memo, type ReactNode } from "react";
+import { dotted, plannedLabel } from "@/domain/itemWording";
 import type { WaitingItem } from "@/domain/trackers";
+import { useToday } from "@/state/now";
 import { Row } from "@/ui/Layout";
 import { Text } from "@/ui/Text";
 import { ItemTick } from "./ItemTick";
@@ -7,7 +9,7 @@ import { ItemWords } from "./ItemWords";
 
 interface Props {
   item: WaitingItem;
-  caption: string;
+  showsPerson?: boolean;
   isTicked: boolean;
   onTick: (item: WaitingItem, isTicked: boolean) => void;
 }
@@ -15,10 +17,14 @@ interface Props {
 /** An open item, away from its tracker. */
 export const WaitingRow = memo(function WaitingRow({
   item,
-  caption,
+  showsPerson,
   isTicked,
   onTick,
 }: Props): ReactNode {
+  const today = useToday();
+  const { plannedOn, personName, trackerTitle } = item;
+  const day = plannedOn !== null && plannedLabel(plannedOn, today);
+  const caption = showsPerson ? dotted(day, personName ?? trackerTitle) : dotted(trackerTitle, day);
   return (
     <Row gap="none">
       <ItemTick
