@@ -29,6 +29,8 @@ test("offers a backup when it has just been finished", () => {
 });
 
 test("gives Back and Edit a title bar before words can scroll under them", () => {
+  fireEvent(screen.getByLabelText("Back"), "layout", { nativeEvent: { layout: { height: 64 } } });
+
   fireEvent.scroll(screen.getByTestId("keepsake"), { nativeEvent: { contentOffset: { y: 190 } } });
 
   expect(screen.getAllByText("The garden years", { includeHiddenElements: true })).toHaveLength(2);

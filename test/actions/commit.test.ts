@@ -1,6 +1,6 @@
-import { createTestServices } from "../support/services";
-import { givenPerson } from "../support/builders";
 import { Refusal } from "@/domain/failures";
+import { givenPerson } from "../support/builders";
+import { createTestServices } from "../support/services";
 
 let services, reported;
 beforeEach(async () => {

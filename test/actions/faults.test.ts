@@ -12,8 +12,8 @@ import { reportsCases } from "../support/faultCases/reports";
 import { settingsCases } from "../support/faultCases/settings";
 import { trackersCases } from "../support/faultCases/trackers";
 import { failStep, snapshotOf } from "../support/faults";
-import { backUp, dumpJournal, givenFullJournal, restore } from "../support/journal";
-import { givenPhotos, somePicked } from "../support/photos";
+import { backUp, dumpJournal, givenFullJournal } from "../support/journal";
+import { givenPhotos } from "../support/photos";
 import { createTestServices, select } from "../support/services";
 
 let the, openCopy;
@@ -24,8 +24,9 @@ beforeAll(async () => {
   await backUp(services);
   // From here on the journal and its backup differ, in records and in files.
   await removePhoto(services, extraPhoto);
-  [the.otherPhoto] = await givenPhotos(services, await givenPerson(services), 1);
-  [[the.contact]] = await select(services, "select id from interactions");
+  the.longSilent = await givenPerson(services, { contactsAgo: [200] });
+  [the.otherPhoto] = await givenPhotos(services, the.longSilent, 1);
+  [[the.contact]] = await select(services, "select id from interactions order by sequence");
   [[the.note]] = await select(services, "select id from archive_notes");
   const [extraItem] = await addItems(services, the.tracker, "Extra");
   the.deletedItem = (await deleteItem(services, extraItem)).item;

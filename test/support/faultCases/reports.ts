@@ -13,7 +13,7 @@ export const reportsCases = {
   hideNote: (on, the) => hideNote(on, the.maya, "warming"),
   showNotesAgain: (on, the) => showNotesAgain(on, the.maya),
   hidePattern: (on) => hidePattern(on, "group-quiet"),
-  confirmSuggestion: (on, the) => confirmSuggestion(daysLater(200, on), the.maya, "distant"),
+  confirmSuggestion: (on, the) => confirmSuggestion(on, the.longSilent, "distant"),
   async undoConfirm(on) {
     const [[personId, moveId]] = await select(
       on,
