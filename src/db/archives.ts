@@ -5,7 +5,7 @@ import type { Tx } from "./database";
 import { archives } from "./schema";
 import { listItemsFor } from "./trackerItems";
 import { listTrackers } from "./trackers";
-import { concerns } from "./whom";
+import { builtForWhom } from "./whom";
 
 type NewArchive = typeof archives.$inferInsert;
 
@@ -18,13 +18,17 @@ const cover = sql`(
 const { id, personId, personName, reason, title, isCovered, isBegun, finishedAt } = archives;
 const listed = { id, personId, personName, reason, title, isCovered, isBegun, finishedAt, cover };
 
-/** One person's archives, or all of them: drafts first, then the newest first. */
-export function listArchives(tx: Tx, ofPerson?: string): Promise<ListedArchive[]> {
-  return tx
+const selectListed = builtForWhom(personId, (tx, isConcerned) =>
+  tx
     .select(listed)
     .from(archives)
-    .where(concerns(personId, ofPerson))
-    .orderBy(sql`${finishedAt} desc nulls first`, desc(archives.createdAt));
+    .where(isConcerned)
+    .orderBy(sql`${finishedAt} desc nulls first`, desc(archives.createdAt)),
+);
+
+/** One person's archives, or all of them: drafts first, then the newest first. */
+export function listArchives(tx: Tx, ofPerson?: string): Promise<ListedArchive[]> {
+  return selectListed(tx, ofPerson, {});
 }
 
 export function findArchive(tx: Tx, archiveId: string): Promise<Archive | undefined> {

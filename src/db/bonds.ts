@@ -40,7 +40,7 @@ const finishedWeeks = sql`(
 
 const { id, name, type, stage, reminderDays, birthday, createdAt, firstContactDay } = people;
 
-const selectBonds = builtForWhom((tx, isConcerned) =>
+const selectBonds = builtForWhom(people.id, (tx, isConcerned) =>
   tx
     .select({
       id,

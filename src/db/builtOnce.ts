@@ -1,8 +1,13 @@
 import type { Tx } from "./database";
 
-export interface Preparable<Query> {
+interface Preparable<Query> {
   prepare: () => Query;
 }
+
+export type Values = Record<string, string | number>;
+
+/** A select, to be awaited as it is or built once. */
+export type Select<Row> = Promise<Row[]> & Preparable<{ all: (values: Values) => Promise<Row[]> }>;
 
 /**
  * Drizzle takes longer to build a query than SQLite takes to run it. So one that runs with every

@@ -1,6 +1,7 @@
-import { and, count, desc, eq, getTableColumns, lte, type SQL, sql } from "drizzle-orm";
+import { and, count, desc, eq, getTableColumns, lte, sql } from "drizzle-orm";
 import type { Contact, KindCount, RecentContacts, TimelineContact } from "@/domain/contacts";
 import { type Day, lastCountedDay } from "@/domain/days";
+import { builtOnce } from "./builtOnce";
 import type { Tx } from "./database";
 import { insertRows } from "./insertRows";
 import { isAmong } from "./isAmong";
@@ -16,19 +17,30 @@ const companionNames = sql`(
   where theirs.gathering_id = interactions.gathering_id and theirs.id <> interactions.id
 )`.mapWith((names: string) => JSON.parse(names) as string[]);
 
-function listNewestFirst(tx: Tx, which: SQL | undefined, page: Page): Promise<TimelineContact[]> {
-  return tx
+const isTheirs = eq(interactions.personId, sql.placeholder("personId"));
+
+const selectNewestFirst = builtOnce((tx) =>
+  tx
     .select({ ...getTableColumns(interactions), companionNames })
     .from(interactions)
-    .where(which)
+    .where(and(isTheirs, lte(interactions.day, sql.placeholder("lastDay"))))
     .orderBy(desc(interactions.day), desc(interactions.at), desc(interactions.sequence))
-    .limit(page.limit)
-    .offset(page.offset);
-}
+    .limit(sql.placeholder("limit"))
+    .offset(sql.placeholder("offset")),
+);
 
-/** A person's contacts, newest first. */
-export function listContactPage(tx: Tx, personId: string, page: Page): Promise<TimelineContact[]> {
-  return listNewestFirst(tx, eq(interactions.personId, personId), page);
+const selectCount = builtOnce((tx) =>
+  tx.select({ total: count() }).from(interactions).where(isTheirs),
+);
+
+/** A person's contacts, newest first: all of them, or those up to a day. */
+export function listContactPage(
+  tx: Tx,
+  personId: string,
+  page: Page,
+  lastDay: Day = Number.MAX_SAFE_INTEGER,
+): Promise<TimelineContact[]> {
+  return selectNewestFirst(tx).all({ ...page, personId, lastDay });
 }
 
 export async function readRecentContacts(
@@ -36,17 +48,17 @@ export async function readRecentContacts(
   personId: string,
   today: Day,
 ): Promise<RecentContacts> {
-  const theirs = eq(interactions.personId, personId);
   const lastDay = lastCountedDay(today);
-  const newest = await listNewestFirst(tx, theirs, { offset: 0, limit: 1 + SHOWN_AFTER_LAST_TIME });
+  const newest = await listContactPage(tx, personId, {
+    offset: 0,
+    limit: 1 + SHOWN_AFTER_LAST_TIME,
+  });
   const [lastTime] = newest.some(({ day }) => day > lastDay)
-    ? await listNewestFirst(tx, and(theirs, lte(interactions.day, lastDay)), {
-        offset: 0,
-        limit: 1,
-      })
+    ? await listContactPage(tx, personId, { offset: 0, limit: 1 }, lastDay)
     : newest;
   const others = newest.filter(({ id }) => id !== lastTime?.id).slice(0, SHOWN_AFTER_LAST_TIME);
-  return { lastTime, others, total: await tx.$count(interactions, theirs) };
+  const counted = await selectCount(tx).get({ personId });
+  return { lastTime, others, total: counted?.total ?? 0 };
 }
 
 export function findContact(tx: Tx, id: string): Promise<Contact | undefined> {

@@ -4,6 +4,7 @@ import {
   notificationIdOf,
   type WantedNotification,
 } from "@/domain/notifications";
+import { builtOnce } from "./builtOnce";
 import type { Tx } from "./database";
 import { isAmong } from "./isAmong";
 import { people, reminders } from "./schema";
@@ -50,8 +51,8 @@ export async function postponeMissed(tx: Tx, now: Date, notifyAt: Date): Promise
     .where(and(lte(reminders.notifyAt, now), isNull(reminders.notificationId)));
 }
 
-export function listSoonestReminders(tx: Tx): Promise<ReminderToNotify[]> {
-  return tx
+const selectSoonest = builtOnce((tx) =>
+  tx
     .select({
       personId: reminders.personId,
       name: people.name,
@@ -62,7 +63,11 @@ export function listSoonestReminders(tx: Tx): Promise<ReminderToNotify[]> {
     .innerJoin(people, eq(people.id, reminders.personId))
     .where(isNotNull(reminders.notifyAt))
     .orderBy(reminders.notifyAt, reminders.dueAt)
-    .limit(MAX_PENDING_NOTIFICATIONS);
+    .limit(MAX_PENDING_NOTIFICATIONS),
+);
+
+export function listSoonestReminders(tx: Tx): Promise<ReminderToNotify[]> {
+  return selectSoonest(tx).all();
 }
 
 /** Those of these notifications whose reminder has fired, and has not moved since. */

@@ -2,6 +2,7 @@ import { and, eq, gte, isNotNull, sql } from "drizzle-orm";
 import { type Day, dayToText } from "@/domain/days";
 import { MAX_PENDING_NOTIFICATIONS } from "@/domain/notifications";
 import type { OccasionFacts } from "@/domain/occasions";
+import { builtOnce } from "./builtOnce";
 import type { Tx } from "./database";
 import { itemIs } from "./itemState";
 import { notAtRest } from "./rest";
@@ -20,15 +21,19 @@ export function listNextBirthdays(tx: Tx, from: Day): Promise<OccasionFacts["bir
     .limit(ENOUGH);
 }
 
-export function listNextDatedItems(tx: Tx, from: Day): Promise<OccasionFacts["items"]> {
-  return tx
+const selectDatedItems = builtOnce((tx) =>
+  tx
     .select({ itemId: trackerItems.id, name: people.name, plannedOn: sql<Day>`planned_on` })
     .from(trackerItems)
     .innerJoin(trackers, eq(trackers.id, trackerItems.trackerId))
     .leftJoin(people, eq(people.id, trackers.personId))
-    .where(and(gte(trackerItems.plannedOn, from), itemIs("open"), notAtRest))
+    .where(and(gte(trackerItems.plannedOn, sql.placeholder("from")), itemIs("open"), notAtRest))
     .orderBy(trackerItems.plannedOn)
-    .limit(ENOUGH);
+    .limit(ENOUGH),
+);
+
+export function listNextDatedItems(tx: Tx, from: Day): Promise<OccasionFacts["items"]> {
+  return selectDatedItems(tx).all({ from });
 }
 
 export async function listDaysToRemember(tx: Tx): Promise<OccasionFacts["daysToRemember"]> {

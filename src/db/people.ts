@@ -1,6 +1,7 @@
 import { eq, getTableColumns, sql } from "drizzle-orm";
 import type { Person } from "@/domain/people";
 import type { ListedPerson, PersonProfile } from "@/domain/peopleList";
+import { builtOnce } from "./builtOnce";
 import type { Tx } from "./database";
 import { restReason } from "./rest";
 import { people, photos, reminders, stageChanges } from "./schema";
@@ -28,14 +29,17 @@ export function listPeople(tx: Tx): Promise<ListedPerson[]> {
     .leftJoin(photos, eq(photos.id, people.coverPhotoId));
 }
 
-export function findProfile(tx: Tx, id: string): Promise<PersonProfile | undefined> {
-  return tx
+const selectProfile = builtOnce((tx) =>
+  tx
     .select({ ...getTableColumns(people), ...coverAndReminder })
     .from(people)
     .innerJoin(reminders, eq(reminders.personId, people.id))
     .leftJoin(photos, eq(photos.id, people.coverPhotoId))
-    .where(eq(people.id, id))
-    .get();
+    .where(eq(people.id, sql.placeholder("id"))),
+);
+
+export function findProfile(tx: Tx, id: string): Promise<PersonProfile | undefined> {
+  return selectProfile(tx).get({ id });
 }
 
 export function findPerson(tx: Tx, id: string): Promise<Person | undefined> {

@@ -1,5 +1,6 @@
 import { and, eq, isNotNull, or, type SQL, sql } from "drizzle-orm";
 import type { Photo, PhotoDetails, PhotoOwner } from "@/domain/photos";
+import { builtOnce, type Select } from "./builtOnce";
 import type { Tx } from "./database";
 import { insertRows } from "./insertRows";
 import { isAmong } from "./isAmong";
@@ -7,7 +8,7 @@ import { archives, people, photos } from "./schema";
 
 const OWNER_TABLES = { person: people, archive: archives };
 
-function selectPhotos(tx: Tx, where: SQL | undefined): Promise<Photo[]> {
+function selectPhotos(tx: Tx, where: SQL | undefined): Select<Photo> {
   const { id, ownerType, ownerId, fileUri, width, height, caption, takenAt } = photos;
   return tx
     .select({ id, ownerType, ownerId, fileUri, width, height, caption, takenAt })
@@ -16,9 +17,14 @@ function selectPhotos(tx: Tx, where: SQL | undefined): Promise<Photo[]> {
     .orderBy(sql`${photos.position} nulls last`, photos.sequence);
 }
 
+const selectOwned = builtOnce((tx) => {
+  const ownerId = sql.placeholder("ownerId");
+  return selectPhotos(tx, or(eq(photos.personId, ownerId), eq(photos.archiveId, ownerId)));
+});
+
 /** A person's or an archive's photos: in the user's order, and then as they were added. */
 export function listPhotos(tx: Tx, ownerId: string): Promise<Photo[]> {
-  return selectPhotos(tx, or(eq(photos.personId, ownerId), eq(photos.archiveId, ownerId)));
+  return selectOwned(tx).all({ ownerId });
 }
 
 export async function findPhoto(tx: Tx, id: string): Promise<Photo | undefined> {

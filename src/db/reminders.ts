@@ -16,7 +16,7 @@ interface ReminderInput extends ReminderFacts {
   current: ReminderRow | null;
 }
 
-const selectInputs = builtForWhom((tx, isConcerned) =>
+const selectInputs = builtForWhom(people.id, (tx, isConcerned) =>
   tx
     .select({
       personId: people.id,

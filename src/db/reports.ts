@@ -29,7 +29,7 @@ export async function readSummary(tx: Tx, now: Date): Promise<Summary & Quotes> 
     bonds: await listBonds(tx, { today, days: CHANGE_OVER_DAYS, weeks: TREND_WEEKS }),
     attendances: await listAttendances(tx, today),
     hiddenPatterns: await readHiddenPatterns(tx),
-    comingItems: await listComingUp(tx, today, SOON_DAYS),
+    comingItems: await listComingUp(tx, today, today + SOON_DAYS),
   };
   const summary = summarize(circle, now);
   const [moment = null] = await listMoments(tx, today - DAYS_IN_WEEK + 1, lastCountedDay(today), 1);

@@ -15,7 +15,7 @@ export interface ScoreInput {
   log: ContactLog;
 }
 
-const selectInputs = builtForWhom((tx, isConcerned) =>
+const selectInputs = builtForWhom(people.id, (tx, isConcerned) =>
   tx
     .select({
       id: people.id,

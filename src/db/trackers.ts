@@ -8,6 +8,7 @@ import type {
   TrackerStatus,
   TrackerWithItems,
 } from "@/domain/trackers";
+import { builtOnce, type Select } from "./builtOnce";
 import type { Tx } from "./database";
 import { itemIs } from "./itemState";
 import type { Page } from "./page";
@@ -65,7 +66,7 @@ const trackerColumns = {
   )`.mapWith((json: string) => JSON.parse(json) as Tracker["nextItem"]),
 };
 
-function selectTrackers(tx: Tx, where: SQL | undefined): Promise<Tracker[]> {
+function selectTrackers(tx: Tx, where: SQL): Select<Tracker> {
   return tx
     .select(trackerColumns)
     .from(trackers)
@@ -74,8 +75,12 @@ function selectTrackers(tx: Tx, where: SQL | undefined): Promise<Tracker[]> {
     .orderBy(...ORDER);
 }
 
+const selectTheirs = builtOnce((tx) =>
+  selectTrackers(tx, eq(trackers.personId, sql.placeholder("personId"))),
+);
+
 export function listTrackers(tx: Tx, personId: string): Promise<Tracker[]> {
-  return selectTrackers(tx, eq(trackers.personId, personId));
+  return selectTheirs(tx).all({ personId });
 }
 
 /** The page is chosen first, so that progress is counted only for the trackers on it. */
@@ -138,18 +143,22 @@ interface CompletionCheck extends Completion {
   dueAt: Date | null;
 }
 
-export function checkCompletion(tx: Tx, id: string): Promise<CompletionCheck | undefined> {
-  const dueAt = sql`case when not ${hasOpenItem} then (select max(done_at) ${itsItems}) end`;
-  return tx
+const completesAt = sql`case when not ${hasOpenItem} then (select max(done_at) ${itsItems}) end`;
+
+const selectCompletion = builtOnce((tx) =>
+  tx
     .select({
       ...completionColumns,
       storedAt: trackers.completedAt,
-      dueAt: dueAt.mapWith(trackers.completedAt),
+      dueAt: completesAt.mapWith(trackers.completedAt),
     })
     .from(trackers)
     .leftJoin(people, itsPerson)
-    .where(eq(trackers.id, id))
-    .get();
+    .where(eq(trackers.id, sql.placeholder("id"))),
+);
+
+export function checkCompletion(tx: Tx, id: string): Promise<CompletionCheck | undefined> {
+  return selectCompletion(tx).get({ id });
 }
 
 export async function insertTracker(tx: Tx, tracker: NewTracker): Promise<void> {

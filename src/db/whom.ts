@@ -1,6 +1,6 @@
 import { eq, type SQL, sql } from "drizzle-orm";
 import type { SQLiteColumn } from "drizzle-orm/sqlite-core";
-import { builtOnce, type Preparable } from "./builtOnce";
+import { builtOnce, type Select, type Values } from "./builtOnce";
 import type { Tx } from "./database";
 import { isAmong } from "./isAmong";
 
@@ -13,13 +13,12 @@ export function concerns(column: SQLiteColumn, whom: Whom | undefined): SQL | un
   return typeof whom === "string" ? eq(column, whom) : isAmong(column, whom);
 }
 
-type Values = Record<string, string | number>;
-
-/** Like `builtOnce`, for a select from `people` that is run for some of them or for everyone. */
+/** Like `builtOnce`, for a select that is run for some people or for everyone. */
 export function builtForWhom<Row>(
-  build: (tx: Tx, isConcerned?: SQL) => Preparable<{ all: (values: Values) => Promise<Row[]> }>,
+  personId: SQLiteColumn,
+  build: (tx: Tx, isConcerned?: SQL) => Select<Row>,
 ): (tx: Tx, whom: Whom | undefined, values: Values) => Promise<Row[]> {
-  const isListed = sql`people.id in (select value from json_each(${sql.placeholder("whom")}))`;
+  const isListed = sql`${personId} in (select value from json_each(${sql.placeholder("whom")}))`;
   const forSome = builtOnce((tx) => build(tx, isListed));
   const forEveryone = builtOnce(build);
   return (tx, whom, values) =>

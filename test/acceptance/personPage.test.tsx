@@ -1,11 +1,14 @@
 import { act, screen } from "@testing-library/react-native";
 import { logContact } from "@/actions/contacts/logContact";
 import { replacePersonCover } from "@/actions/photos/replacePersonCover";
+import { tickItem } from "@/actions/trackers/tickItem";
+import { readPersonPage } from "../../dev/bench/screenReads";
 import { doubleTap, openApp, settle, tap, type } from "../support/app";
 import { givenArchive } from "../support/archives";
 import { aContact, givenPerson, profileOf } from "../support/builders";
 import { givenPhotos, somePicked } from "../support/photos";
-import { countRows, createTestServices, select } from "../support/services";
+import { countRows, countStatements, createTestServices, select } from "../support/services";
+import { givenTracker } from "../support/trackers";
 
 let services;
 beforeEach(async () => {
@@ -233,4 +236,18 @@ describe("deleting", () => {
     expect(question).toContain("2 photos and 1 note that no archive holds");
     expect(question).not.toMatch(/Maya|Long walk|garden/);
   });
+});
+
+test("a tick on the page runs as many statements as the benchmark times", async () => {
+  const maya = await givenPerson(services);
+  const { itemIds } = await givenTracker(services, { personId: maya, items: ["A", "B", "C"] });
+  await openPageOf(maya);
+
+  const onThePage = await countStatements(services, () => tap("A", "checkbox"));
+  const inTheBenchmark = await countStatements(services, async () => {
+    await tickItem(services, itemIds[1], true);
+    await readPersonPage(services, maya);
+  });
+
+  expect(onThePage).toBe(inTheBenchmark);
 });

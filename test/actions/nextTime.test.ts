@@ -16,7 +16,7 @@ beforeEach(async () => {
 
 const trackersOf = (personId) => services.db.read((tx) => listTrackers(tx, personId));
 const textsOf = async (read) => (await services.db.read(read)).map(({ text }) => text);
-const comingUp = (days) => textsOf((tx) => listComingUp(tx, TODAY, days));
+const comingUp = (lastDay) => textsOf((tx) => listComingUp(tx, TODAY, lastDay));
 const toAskMaya = () => textsOf((tx) => listNextTimeItems(tx, maya, TODAY));
 
 describe("questions for next time", () => {
@@ -88,14 +88,14 @@ describe("Coming up", () => {
   });
 
   test("can end after some days", async () => {
-    expect(await comingUp(14)).toEqual(["Today", "Soon"]);
+    expect(await comingUp(TODAY + 14)).toEqual(["Today", "Soon"]);
   });
 
   test("leaves out what is done or let go", async () => {
     await tickItem(services, await givenItem(services, { plannedOn: TODAY }), true);
     await letItemGo(services, await givenItem(services, { plannedOn: TODAY }));
 
-    expect(await comingUp(0)).toEqual(["Today"]);
+    expect(await comingUp(TODAY + 0)).toEqual(["Today"]);
   });
 
   test("leaves out a day that has passed", async () => {
