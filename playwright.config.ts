@@ -5,6 +5,7 @@ const PORT = 8099;
 
 export default defineConfig({
   testDir: "test/browser",
+  outputDir: "test-results/browser",
   // The first page waits for Metro to build the bundle.
   timeout: 240_000,
   expect: { timeout: 15_000 },

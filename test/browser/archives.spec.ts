@@ -1,14 +1,13 @@
 import { expect } from "@playwright/test";
-import { button, field, openTab, test } from "./preview";
+import { button, field, openTab, tap, test } from "./preview";
 
 const letterOf = (length) => "I miss you. ".repeat(length).slice(0, length - 1) + "x";
 
 test.beforeEach(async ({ page }) => {
   await openTab(page, "Archives");
-  await button(page, "New archive").click();
+  await tap(button(page, "New archive"));
   await field(page, "Title").fill("The long way home");
-  // Continue appears under the pointer, where a quick second click would be a double tap.
-  await button(page, "Continue").click({ delay: 450 });
+  await tap(button(page, "Continue"));
 });
 
 test("finishing a letter of 10,010 characters brings its error into view", async ({ page }) => {
@@ -17,16 +16,16 @@ test("finishing a letter of 10,010 characters brings its error into view", async
   await page.getByText("Write as much or as little").scrollIntoViewIfNeeded();
   await expect(error).not.toBeInViewport();
 
-  await button(page, "Finish now").click();
+  await tap(button(page, "Finish now"));
 
   await expect(error).toBeInViewport();
 });
 
 test("a long letter scrolls under the title bar without showing through it", async ({ page }) => {
   await field(page, "Letter").fill(letterOf(5000));
-  await button(page, "Finish now").click();
-  await button(page, "Save archive").click();
-  await button(page, "Read the whole letter").click();
+  await tap(button(page, "Finish now"));
+  await tap(button(page, "Save archive"));
+  await tap(button(page, "Read the whole letter"));
   const clip = await button(page, "Back").boundingBox();
   const scrollTo = (top) =>
     page.getByTestId("keepsake").evaluate((view, y) => (view.scrollTop = y), top);

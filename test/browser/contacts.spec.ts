@@ -1,13 +1,13 @@
 import { expect } from "@playwright/test";
-import { button, field, test } from "./preview";
+import { button, field, tap, test } from "./preview";
 
 test("scrolling reaches a contact beyond the timeline's first page", async ({ page }) => {
-  await button(page, /^Dad,/).click();
-  await button(page, "Log contact").click();
-  await button(page, /^Date:/).click();
+  await tap(button(page, /^Dad,/));
+  await tap(button(page, "Log contact"));
+  await tap(button(page, /^Date:/));
   await page.getByLabel("Pick Date").fill("2001-06-01");
-  await button(page, "Save").click();
-  await button(page, /^Show all \d+ contacts/).click();
+  await tap(button(page, "Save"));
+  await tap(button(page, /^Show all \d+ contacts/));
   await page.mouse.move(195, 400);
 
   await expect(async () => {
@@ -17,10 +17,10 @@ test("scrolling reaches a contact beyond the timeline's first page", async ({ pa
 });
 
 test("search finds a note without its accents, and opens it", async ({ page }) => {
-  await button(page, "Search").click();
+  await tap(button(page, "Search"));
   await page.getByLabel("A name, or a few words").pressSequentially("brulee cafe");
 
-  await button(page, /^Lena Fischer and Maya The café/).click();
+  await tap(button(page, /^Lena Fischer and Maya The café/));
 
   await expect(field(page, "Note")).toHaveValue(/crème brûlée/);
 });

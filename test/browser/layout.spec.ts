@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { button, openTab, test } from "./preview";
+import { button, openTab, tap, test } from "./preview";
 
 async function gapBetween(upper, lower) {
   const [above, below] = [await upper.boundingBox(), await lower.boundingBox()];
@@ -20,7 +20,7 @@ test("a phone's top inset does not push the title away from the dev strip", asyn
 
 test("a toast leaves the Add button free", async ({ page }) => {
   await openTab(page, "Settings");
-  await page.getByRole("switch", { name: "App lock" }).click();
+  await tap(page.getByRole("switch", { name: "App lock" }));
   const toast = page.getByRole("alert");
   await expect(toast).toBeVisible();
 

@@ -1,20 +1,20 @@
 import { expect } from "@playwright/test";
-import { button, field, inDevPanel, test } from "./preview";
+import { button, field, inDevPanel, tap, test } from "./preview";
 
 test("a newcomer adds someone, logs a call, sees the score and is reminded", async ({ page }) => {
   await inDevPanel(page, "Reset to first run");
-  await button(page, "Begin").click();
-  await button(page, "Allow notifications").click();
-  await button(page, "Add a person").click();
+  await tap(button(page, "Begin"));
+  await tap(button(page, "Allow notifications"));
+  await tap(button(page, "Add a person"));
   await field(page, "Name").fill("Noor");
   await field(page, "Remind me after (days)").fill("14");
-  await button(page, "Save").click();
-  await button(page, "Noor, Active, No contact yet, score 0").click();
-  await button(page, "Log contact").click();
-  await page.getByRole("radio", { name: "5 Close" }).click();
-  await button(page, "Save").click();
+  await tap(button(page, "Save"));
+  await tap(button(page, "Noor, Active, No contact yet, score 0"));
+  await tap(button(page, "Log contact"));
+  await tap(page.getByRole("radio", { name: "5 Close" }));
+  await tap(button(page, "Save"));
   await expect(page.getByLabel("Score 100", { exact: true })).toBeVisible();
-  await button(page, "Back").click();
+  await tap(button(page, "Back"));
 
   await inDevPanel(page, "Clock +30 days");
   await expect(button(page, /^Noor, Due/)).toBeVisible();
@@ -24,9 +24,9 @@ test("a newcomer adds someone, logs a call, sees the score and is reminded", asy
 });
 
 test("a change is still there after a reload", async ({ page }) => {
-  await button(page, /^Amara Okafor,/).click();
-  await button(page, "Log contact").click();
-  await button(page, "Save").click();
+  await tap(button(page, /^Amara Okafor,/));
+  await tap(button(page, "Log contact"));
+  await tap(button(page, "Save"));
   await expect(page.getByText("Last contact today")).toBeVisible();
 
   await page.reload();
@@ -35,11 +35,11 @@ test("a change is still there after a reload", async ({ page }) => {
 });
 
 test("a 60-letter name leaves its Due badge clear of the score", async ({ page }) => {
-  await button(page, "Add a person").click();
+  await tap(button(page, "Add a person"));
   await field(page, "Name").fill("A".repeat(60));
-  await page.getByRole("radio", { name: "A month ago" }).click();
+  await tap(page.getByRole("radio", { name: "A month ago" }));
   await field(page, "Remind me after (days)").fill("7");
-  await button(page, "Save").click();
+  await tap(button(page, "Save"));
 
   const row = button(page, /^A{60}, Due/);
   const badge = await row.getByText("Due", { exact: true }).boundingBox();
@@ -49,16 +49,16 @@ test("a 60-letter name leaves its Due badge clear of the score", async ({ page }
 });
 
 test("a refused Save brings a birthday's error into view", async ({ page }) => {
-  await button(page, "Add a person").click();
+  await tap(button(page, "Add a person"));
   await field(page, "Name").fill("Noor");
-  await button(page, "Birthday: Not set").click();
+  await tap(button(page, "Birthday: Not set"));
   await page.getByLabel("Pick Birthday").fill("2999-03-14");
   const reason = page.getByText("A birthday can’t be in the future.");
   await expect(reason).toBeAttached();
   await button(page, "Choose a cover photo").scrollIntoViewIfNeeded();
   await expect(reason).not.toBeInViewport();
 
-  await button(page, "Save").click();
+  await tap(button(page, "Save"));
 
   await expect(reason).toBeInViewport({ ratio: 1 });
 });

@@ -1,5 +1,5 @@
 import { expect } from "@playwright/test";
-import { button, field, openTab, test } from "./preview";
+import { button, field, openTab, tap, test } from "./preview";
 
 /** A 4032 × 3024 JPEG whose EXIF says to turn it a quarter, as a phone held upright writes. */
 async function sidewaysJpeg(page) {
@@ -16,14 +16,13 @@ async function sidewaysJpeg(page) {
 test("a large sideways photo is stored upright at 1536 × 2048, and outlives a reload", async ({
   page,
 }) => {
-  await button(page, /^Amara Okafor,/).click();
+  await tap(button(page, /^Amara Okafor,/));
   const chooser = page.waitForEvent("filechooser");
-  await button(page, "Add photos").click();
+  await tap(button(page, "Add photos"));
   await (
     await chooser
   ).setFiles({ name: "tall.jpg", mimeType: "image/jpeg", buffer: await sidewaysJpeg(page) });
-  // The photo appears under the pointer, where a quick second click would be a double tap.
-  await button(page, "Photo 1").click({ delay: 450 });
+  await tap(button(page, "Photo 1"));
   await expect(button(page, "Edit photo")).toBeVisible();
 
   await page.reload();
@@ -34,9 +33,9 @@ test("a large sideways photo is stored upright at 1536 × 2048, and outlives a r
 });
 
 test("a swipe in the slideshow skips, and does not also count as a tap", async ({ page }) => {
-  await button(page, /^Maya,/).click();
-  await button(page, "Play slideshow").click({ delay: 450 });
-  await button(page, "Pause").click({ delay: 450 });
+  await tap(button(page, /^Maya,/));
+  await tap(button(page, "Play slideshow"));
+  await tap(button(page, "Pause"));
   const place = page.getByText(/^\d of 3/);
   const before = await place.textContent();
 
@@ -52,8 +51,8 @@ test("a swipe in the slideshow skips, and does not also count as a tap", async (
 test("a letter typed key by key is whole after a reload", async ({ page }) => {
   const letter = "Dear Dad, the shed door sticks again.";
   await openTab(page, "Archives");
-  await button(page, "New archive").click();
-  await button(page, "Continue").click();
+  await tap(button(page, "New archive"));
+  await tap(button(page, "Continue"));
 
   await field(page, "Letter").pressSequentially(letter, { delay: 80 });
   await page.waitForTimeout(1000);

@@ -18,7 +18,13 @@ export const test = base.extend({
 
 export const button = (page, name) => page.getByRole("button", { name, exact: true });
 export const field = (page, name) => page.getByRole("textbox", { name, exact: true });
-export const openTab = (page, name) => page.getByRole("tab", { name }).click();
+export const openTab = (page, name) => tap(page.getByRole("tab", { name }));
+
+/** Pauses first, as a person would. A quicker press could be taken for half of a double tap. */
+export async function tap(control) {
+  await control.page().waitForTimeout(450);
+  await control.click();
+}
 
 export async function inDevPanel(page, command) {
   await expect(button(page, "Dev panel")).not.toContainText("preparing", { timeout: 90_000 });

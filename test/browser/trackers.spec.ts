@@ -1,9 +1,9 @@
 import { expect } from "@playwright/test";
-import { button, openTab, test } from "./preview";
+import { button, openTab, tap, test } from "./preview";
 
 test("a dragged item keeps its new place after a reload", async ({ page }) => {
   await openTab(page, "Trackers");
-  await button(page, /^Before she moves,/).click();
+  await tap(button(page, /^Before she moves,/));
   const handles = page.getByTestId("drag-handle");
   const thirdItem = page.getByRole("checkbox").nth(2);
   const target = await handles.nth(2).boundingBox();
@@ -15,9 +15,9 @@ test("a dragged item keeps its new place after a reload", async ({ page }) => {
   await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 30 });
   await page.mouse.up();
   await expect(thirdItem).toHaveAccessibleName("I’m proud of you for applying");
-  await button(page, /^I’m proud of you/).click();
+  await tap(button(page, /^I’m proud of you/));
   await expect(page.getByText("Place 3 of 5")).toBeVisible();
-  await button(page, "Back").click();
+  await tap(button(page, "Back"));
 
   await page.reload();
 
