@@ -1,3 +1,4 @@
+import type { Database } from "@/db/database";
 import { noteChangeSinceBackup } from "@/db/deviceState";
 import type { Services } from "@/services/services";
 import { commitQuietly, type Work } from "./commitQuietly";
@@ -6,6 +7,8 @@ import { retriedLater } from "./retriedLater";
 
 // After this, a slow scheduler finishes behind the user's back and the saved form can close.
 const SCHEDULER_WAIT_MS = 50;
+
+const changedSinceScrub = new WeakSet<Database>();
 
 /**
  * The one way to change the journal: a transaction, then its follow-up. Text that it replaced
@@ -16,6 +19,7 @@ export async function commit<Result>(services: Services, work: Work<Result>): Pr
     await noteChangeSinceBackup(change.tx, change.now);
     return work(change);
   });
+  changedSinceScrub.add(services.db);
   await retriedLater(services, services.db.purgeLog());
   await waitAtMost(SCHEDULER_WAIT_MS, syncNotifications(services));
   return result;
@@ -23,8 +27,14 @@ export async function commit<Result>(services: Services, work: Work<Result>): Pr
 
 /** Follows the deletion of a person, an archive or everything, so that no trace of it is left. */
 export async function scrubDatabase(services: Services): Promise<void> {
+  changedSinceScrub.delete(services.db);
   await retriedLater(services, services.db.vacuum());
   await retriedLater(services, services.db.purgeLog());
+}
+
+/** Any edit can leave a stray copy of the old text, but scrubbing is too slow to follow each. */
+export async function scrubIfChanged(services: Services): Promise<void> {
+  if (changedSinceScrub.has(services.db)) await scrubDatabase(services);
 }
 
 function waitAtMost(milliseconds: number, work: Promise<void>): Promise<void> {

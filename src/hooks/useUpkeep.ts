@@ -1,6 +1,6 @@
 import { min } from "date-fns/min";
 import { useCallback, useEffect, useState } from "react";
-import { scrubDatabase } from "@/actions/commit";
+import { scrubIfChanged } from "@/actions/commit";
 import { refreshScores } from "@/actions/scores/refreshScores";
 import { type Arrival, tidyUp } from "@/actions/tidyUp";
 import { findNextDueTime } from "@/db/reminders";
@@ -37,8 +37,7 @@ export function useUpkeep(): boolean {
 
   useEffect(() => catchUp("launch"), [catchUp]);
   useOnReturn(() => catchUp("return"));
-  // An edit can leave a stray copy of the old text. Rewriting the file is too slow to follow each.
-  useOnLeave(() => void scrubDatabase(services));
+  useOnLeave(() => void scrubIfChanged(services));
 
   useEffect(() => {
     if (!caughtUpAt) return;

@@ -39,7 +39,8 @@ test("a full phone still opens the journal for reading", async () => {
   expect(screen.getByText("Maya")).toBeVisible();
 });
 
-test("the database is rewritten on leaving the app, and not before", async () => {
+test("a changed database is rewritten on leaving the app, and not before", async () => {
+  await givenPerson(services);
   const vacuum = jest.spyOn(services.db, "vacuum");
   await openApp(services);
   await moveAppTo("inactive");
@@ -48,6 +49,18 @@ test("the database is rewritten on leaving the app, and not before", async () =>
   await moveAppTo("background");
 
   expect(vacuum).toHaveBeenCalledTimes(1);
+});
+
+test("leaving again with nothing changed does not rewrite the database", async () => {
+  await givenPerson(services);
+  await openApp(services);
+  await moveAppTo("background");
+  await moveAppTo("active");
+  const vacuum = jest.spyOn(services.db, "vacuum");
+
+  await moveAppTo("background");
+
+  expect(vacuum).not.toHaveBeenCalled();
 });
 
 test("a link that leads nowhere says so", async () => {
