@@ -27,3 +27,20 @@ export function useJournalQuery<Data>(
 export function useScreenScope(key: unknown[]): { queryKey: unknown[]; enabled: boolean } {
   return { queryKey: [...key, useRoute().key], enabled: useIsFocused() };
 }
+
+/** What a screen needs of a query to draw it. */
+export type ShownQuery<Data> = Pick<JournalQuery<Data>, "data" | "isError" | "refetch">;
+
+/**
+ * Holds a query's data back until the screen's parts have read theirs, or failed to. A part that
+ * came later would move the controls beneath it from under a finger. Each part still calls its own
+ * hook, and finds the answer waiting.
+ */
+export function togetherWith<Data>(
+  query: JournalQuery<Data>,
+  parts: JournalQuery<unknown>[],
+): ShownQuery<Data> {
+  const { data, isError, refetch } = query;
+  const areRead = parts.every(({ isFetched }) => isFetched);
+  return { data: areRead ? data : undefined, isError, refetch };
+}

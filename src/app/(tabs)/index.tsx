@@ -4,7 +4,8 @@ import { Loaded } from "@/components/common/Loaded";
 import { PeopleList } from "@/components/people/PeopleList";
 import { formatWeekdayDate } from "@/domain/wording";
 import { usePersonEntries } from "@/hooks/people";
-import { useDeviceState } from "@/hooks/settings";
+import { useDeviceState, useSettings } from "@/hooks/settings";
+import { togetherWith } from "@/hooks/useJournalQuery";
 import { useToday } from "@/state/now";
 import { Button } from "@/ui/Button";
 import { FloatingAdd } from "@/ui/FloatingAdd";
@@ -16,7 +17,7 @@ import { TabBody } from "@/ui/TabBody";
 const addPerson = (): void => router.navigate("/people/new");
 
 export default function PeopleTab(): ReactNode {
-  const query = usePersonEntries();
+  const query = togetherWith(usePersonEntries(), [useSettings()]);
   const deviceState = useDeviceState();
   const hasPeople = Boolean(query.data?.length);
   return (

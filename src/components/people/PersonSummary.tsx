@@ -1,11 +1,12 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import { dayOf } from "@/domain/days";
 import type { PersonProfile } from "@/domain/peopleList";
 import { birthdayToday, describeLastContact, describeOverdue } from "@/domain/personWording";
 import { isDue } from "@/domain/reminders";
 import { useSnooze } from "@/hooks/reminders";
+import { useIsRoomy } from "@/hooks/useIsRoomy";
 import { useNow } from "@/state/now";
 import { space } from "@/theme/metrics";
 import { TextButton } from "@/ui/Button";
@@ -24,17 +25,13 @@ interface Props {
   person: PersonProfile;
 }
 
-// Beside face and ring, a line and its text button need this much of a screen at normal text size.
-const ROOMY_WIDTH = 390;
-
 /** The header of a person's page. For someone at rest, nothing in it urges contact. */
 export function PersonSummary({ person }: Props): ReactNode {
   const { id, rest, reminder, lastContactDay } = person;
   const now = useNow();
   const today = dayOf(now);
   const snooze = useSnooze();
-  const { width, fontScale } = useWindowDimensions();
-  const isRoomy = width / fontScale >= ROOMY_WIDTH;
+  const isRoomy = useIsRoomy();
   const due = isDue(reminder, now);
   const standing = due
     ? describeOverdue(reminder, today)

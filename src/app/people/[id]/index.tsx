@@ -12,18 +12,20 @@ import { PersonTrackers } from "@/components/trackers/PersonTrackers";
 import { type Person, relationshipLabels } from "@/domain/people";
 import { counted } from "@/domain/wording";
 import { useRouteId } from "@/hooks/navigation";
-import { usePerson } from "@/hooks/people";
+import { useIsRoomy } from "@/hooks/useIsRoomy";
+import { usePersonPage } from "@/hooks/usePersonPage";
 import { IconButton } from "@/ui/IconButton";
 import { ScrollBody } from "@/ui/ScrollBody";
 import { Section } from "@/ui/Section";
 
 export default function PersonPage(): ReactNode {
   const id = useRouteId();
+  const isRoomy = useIsRoomy();
   return (
-    <LoadedPage query={usePerson(id)} noun="person">
+    <LoadedPage query={usePersonPage(id)} noun="person">
       {(person) => (
         <Page
-          overline={overlineFor(person)}
+          overline={overlineFor(person, isRoomy)}
           title={person.name}
           trailing={
             <IconButton
@@ -52,9 +54,9 @@ export default function PersonPage(): ReactNode {
   );
 }
 
-function overlineFor({ type, stage, reminderDays }: Person): string {
+function overlineFor({ type, stage, reminderDays }: Person, isRoomy: boolean): string {
   const relationship = relationshipLabels[type];
-  return stage === "farewell"
+  return stage === "farewell" || !isRoomy
     ? relationship
     : `${relationship} · every ${counted(reminderDays, "day")}`;
 }
