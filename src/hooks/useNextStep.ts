@@ -1,17 +1,17 @@
 import { router } from "expo-router";
 import { changeInterval } from "@/actions/people/changeInterval";
-import { takeSpace } from "@/actions/people/takeSpace";
 import type { NextStep } from "@/domain/reports/notes/note";
 import type { PersonReport } from "@/domain/reports/personReport";
 import type { TrackerKind } from "@/domain/trackers";
 import { useServices } from "@/state/ServicesProvider";
 import { showToast } from "@/state/toast";
+import { useSetSpace } from "./people";
 import { useAction } from "./useAction";
 
 export function useNextStep(person: PersonReport["person"]): (step: NextStep) => unknown {
   const { device } = useServices();
   const saveInterval = useAction(changeInterval);
-  const rest = useAction(takeSpace);
+  const setSpace = useSetSpace(person.id);
   const { id: personId } = person;
 
   function openTracker(kind: TrackerKind): void {
@@ -30,11 +30,12 @@ export function useNextStep(person: PersonReport["person"]): (step: NextStep) =>
 
   async function offerSpace(): Promise<void> {
     const agreed = await device.confirm({
-      title: `Take space from ${person.name}?`,
-      message: "Reminders, notes and suggestions stop until you end it on their page.",
+      // The system's question would stay above the app lock, so it names nobody.
+      title: "Take some space?",
+      message: "Reminders, notes and suggestions about them stop until you end it on their page.",
       confirmLabel: "Take space",
     });
-    if (agreed) await rest(personId);
+    if (agreed) await setSpace(true);
   }
 
   return (step) => {

@@ -102,3 +102,14 @@ test("where it has felt strained, the next step is to take space", async () => {
   expect(await profileOf(services, maya)).toMatchObject({ rest: "space" });
   expect(screen.getByText("Notes are paused")).toBeVisible();
 });
+
+test("the question about taking space names nobody, since it would stay above the app lock", async () => {
+  const maya = await givenPerson(services);
+  await logContact(services, maya, aContact({ at: ago(70), warmth: 1 }));
+  await openReport(maya);
+
+  await tap("Take some space");
+
+  const [[question]] = services.device.confirm.mock.calls;
+  expect(JSON.stringify(question)).not.toContain("Maya");
+});
