@@ -24,7 +24,7 @@ export function MostOften({ company }: { company: Company[] }): ReactNode {
     >
       {({ contacts }) => (
         <View style={styles.bar}>
-          <Bar share={contacts / most} color="warmth5" />
+          <Bar share={contacts / most} color="distant" />
         </View>
       )}
     </PeopleSection>
