@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { InputDatePicker } from "../../dev/standIns/InputDatePicker";
 import { choose, doubleTap, openApp, pick, relaunch, tap, type } from "../support/app";
 import { givenPerson, TODAY } from "../support/builders";
 import { countRows, createTestServices, select } from "../support/services";
@@ -164,4 +165,27 @@ describe("Catch up", () => {
 
     expect(await lastContacts()).toContainEqual(["Jonas", TODAY - 37]);
   });
+});
+
+/** Like Android's dialog, it closes once a day is picked. */
+function ClosingPicker({ onChange, onClose, ...props }) {
+  function pickAndClose(picked) {
+    onChange(picked);
+    onClose();
+  }
+  return <InputDatePicker {...props} onChange={pickAndClose} />;
+}
+
+test("in Catch up, Change day brings back a picker that has closed", async () => {
+  services.DatePicker = ClosingPicker;
+  await givenPerson(services, { name: "Jonas" });
+  await openApp(services, { url: "/catch-up" });
+  await tap("Another day, Jonas");
+  await pick("Last in touch", "2027-03-01");
+
+  await tap("Change day");
+  await pick("Last in touch", "2027-02-01");
+  await tap("Log for Feb 1");
+
+  expect(await lastContacts()).toEqual([["Jonas", TODAY - 37]]);
 });
