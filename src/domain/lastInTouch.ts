@@ -1,4 +1,5 @@
 import type { z } from "zod";
+import type { DatedContact } from "./contacts";
 import { type Day, pastDaySchema } from "./days";
 import type { PersonEntry } from "./peopleList";
 import { formatShortDate } from "./wording";
@@ -11,6 +12,10 @@ const PRESETS = new Map([
 
 /** The user has said only when, so the contact claims nothing about how. */
 export const UNDESCRIBED_CONTACT = { kind: "other", warmth: 3, note: "" } as const;
+
+export function isUndescribed({ kind, warmth }: DatedContact): boolean {
+  return kind === UNDESCRIBED_CONTACT.kind && warmth === UNDESCRIBED_CONTACT.warmth;
+}
 
 /** The quick answers to "last in touch" that would be news: those later than the last contact. */
 export function lastInTouchPresets(today: Day, lastContactDay: Day | null): Day[] {

@@ -1,9 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { logContact } from "@/actions/contacts/logContact";
+import { addPerson } from "@/actions/people/addPerson";
 import { readSettings } from "@/db/settings";
 import { doubleTap, openApp, tap } from "../support/app";
 import { evenly } from "../support/bonds";
-import { aContact, ago, givenPerson, profileOf } from "../support/builders";
+import { aContact, ago, aPerson, givenPerson, profileOf, TODAY } from "../support/builders";
 import { createTestServices } from "../support/services";
 
 let services;
@@ -33,6 +34,14 @@ test("people with no contact share a row that opens Catch up", async () => {
   expect(screen).toHavePathname("/catch-up");
 });
 
+test("a new journal does not open on a fall that only Last in touch has made", async () => {
+  for (const name of ["Maya", "Jonas"]) await addPerson(services, aPerson({ name }), TODAY - 30);
+
+  await openReports();
+
+  expect(screen.getByText("Too early to compare")).toBeVisible();
+});
+
 describe("in a week with nothing logged, and nobody due", () => {
   beforeEach(async () => {
     await givenPerson(services, { contactsAgo: [7] });
@@ -48,6 +57,14 @@ describe("in a week with nothing logged, and nobody due", () => {
     await tap("Catch up");
 
     expect(screen).toHavePathname("/catch-up");
+  });
+
+  test("Catch up, with nobody to ask about, leads on to People", async () => {
+    await tap("Catch up");
+
+    await tap("Go to People");
+
+    expect(screen).toHavePathname("/");
   });
 
   test("the Sunday notification can be turned on at the foot", async () => {

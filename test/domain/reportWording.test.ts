@@ -9,6 +9,7 @@ test.each([
   ["birthday-soon", "Birthday on Friday", { birthday: "--03-12" }],
   ["birthday-soon", "Birthday on Mar 17", { birthday: "--03-17" }],
   ["long-silence", "No contact for 8 weeks", { reminderDays: 7, contacts: evenly(56, 7, 6) }],
+  ["long-silence", "No contact for about a year", { contacts: [362] }],
   ["long-silence", "No contact for about 13 months", { contacts: [395] }],
   ["long-silence", "No contact for about 3 years", { contacts: [1060] }],
   ["missed-birthday", "No contact since the last birthday", { birthday: "--02-01" }],
@@ -51,6 +52,8 @@ test.each([
 
 test.each([
   ["birthday-soon", "Maya turns 37 today.", { birthday: "1990-03-10" }],
+  ["birthday-soon", "Maya’s birthday is on March 16.", { birthday: "--03-16" }],
+  ["birthday-soon", "Maya’s birthday is in 7 days.", { birthday: "--03-17" }],
   [
     "longest-quiet",
     "28 days so far. Before that, the longest since Dec 2 was 7 days.",
@@ -70,6 +73,11 @@ test.each([
     "back-in-touch",
     "A letter on Monday, the first contact since Oct 9.",
     { contacts: [{ ago: 2, kind: "letter" }, 152] },
+  ],
+  [
+    "interval-too-short",
+    "The last 4 gaps between contacts were all 14 days.",
+    { reminderDays: 7, contacts: evenly(0, 14, 5) },
   ],
   [
     "unsaid-words",
@@ -95,7 +103,7 @@ test("a snoozed friend past their interval is not said to be within it", () => {
 test.each([
   [null, []],
   ["You were last in touch 30 days ago.", [{ ago: 30, kind: "other", warmth: 3 }]],
-  ["You were last in touch yesterday, and it felt warm.", [1]],
+  ["You were in touch yesterday, and it felt warm.", [1]],
   ["You were last in touch about 2 years ago, and the last two times felt warm.", [730, 740]],
   [
     "You have been in touch about weekly over the past 5 weeks, and the last few times felt warm.",
@@ -110,6 +118,15 @@ test.each([
     spaced(0, [7, 7, 7, 90, 7]),
   ],
   ["You were in touch today, and the last few times felt mixed.", felt([5, 1, 3])],
+  ["You were in touch today, and it felt strained.", felt([1, 5, 5])],
+  [
+    "You have been in touch about weekly over the past 3 weeks, and the last time felt cool.",
+    felt([2, 5, 5, 5], 0, 7),
+  ],
+  [
+    "You have been in touch every day or so over the past 2 weeks, and the last few times felt warm.",
+    spaced(3, [1, 1, 1, 4, 4]),
+  ],
   [
     "The last few times felt strained or cool, though you have been in touch about weekly over the past 4 weeks.",
     felt([1, 2, 1, 2, 2], 0, 7),
@@ -126,6 +143,8 @@ test.each([
   ["due", { reminderDays: 7, contacts: [10], dueAgo: 3 }],
   ["with a hidden note", { contacts: [40], hiddenNotes: { "frequency-fell": ago(1).getTime() } }],
   ["with whom it feels strained", { contacts: felt([1, 2]) }],
+  ["whose report opens on three cool contacts", { contacts: felt([2, 2, 2, 4, 4]) }],
+  ["whose weekly habit has stopped", { reminderDays: 90, contacts: evenly(60, 7, 5) }],
   ["at rest", { rest: "space", contacts: [1] }],
   ["with no contact", {}],
 ])("it does not say that nothing stands out for someone %s", (_case, bond) => {

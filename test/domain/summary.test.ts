@@ -33,6 +33,21 @@ describe("the average's change", () => {
     expect(summaryOf([{ contacts: [27] }]).averageChange).toBeNull();
   });
 
+  test.each([
+    ["Too early to compare", 27],
+    ["31 lower than four weeks ago", 28],
+  ])("from one Last in touch reads “%s” for someone added %i days ago", (words, days) => {
+    const person = { createdAt: ago(days), contacts: [{ ago: 33, kind: "other", warmth: 3 }] };
+
+    expect(summaryOf([person]).changeInWords).toBe(words);
+  });
+
+  test("is told at once where earlier contacts were written up", () => {
+    expect(summaryOf([{ createdAt: ago(0), contacts: [28] }]).changeInWords).toBe(
+      "28 lower than four weeks ago",
+    );
+  });
+
   test("rounds a negative half up", () => {
     const steady = { name: "Ana", contacts: [0, 28] };
     const oneLower = { name: "Ben", contacts: [1, 28] };
@@ -125,6 +140,12 @@ test("a high score does not stand alone for someone with whom it feels strained"
   expect(everyoneElse).toMatchObject([{ score: 87, status: "Active · has felt strained or cool" }]);
 });
 
+test("one close evening does not hide the three quarrels since", () => {
+  const { everyoneElse } = summaryOf([{ contacts: felt([1, 2, 2, 5, 1], 0, 7) }]);
+
+  expect(everyoneElse).toMatchObject([{ status: "Active · has felt strained or cool" }]);
+});
+
 describe("All is well", () => {
   test("is said when everyone is in touch and it feels fine", () => {
     expect(summaryOf([{ contacts: [1] }, JON]).isAllWell).toBe(true);
@@ -135,6 +156,7 @@ describe("All is well", () => {
     ["someone long silent is snoozed", { contacts: [70], dueAgo: -2 }],
     ["a note is hidden", { contacts: [1], hiddenNotes: { cooling: ago(3).getTime() } }],
     ["five weekly contacts were strained or cool", { contacts: felt([1, 2, 1, 2, 2], 0, 7) }],
+    ["the last three contacts were cool", { contacts: felt([2, 2, 2, 4, 4]) }],
     ["the only two contacts were strained", { contacts: felt([1, 1]) }],
     ["a move to drifting is suggested", { reminderDays: 365, contacts: felt([3], 360) }],
     ["everyone is in farewell", JON],

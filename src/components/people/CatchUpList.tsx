@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
 import { type ReactNode, useCallback, useState } from "react";
 import { StyleSheet } from "react-native";
 import type { CaughtUp } from "@/actions/people/catchUpWith";
@@ -35,8 +36,10 @@ export function CatchUpList({ people }: { people: PersonEntry[] }): ReactNode {
           <Notice
             icon="checkmark-done-outline"
             title="No one to catch up on"
-            message="People show here when they are due, or have no contact yet."
-          />
+            message="People show here when they are due, or have no contact yet. For anyone else, log a contact on their page."
+          >
+            <Button label="Go to People" emphasis="quiet" onPress={() => router.dismissTo("/")} />
+          </Notice>
         }
       />
       <Footer>

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { type Stage, stageLabels } from "@/domain/people";
-import { describeChange, type Summary } from "@/domain/reports/summary";
+import type { Summary } from "@/domain/reports/summary";
 import { describeTrend } from "@/domain/reports/trend";
 import { filterPeople } from "@/state/peopleView";
 import { space } from "@/theme/metrics";
@@ -14,7 +14,7 @@ import { Touchable } from "@/ui/Touchable";
 import { Sparkline } from "./Sparkline";
 
 export function AverageCard({ summary }: { summary: Summary }): ReactNode {
-  const { average, averageChange, averageTrend, stageCounts } = summary;
+  const { average, changeInWords, averageTrend, stageCounts } = summary;
   return (
     <Card>
       {average !== null && (
@@ -27,7 +27,7 @@ export function AverageCard({ summary }: { summary: Summary }): ReactNode {
           </Row>
           <Row gap="none" wrap style={styles.figure}>
             <Text variant="figure">{average}</Text>
-            <Text variant="caption">{describeChange(averageChange)}</Text>
+            <Text variant="caption">{changeInWords}</Text>
           </Row>
         </Column>
       )}

@@ -6,6 +6,7 @@ import { countAfter, WARMTH_SAMPLE_SIZE } from "../score";
 
 /** The most gaps that any rule looks at. */
 export const GAPS_CONSIDERED = 10;
+export const LAST_FEW = 3;
 const STRAINED_UP_TO = 2;
 
 /** Enough of a person to name and picture them. */
@@ -97,4 +98,13 @@ export function meanWarmth(contacts: readonly Felt[]): number {
 /** Whether the latest contacts felt cool or worse, on the whole. Nobody is urged towards that. */
 export function isStrained({ contacts }: ContactLog, latest = WARMTH_SAMPLE_SIZE): boolean {
   return contacts.length > 0 && meanWarmth(contacts.slice(0, latest)) <= STRAINED_UP_TO;
+}
+
+/**
+ * The latest contacts, if they felt strained enough to say so. The last few suffice, so that one
+ * good evening before them does not hide it.
+ */
+export function strainToTell(log: ContactLog): DatedContact[] | null {
+  const count = [WARMTH_SAMPLE_SIZE, LAST_FEW].find((latest) => isStrained(log, latest));
+  return count === undefined ? null : log.contacts.slice(0, count);
 }

@@ -1,13 +1,10 @@
-import type { ContactLog } from "../contacts";
+import type { ContactLog, DatedContact } from "../contacts";
 import type { Day } from "../days";
-import { UNDESCRIBED_CONTACT } from "../lastInTouch";
-import { WARMTH_SAMPLE_SIZE } from "../score";
+import { isUndescribed } from "../lastInTouch";
 import { capitalized } from "../wording";
-import { isStrained } from "./bond";
-import { formatStretch, howTheyFelt, lastInTouch, timeAgo } from "./phrases";
+import { isStrained, LAST_FEW, strainToTell } from "./bond";
+import { formatStretch, howTheyFelt, lastInTouch, timeAgo, warmthWord } from "./phrases";
 import { describePace, type Rhythm, rhythmOf } from "./rhythm";
-
-const LAST_FEW = 3;
 
 /**
  * One sentence on the rhythm and how it has felt. Strain comes first, so that a high score never
@@ -18,18 +15,23 @@ export function openingSentence(log: ContactLog, today: Day): string | null {
   if (!latest) return null;
   const rhythm = rhythmOf(log, today);
   const pace = paceClause(rhythm, today - latest.day, today);
-  const feeling = feelingClause(log, isStrained(log) ? WARMTH_SAMPLE_SIZE : LAST_FEW);
 
-  if (!isStrained(log) && !isStrained(log, LAST_FEW))
-    return capitalized(isUndescribed(log) ? `${pace}.` : `${pace}, and ${feeling}.`);
-  if (log.contacts.length === 1) return capitalized(`${feeling} when ${pace}.`);
-  return capitalized(`${feeling}, ${rhythm && !rhythm.hasEnded ? "though" : "and"} ${pace}.`);
-}
+  const strain = strainToTell(log);
+  if (strain?.length === 1) return capitalized(`${feelingClause(strain)} when ${pace}.`);
+  if (strain) {
+    const link = rhythm && !rhythm.hasEnded ? "though" : "and";
+    return capitalized(`${feelingClause(strain)}, ${link} ${pace}.`);
+  }
 
-/** "Last in touch" and Catch up log a neutral contact without asking how it felt. */
-function isUndescribed({ contacts }: ContactLog): boolean {
-  const { kind, warmth } = UNDESCRIBED_CONTACT;
-  return contacts.slice(0, LAST_FEW).every((one) => one.kind === kind && one.warmth === warmth);
+  // After a quarrel, "warm on the whole" would be the average and not the truth.
+  if (isStrained(log, 1)) {
+    const subject = rhythm ? "the last time" : "it";
+    return capitalized(`${pace}, and ${subject} felt ${warmthWord(latest.warmth)}.`);
+  }
+
+  const lastFew = log.contacts.slice(0, LAST_FEW);
+  if (lastFew.every(isUndescribed)) return capitalized(`${pace}.`);
+  return capitalized(`${pace}, and ${feelingClause(lastFew)}.`);
 }
 
 function paceClause(rhythm: Rhythm | null, silence: number, today: Day): string {
@@ -41,8 +43,7 @@ function paceClause(rhythm: Rhythm | null, silence: number, today: Day): string 
     : `you have been in touch ${pace} over the past ${formatStretch(today - rhythm.since)}`;
 }
 
-function feelingClause({ contacts }: ContactLog, count: number): string {
-  const latest = contacts.slice(0, count);
+function feelingClause(latest: DatedContact[]): string {
   const subject = ["it", "the last two times"][latest.length - 1] ?? "the last few times";
   return `${subject} felt ${howTheyFelt(latest)}`;
 }

@@ -78,8 +78,12 @@ export function reportOn(
   const latest = log.contacts[0];
   const notes = notesFor(bond, now);
   const suggestion = suggestionFor(bond, today);
+  const rhythm = rhythmOf(log, today);
   const hasNews =
-    notes.length > 0 || suggestion !== null || concernAbout(bond, today, now) !== null;
+    notes.length > 0 ||
+    suggestion !== null ||
+    concernAbout(bond, today, now) !== null ||
+    rhythm?.hasEnded === true;
   return {
     person: { ...faceOf(bond), stage, rest, reminderDays, createdAt, phone, trackerIds },
     opening: openingSentence(log, today),
@@ -98,7 +102,7 @@ export function reportOn(
     hiddenNoteCount: notesFor({ ...bond, hiddenNotes: {} }, now).length - notes.length,
     isUneventful: latest !== undefined && !hasNews && !isAtRest(bond) && !isInDoubt(bond, today),
     suggestion,
-    usualGap: rhythmOf(log, today)?.usualGap ?? median(latestGapLengths(log, GAPS_CONSIDERED)),
+    usualGap: rhythm?.usualGap ?? median(latestGapLengths(log, GAPS_CONSIDERED)),
     kinds: feelingsByKind(log, latestWeeksStart(HISTORY_WEEKS, today)),
     recentWarmths: log.contacts
       .slice(0, RECENT_WARMTHS)

@@ -9,12 +9,12 @@ const DAYS_IN_YEAR = 365;
 
 /** "yesterday", "24 days ago", "about 5 months ago" */
 export function timeAgo(days: number): string {
-  return days < COUNTED_IN_DAYS_BELOW ? daysAgo(days) : `about ${monthsOrYears(days)} ago`;
+  return days < COUNTED_IN_DAYS_BELOW ? daysAgo(days) : `${roughly(days)} ago`;
 }
 
 /** "you were in touch today", "you were last in touch 24 days ago" */
 export function lastInTouch(days: number): string {
-  return days === 0 ? "you were in touch today" : `you were last in touch ${timeAgo(days)}`;
+  return `${days <= 1 ? "you were" : "you were last"} in touch ${timeAgo(days)}`;
 }
 
 /** "12 days", "8 weeks", "5 months" */
@@ -26,7 +26,12 @@ export function formatStretch(days: number): string {
 
 /** "8 weeks", "about 5 months" */
 export function formatSilence(days: number): string {
-  return days < COUNTED_IN_WEEKS_BELOW ? formatStretch(days) : `about ${monthsOrYears(days)}`;
+  return days < COUNTED_IN_WEEKS_BELOW ? formatStretch(days) : roughly(days);
+}
+
+function roughly(days: number): string {
+  const isAYear = formatSpan(days) === formatSpan(DAYS_IN_YEAR);
+  return `about ${isAYear ? "a year" : monthsOrYears(days)}`;
 }
 
 function monthsOrYears(days: number): string {

@@ -12,7 +12,7 @@ const ENDED_AFTER_GAPS = 1.5;
 const SLACK_DAYS = 2;
 
 const NAMED_PACES = [
-  { min: 1, max: 1, name: "most days" },
+  { min: 1, max: 1, name: "every day or so" },
   { min: 2, max: 2, name: "about every other day" },
   { min: 3, max: 4, name: "about twice a week" },
   { min: 6, max: 8, name: "about weekly" },

@@ -1,9 +1,10 @@
 import { type Day, dayOf } from "../days";
+import { isUndescribed } from "../lastInTouch";
 import { stageLabels } from "../people";
 import { isDue } from "../reminders";
-import { scoreOn, WARMTH_SAMPLE_SIZE } from "../score";
+import { scoreOn } from "../score";
 import { capitalized } from "../wording";
-import { type Bond, type Face, faceOf, isStrained } from "./bond";
+import { type Bond, type Face, faceOf, isStrained, strainToTell } from "./bond";
 import { hidesAnything } from "./hiding";
 import { isLongSilent } from "./notes/silenceNotes";
 import { GOOD_NEWS, type SummaryNote, summaryNoteFor } from "./patternNotes";
@@ -62,8 +63,8 @@ export function standingOf(bond: Bond, today: Day, now: Date): Standing {
 function statusOf({ stage, log }: Bond, concern: string | null): string {
   if (log.firstDay === null) return "No contact yet";
   const status = concern ?? stageLabels[stage];
-  if (!isStrained(log)) return status;
-  return `${status} · has felt ${howTheyFelt(log.contacts.slice(0, WARMTH_SAMPLE_SIZE))}`;
+  const strain = strainToTell(log);
+  return strain ? `${status} · has felt ${howTheyFelt(strain)}` : status;
 }
 
 export function concernAbout({ stage, reminder }: Bond, today: Day, now: Date): string | null {
@@ -76,7 +77,9 @@ export function concernAbout({ stage, reminder }: Bond, today: Day, now: Date): 
 /** Reassurance is a claim too. These rule it out, even where no note is in view. */
 export function isInDoubt(bond: Bond, today: Day): boolean {
   return (
-    isStrained(bond.log) || isLongSilent(bond, today) || hidesAnything(bond.hiddenNotes, today)
+    strainToTell(bond.log) !== null ||
+    isLongSilent(bond, today) ||
+    hidesAnything(bond.hiddenNotes, today)
   );
 }
 
@@ -84,4 +87,16 @@ function changeTo(score: number, { log, reminderDays }: Bond, today: Day): numbe
   const then = today - CHANGE_OVER_DAYS;
   if (log.firstDay === null || log.firstDay > then) return null;
   return score - scoreOn(then, log, reminderDays);
+}
+
+/**
+ * Whether the journal knows more of them four weeks ago than a "Last in touch" given since. From
+ * that alone a score can only have fallen, and a new user would be told so on their first day.
+ */
+export function hasPastToCompare({ createdAt, log }: Bond, today: Day): boolean {
+  const then = today - CHANGE_OVER_DAYS;
+  const wasAdded = dayOf(createdAt) <= then;
+  return log.contacts.some(
+    (contact) => contact.day <= then && (wasAdded || !isUndescribed(contact)),
+  );
 }

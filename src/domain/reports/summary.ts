@@ -11,7 +11,7 @@ import { type ComingEvent, comingUp } from "./comingUp";
 import { hidesAnything, isHidden } from "./hiding";
 import { withTellingNames } from "./names";
 import { groupNotes, type NoteGroup } from "./noteGroups";
-import { type Standing, standingOf } from "./standing";
+import { hasPastToCompare, type Standing, standingOf } from "./standing";
 import type { SuggestedMove } from "./suggestions";
 import { type Trend, TREND_WEEKS } from "./trend";
 import { lastSevenDays, type Week } from "./week";
@@ -35,6 +35,7 @@ export interface Summary {
   average: number | null;
   /** Among those who had a score four weeks ago, so that adding someone changes nothing. */
   averageChange: number | null;
+  changeInWords: string;
   isAllWell: boolean;
   /** The closest lately first. */
   needAttention: Standing[];
@@ -59,6 +60,8 @@ export function summarize(circle: Circle, now: Date): Summary {
   const averageTrend = Array.from({ length: TREND_WEEKS }, (_, week) =>
     meanOfKnown(standings.map(({ trend }) => trend[week] ?? null)),
   );
+  const averageChange = meanOfKnown(standings.map(({ change }) => change));
+  const canCompare = bonds.some((bond) => hasPastToCompare(bond, today));
 
   return {
     hasEnoughContacts:
@@ -71,7 +74,8 @@ export function summarize(circle: Circle, now: Date): Summary {
     })),
     averageTrend,
     average: averageTrend.at(-1) ?? null,
-    averageChange: meanOfKnown(standings.map(({ change }) => change)),
+    averageChange,
+    changeInWords: describeChange(canCompare ? averageChange : null),
     isAllWell:
       standings.some(({ score }) => score !== null) &&
       standings.every(({ isWell }) => isWell) &&
@@ -93,7 +97,7 @@ function meanOfKnown(values: readonly (number | null)[]): number | null {
   return mean(values.filter((value) => value !== null));
 }
 
-export function describeChange(change: number | null): string {
+function describeChange(change: number | null): string {
   if (change === null) return "Too early to compare";
   if (change === 0) return "The same as four weeks ago";
   return `${Math.abs(change)} ${change > 0 ? "higher" : "lower"} than four weeks ago`;

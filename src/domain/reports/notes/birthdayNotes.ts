@@ -5,8 +5,8 @@ import {
   latestBirthday,
   nextBirthday,
 } from "../../birthdays";
-import { type Day, dayOf, yearOf } from "../../days";
-import { formatMonthDay, formatShortDate } from "../../wording";
+import { type Day, dayOf, DAYS_IN_WEEK, yearOf } from "../../days";
+import { counted, formatMonthDay, formatShortDate } from "../../wording";
 import { onDay, timeAgo } from "../phrases";
 import { type NoteRule, REACH_OUT, WRITE_IT_DOWN } from "./note";
 
@@ -37,10 +37,17 @@ export const birthdaySoon: NoteRule = ({ name, birthday }, today) => {
   return {
     title: `Birthday ${onDay(day, today)}`,
     headline: null,
-    evidence: `${event} ${day === today ? "today" : `on ${formatMonthDay(day)}`}.`,
+    evidence: `${event} ${whenItIs(day, today)}.`,
     step: day === today ? REACH_OUT : WRITE_IT_DOWN,
   };
 };
+
+/** Adds to the title, which gives a near birthday's weekday and a later one's date. */
+function whenItIs(day: Day, today: Day): string {
+  if (day === today) return "today";
+  const wait = day - today;
+  return wait < DAYS_IN_WEEK ? `on ${formatMonthDay(day)}` : `in ${counted(wait, "day")}`;
+}
 
 export const missedBirthday: NoteRule = ({ name, birthday, createdAt, log }, today) => {
   if (birthday === null) return null;

@@ -24,12 +24,15 @@ export const intervalTooShort: NoteRule = ({ name, log, reminderDays }, today) =
   const days = Math.min(usual, REMINDER_DAYS.max);
   const interval = NAMED_INTERVALS[reminderDays] ?? `every ${reminderDays} days`;
   const verb = hasEnded(usual, today - latest.day) ? "were" : "are";
+  const lengths = gaps.every((gap) => gap === usual)
+    ? `all ${usual}`
+    : joinedWithAnd([...gaps].reverse());
   return {
     title: areEven(gaps, usual)
       ? `You ${verb} in touch ${describePace(usual)}, but the reminder is ${interval}`
       : `The reminder is ${interval}, but your own pace has been slower`,
     headline: `The reminder for ${name} runs ahead of your pace`,
-    evidence: `The last ${COMPARED_GAPS} gaps between contacts were ${joinedWithAnd(gaps.reverse())} days.`,
+    evidence: `The last ${COMPARED_GAPS} gaps between contacts were ${lengths} days.`,
     step: { does: "set-interval", days, label: `Remind me every ${days} days` },
   };
 };
