@@ -15,7 +15,7 @@ export function createBackupFolders(journalFolder: Directory): BackupFolders {
       const picked = await pickFolder();
       if (!picked) return null;
       return {
-        write: async (name, bytes) => void addFile(picked, name, bytes),
+        write: async (name, bytes) => void (await addFile(picked, name, bytes)),
         createFolder: async (name) => writerFor(picked.createDirectory(name)),
         stage: (paths, onProgress) => stage(picked, paths, staging, onProgress),
       };
@@ -31,17 +31,17 @@ function writerFor(folder: Directory): FolderWriter {
     async write(path, bytes) {
       const { isPhoto, name } = splitPath(path);
       const parent = isPhoto ? (photos ??= folder.createDirectory(PHOTO_FOLDER)) : folder;
-      const file = addFile(parent, name, bytes);
+      const file = await addFile(parent, name, bytes);
       return { readBack: () => file.bytes() };
     },
     abandon: async () => folder.delete(),
   };
 }
 
-function addFile(folder: Directory, name: string, bytes: Bytes): File {
+async function addFile(folder: Directory, name: string, bytes: Bytes): Promise<File> {
   const file = folder.createFile(name, mimeTypeOf(name));
   try {
-    writeWhole(file, bytes);
+    await writeWhole(file, bytes);
     return file;
   } catch (error) {
     deleteIfPresent(file);
@@ -50,10 +50,12 @@ function addFile(folder: Directory, name: string, bytes: Bytes): File {
 }
 
 // Android does not look at how many bytes a write took.
-function writeWhole(file: File, bytes: Bytes): void {
+async function writeWhole(file: File, bytes: Bytes): Promise<void> {
   if (bytes.length === 0) return;
   file.write(bytes);
-  if (file.size !== bytes.length) throw new Error("A file was written short.");
+  // A cloud folder may not know a new file's size yet.
+  const isWhole = file.size === bytes.length || (await file.bytes()).length === bytes.length;
+  if (!isWhole) throw new Error("A file was written short.");
 }
 
 /** One file at a time, so that the work can be followed and cancelled. */
@@ -64,13 +66,25 @@ async function stage(
   onProgress?: OnProgress,
 ): Promise<void> {
   const stagedPhotos = new Directory(staging, PHOTO_FOLDER);
-  stagedPhotos.create({ intermediates: true, idempotent: true });
+  const arrivals = new Directory(staging, "arrivals");
+  for (const folder of [stagedPhotos, arrivals])
+    folder.create({ intermediates: true, idempotent: true });
   const found = findPickedFiles(picked, paths);
   for (const [index, { file, isPhoto }] of found.entries()) {
     onProgress?.({ current: index + 1, total: found.length });
-    // Copied into a folder, a file gets its real name, even if it was listed under an opaque id.
-    await file.copy(isPhoto ? stagedPhotos : staging, { overwrite: true });
+    const copy = await copyInto(arrivals, file);
+    await copy.move(isPhoto ? stagedPhotos : staging, { overwrite: true });
   }
+}
+
+/** The copy has the file's real name, even if it was listed under an opaque id. */
+async function copyInto(emptyFolder: Directory, file: File): Promise<File> {
+  await file.copy(emptyFolder);
+  const [copy] = emptyFolder.list();
+  if (!(copy instanceof File)) throw new Error("A file was not copied.");
+  // Android copies as many bytes as the source says it has, and one that is streamed says none.
+  if (copy.size === 0) await writeWhole(copy, await file.bytes());
+  return copy;
 }
 
 function stagingIn(staging: Directory, journalFolder: Directory): Staging {

@@ -126,6 +126,14 @@ describe.each([true, false])("where Android lists files under opaque ids: %s", (
   });
 });
 
+test("a backup is saved to a folder that does not yet know its files' sizes", async () => {
+  quirks.streamsFiles = true;
+
+  await backUp(services);
+
+  expect(filesIn(BACKUP)).toHaveLength(3);
+});
+
 describe("a saved backup", () => {
   beforeEach(async () => {
     await backUp(services);
@@ -138,6 +146,12 @@ describe("a saved backup", () => {
     await restore(services);
 
     expect(await phonesPhoto().bytes()).toEqual(JPEG);
+  });
+
+  test("is read whole from a folder that streams its files", async () => {
+    quirks.streamsFiles = true;
+
+    expect((await checkFolder(services)).contents).toMatchObject({ people: 1, photos: 1 });
   });
 
   test("keeps its own files when it is restored", async () => {

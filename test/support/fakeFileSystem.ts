@@ -26,6 +26,10 @@ class Entry {
   get name() {
     return this.isPicked && quirks.hidesNames ? "msf:1000042" : realNameOf(this.address);
   }
+  /** A provider may hand out a pipe, which has no size, and learn a new file's size only later. */
+  get isStreamed() {
+    return this.isPicked && quirks.streamsFiles;
+  }
   refuseIfPicked(what) {
     if (this.isPicked) throw new Error(`${what} does not work in a picked folder`);
   }
@@ -63,6 +67,7 @@ class Entry {
     if (target.exists) target.delete();
     for (const address of [this.address, ...within(this.address)])
       disk.set(target.address + address.slice(this.address.length), disk.get(address) ?? null);
+    if (this instanceof File && this.isStreamed) disk.set(target.address, "");
     return target;
   }
 }
@@ -75,7 +80,8 @@ export class File extends Entry {
     return isFile(this.address);
   }
   get size() {
-    return this.exists ? this.contents().length : null;
+    if (!this.exists) return null;
+    return this.isStreamed ? 0 : this.contents().length;
   }
   get type() {
     return mimeTypeOf(this.address) ?? (this.isPicked ? "application/octet-stream" : null);
@@ -152,7 +158,7 @@ export const Paths = {
 export function resetDisk() {
   disk.clear();
   for (const name of ["documents", "cache", "journal"]) disk.set(`file:///${name}`, null);
-  Object.assign(quirks, { hidesNames: true, longestWrite: Infinity });
+  Object.assign(quirks, { hidesNames: true, streamsFiles: false, longestWrite: Infinity });
   Paths.availableDiskSpace = 1e9;
 }
 
