@@ -1,5 +1,6 @@
 import { App } from "@/App";
 import type { Services } from "@/services/services";
+import { reloadAppAsync } from "expo";
 import { type ReactNode, useEffect, useState } from "react";
 import { Platform, View } from "react-native";
 import { SafeAreaProvider, useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,13 +9,24 @@ import { DevPanel } from "./panel/DevPanel";
 
 const routes = require.context("../src/app");
 const opening = openDevJournal();
-const openServices = async (): Promise<Services> => (await opening).services;
+let hasFailed = false;
+
+// Once expo-sqlite's worker has found the browser's file in use, only a new page can open it.
+async function openServices(): Promise<Services> {
+  if (hasFailed) await reloadAppAsync();
+  try {
+    return (await opening).services;
+  } catch (error) {
+    hasFailed = true;
+    throw error;
+  }
+}
 
 export function DevApp(): ReactNode {
   const [journal, setJournal] = useState<DevJournal>();
   const [isRunning, setIsRunning] = useState(true);
 
-  useEffect(() => void opening.then(setJournal), []);
+  useEffect(() => void opening.then(setJournal, console.error), []);
 
   async function relaunchAfter(change: () => Promise<void>): Promise<void> {
     setIsRunning(false);
