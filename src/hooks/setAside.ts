@@ -1,14 +1,11 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useState } from "react";
 import { exportSetAside } from "@/actions/recovery/exportSetAside";
-import type { Progress } from "@/domain/progress";
 import type { SetAsideJournal } from "@/services/setAside";
 import { useServices } from "@/state/ServicesProvider";
-import { showToast } from "@/state/toast";
-import { useAction } from "./useAction";
+import { type LongWork, useLongWork } from "./backup/useLongWork";
 import { useScreenScope } from "./useJournalQuery";
 import { usePickFolder } from "./usePickFolder";
-import { useStayAwake } from "./useStayAwake";
 import { useStayWhile } from "./useStayWhile";
 
 /** Its data is null when nothing is set aside. */
@@ -21,20 +18,25 @@ export function useSetAside(): UseQueryResult<SetAsideJournal[] | null> {
   });
 }
 
-export function useExportSetAside(): { progress: Progress | null; start: () => Promise<void> } {
+interface Exporting {
+  work: LongWork;
+  exported: { unreadable: number } | null;
+  start: () => Promise<void>;
+}
+
+export function useExportSetAside(): Exporting {
+  const services = useServices();
   const pickFolder = usePickFolder();
-  const exportTo = useAction(exportSetAside);
-  const [progress, setProgress] = useState<Progress | null>(null);
-  useStayWhile(progress !== null);
-  useStayAwake(progress !== null);
+  const work = useLongWork();
+  const [exported, setExported] = useState<Exporting["exported"]>(null);
+  useStayWhile(work.step !== null);
 
   async function start(): Promise<void> {
     const place = await pickFolder();
     if (!place) return;
-    const outcome = await exportTo(place, setProgress);
-    setProgress(null);
-    if (outcome.ok) showToast("Exported. The folder’s name starts with “Stillnear damaged files”.");
+    setExported(null);
+    work.start(async (onStep) => setExported(await exportSetAside(services, place, onStep)));
   }
 
-  return { progress, start };
+  return { work, exported, start };
 }

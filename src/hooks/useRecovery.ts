@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from "react";
 import type { restoreBackup } from "@/actions/backup/restoreBackup";
 import { restoreAfterDamage } from "@/actions/recovery/restoreAfterDamage";
-import { startNewJournal } from "@/actions/recovery/startNewJournal";
+import { type NewJournal, startNewJournal } from "@/actions/recovery/startNewJournal";
 import { checkOwner } from "@/actions/settings/requestEntry";
 import type { Question } from "@/services/device";
 import { useServices } from "@/state/ServicesProvider";
@@ -20,6 +20,7 @@ const START_ANEW: Question = {
 interface Recovery {
   lock: LockGate;
   isRestoring: boolean;
+  hasTriedInVain: boolean;
   tryAgain: () => Promise<void>;
   startAnew: () => Promise<void>;
   beginRestore: () => Promise<void>;
@@ -34,21 +35,24 @@ export function useRecovery(reopen: () => Promise<boolean>): Recovery {
   const forgetJournal = useForgetJournal();
   const [isRestoring, setIsRestoring] = useState(false);
   const lock = useLockGate(isRestoring, checkOwner);
-  const isSetAside = useRef(false);
+  const [hasTriedInVain, setHasTriedInVain] = useState(false);
+  const started = useRef<NewJournal>(null);
 
   async function tryAgain(): Promise<void> {
-    hideToast();
-    if (!(await reopen())) showToast("Your journal still cannot be read.");
+    setHasTriedInVain(false);
+    setHasTriedInVain(!(await reopen()));
   }
 
-  async function openNewJournal(): Promise<void> {
+  async function openNewJournal({ lockEnabled }: NewJournal): Promise<void> {
     forgetJournal();
-    if (await reopen()) showToast("The damaged files have been set aside. They are in Settings.");
+    const aboutLock = lockEnabled ? " App lock is on, in case it was before." : "";
+    if (await reopen()) showToast(`The damaged files are set aside in Settings.${aboutLock}`);
   }
 
   async function startAnew(): Promise<void> {
     if (!(await lock.unlock()) || !(await device.confirm(START_ANEW))) return;
-    if ((await startNew()).ok) await openNewJournal();
+    const outcome = await startNew();
+    if (outcome.ok) await openNewJournal(outcome.value);
   }
 
   async function beginRestore(): Promise<void> {
@@ -60,15 +64,23 @@ export function useRecovery(reopen: () => Promise<boolean>): Recovery {
     // The last chance to cancel comes before anything is moved.
     onStep?.({ name: "finishing" });
     // A second try must not set aside the empty journal that the first one left.
-    if (!isSetAside.current) await startNewJournal(services);
-    isSetAside.current = true;
+    started.current ??= await startNewJournal(services);
     return restoreAfterDamage(services, checked);
   }, []);
 
   async function leaveRestore(): Promise<void> {
-    if (isSetAside.current) await openNewJournal();
+    if (started.current) await openNewJournal(started.current);
     else setIsRestoring(false);
   }
 
-  return { lock, isRestoring, tryAgain, startAnew, beginRestore, restore, leaveRestore };
+  return {
+    lock,
+    isRestoring,
+    hasTriedInVain,
+    tryAgain,
+    startAnew,
+    beginRestore,
+    restore,
+    leaveRestore,
+  };
 }

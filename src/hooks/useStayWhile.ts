@@ -3,5 +3,9 @@ import { showToast } from "@/state/toast";
 
 /** Keeps the user on the screen until its work has ended. */
 export function useStayWhile(isWorking: boolean): void {
-  usePreventRemove(isWorking, () => showToast("Please wait until this has finished."));
+  usePreventRemove(isWorking, askToWait);
+}
+
+export function askToWait(): void {
+  showToast("Please wait until this has finished.");
 }

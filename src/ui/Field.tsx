@@ -1,7 +1,8 @@
 import { type ReactNode, use, useEffect, useRef } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import { radius, space } from "@/theme/metrics";
 import { themedStyles } from "@/theme/themed";
+import { useAnnouncement } from "./announcement";
 import { ShownErrors } from "./errorReveal";
 import { Icon, type IconName } from "./Icon";
 import { Column, Row } from "./Layout";
@@ -33,9 +34,7 @@ export function Field({
 }
 
 export function FieldError({ message }: { message: string }): ReactNode {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   const shownErrors = use(ShownErrors);
   const frame = useRef<View>(null);

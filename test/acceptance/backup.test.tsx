@@ -47,6 +47,23 @@ describe("the first backup", () => {
     expect(files.size).toBe(0);
   });
 
+  test("stops saying that they differ once the first is mended", async () => {
+    await saveWithNew("seven quiet harbors", PASSPHRASE);
+
+    await type("New passphrase", PASSPHRASE);
+
+    expect(screen.queryByText("The two do not match yet.")).toBeNull();
+  });
+
+  test("that failed still says so when the user looks again", async () => {
+    jest.spyOn(services.backupFolders.folder, "createFolder").mockRejectedValue(new Error("gone"));
+    await saveWithNew(PASSPHRASE);
+
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+    expect(screen.getByRole("alert", { name: /^No backup was saved/ })).toBeVisible();
+  });
+
   test("records its date", async () => {
     await saveWithNew(PASSPHRASE);
     await tap("Done");
@@ -163,6 +180,16 @@ describe("restoring", () => {
     expect(screen.getByText(/^Saved on March 10, 2027 at 12:00/)).toBeVisible();
   });
 
+  test("does not call a passphrase wrong for a folder that it was not tried on", async () => {
+    await backUp(services);
+    await chooseFolder();
+    await openWith("something else");
+
+    await tap("Choose another folder");
+
+    expect(screen.queryByText(/not the passphrase/)).toBeNull();
+  });
+
   test("first says what the folder lacks, and changes nothing", async () => {
     const [photo] = await givenPhotos(services, maya, 3);
     await exportCopy(services);
@@ -179,6 +206,14 @@ describe("restoring", () => {
     await chooseFolder();
 
     expect(screen.getByRole("alert", { name: /holds no whole backup/ })).toBeVisible();
+  });
+
+  test("leaves a refusal behind on going back", async () => {
+    await chooseFolder();
+
+    await tap("Back");
+
+    expect(screen.queryByText(/holds no whole backup/)).toBeNull();
   });
 
   test("after deleting everything brings back the backup's date", async () => {
@@ -204,6 +239,18 @@ describe("restoring", () => {
 
     expect(screen.getByRole("button", { name: /^Maya,/ })).toBeVisible();
   });
+});
+
+test("going back from a restore on the welcome card goes on, and not back to the greeting", async () => {
+  await exportCopy(services);
+  await openApp(services, { firstRun: true });
+  await tap("Restore a backup");
+  await tap("Choose the folder");
+  await tap("Restore this backup");
+
+  await tap("Back");
+
+  expect(screen.getByText("A gentle nudge")).toBeVisible();
 });
 
 test("an archive that has just been finished offers a backup", async () => {

@@ -135,6 +135,12 @@ describe("a journal that is damaged at launch", () => {
     expect(screen.getByRole("switch", { name: "App lock" })).toBeChecked();
     expect(authenticate).toHaveBeenCalledTimes(1);
   });
+
+  test("gives way to a new journal that says why it is locked", async () => {
+    await tap("Start a new journal");
+
+    expect(screen.getByRole("alert", { name: /App lock is on, in case/ })).toBeVisible();
+  });
 });
 
 describe("the damaged files in Settings", () => {

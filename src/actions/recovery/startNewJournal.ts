@@ -5,11 +5,15 @@ import type { Services } from "@/services/services";
 import { commit } from "../commit";
 import { withPhotoFiles } from "../photos/photoFiles";
 
+export interface NewJournal {
+  lockEnabled: boolean;
+}
+
 /**
  * Sets a damaged journal aside with its photos, and opens an empty one. Whether the old one was
  * locked can no longer be read, so the new one is, if the phone has a passcode.
  */
-export async function startNewJournal(services: Services): Promise<void> {
+export async function startNewJournal(services: Services): Promise<NewJournal> {
   const { authenticator, clock, db, setAside } = services;
   const lockEnabled = await authenticator.isAvailable();
   await withPhotoFiles(async () => {
@@ -20,4 +24,5 @@ export async function startNewJournal(services: Services): Promise<void> {
     await updateSettings(tx, { lockEnabled, namesInNotifications: !lockEnabled });
     await updateDeviceState(tx, { welcomed: true, changedSinceBackupAt: null });
   });
+  return { lockEnabled };
 }

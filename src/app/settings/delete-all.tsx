@@ -46,7 +46,7 @@ export default function DeleteAllData(): ReactNode {
   }
 
   return (
-    <Page overline="Settings" title="Delete all data">
+    <Page overline="Your data" title="Delete all data">
       {phase === "asking" ? (
         <Confirmation onConfirm={deleteEverything} />
       ) : (
@@ -97,6 +97,7 @@ function Confirmation({ onConfirm }: { onConfirm: () => unknown }): ReactNode {
       </Card>
       <TextField
         label="Type DELETE to confirm"
+        hint="In capital letters."
         autoCapitalize="characters"
         autoCorrect={false}
         value={typed}

@@ -1,7 +1,8 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { MIN_PASSPHRASE_LENGTH } from "@/domain/backup/passphrase";
 import type { PassphraseForm } from "@/hooks/backup/usePassphraseForm";
 import { TextButton } from "@/ui/Button";
+import { revealFirstError } from "@/ui/errorReveal";
 import { FormText } from "@/ui/FormText";
 import { Row } from "@/ui/Layout";
 
@@ -14,6 +15,8 @@ interface Props {
 export function PassphraseFields({ form, children }: Props): ReactNode {
   const { isNew, control, focusRepeated, submit } = form;
   const [isShown, setIsShown] = useState(false);
+  // The fields are away while a passphrase is tried, and may come back with an error.
+  useEffect(() => revealFirstError(), []);
   // `autoComplete` is what has a password manager offer to fill the field, on both systems.
   const secret = {
     control,
@@ -27,6 +30,7 @@ export function PassphraseFields({ form, children }: Props): ReactNode {
       <FormText
         {...secret}
         name="passphrase"
+        affects={["repeated"]}
         label={isNew ? "New passphrase" : "Passphrase"}
         hint={
           isNew

@@ -1,45 +1,54 @@
-import { type ReactNode, useEffect } from "react";
-import { restoreBackup } from "@/actions/backup/restoreBackup";
+import type { ReactNode } from "react";
 import { describeContents, describeSavedAt } from "@/domain/backup/contents";
 import { usePassphraseForm } from "@/hooks/backup/usePassphraseForm";
-import { useRestoreBackup } from "@/hooks/backup/useRestoreBackup";
+import type { Restoring } from "@/hooks/backup/useRestoreBackup";
 import { useIs24Hours } from "@/state/now";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
+import { ScrollBody } from "@/ui/ScrollBody";
 import { CheckedCard } from "./CheckedCard";
 import { PassphraseFields } from "./PassphraseFields";
 import { WorkCard } from "./WorkCard";
+import { WorkFailure } from "./WorkFailure";
 
 const REPLACES_EVERYTHING =
   "Restoring replaces everything that is in Stillnear on this phone now. This cannot be undone.";
 
 interface Props {
+  restoring: Restoring;
   onDone: () => unknown;
   onCancel: () => unknown;
-  restore?: typeof restoreBackup;
   /** Said in place of the warning that the journal is replaced. Null says nothing. */
   warning?: string | null;
-  onWorkingChange?: (isWorking: boolean) => void;
 }
 
 /** Choosing, unlocking, checking and restoring a backup. It needs no journal until the last step. */
-export function RestoreFlow({
+export function RestoreFlow(props: Props): ReactNode {
+  return (
+    <ScrollBody>
+      <WorkFailure work={props.restoring.work} />
+      <PhaseCard {...props} />
+    </ScrollBody>
+  );
+}
+
+function PhaseCard({
+  restoring,
   onDone,
   onCancel,
-  restore = restoreBackup,
   warning = REPLACES_EVERYTHING,
-  onWorkingChange,
 }: Props): ReactNode {
-  const { phase, work, choose, unlock, replace } = useRestoreBackup(restore);
+  const { phase, work, isReplacing, choose, unlock, replace } = restoring;
   const form = usePassphraseForm(false, unlock);
   const is24Hours = useIs24Hours();
-  const isRestoring = work.step !== null && phase.name === "checked";
-  useEffect(() => {
-    onWorkingChange?.(isRestoring);
-  }, [isRestoring, onWorkingChange]);
+
+  function chooseAnother(): Promise<void> {
+    form.clear();
+    return choose();
+  }
 
   if (work.step) {
-    const title = isRestoring ? "Restoring your journal" : "Checking the backup";
+    const title = isReplacing ? "Restoring your journal" : "Checking the backup";
     return <WorkCard title={title} work={work} />;
   }
   switch (phase.name) {
@@ -62,7 +71,7 @@ export function RestoreFlow({
         >
           <PassphraseFields form={form} />
           <Button label="Open the backup" onPress={form.submit} />
-          <Button label="Choose another folder" emphasis="quiet" onPress={choose} />
+          <Button label="Choose another folder" emphasis="quiet" onPress={chooseAnother} />
         </Notice>
       );
     case "checked": {

@@ -5,12 +5,14 @@ import { capitalized, counted } from "@/domain/wording";
 import type { Saving } from "@/hooks/backup/useSaveBackup";
 import { useCloseScreen } from "@/hooks/navigation";
 import { Button } from "@/ui/Button";
+import { Column } from "@/ui/Layout";
 import { Notice } from "@/ui/Notice";
 import { ScrollBody } from "@/ui/ScrollBody";
 import { Text } from "@/ui/Text";
 import { Page } from "../common/Page";
 import { FolderFacts } from "./FolderFacts";
 import { WorkCard } from "./WorkCard";
+import { WorkFailure } from "./WorkFailure";
 
 interface Props {
   title: string;
@@ -29,6 +31,7 @@ export function SavingPage({ title, kind, saving, onSave, children }: Props): Re
   return (
     <Page overline="Your data" title={title}>
       <ScrollBody footer={isReady && <Button label={label} onPress={onSave} />}>
+        <WorkFailure work={work} />
         {isReady && children}
         {isReady && <FolderFacts kind={kind} />}
         <WorkCard title={`Saving your ${kind}`} work={work} />
@@ -53,9 +56,14 @@ function Saved({ kind, contents }: { kind: BackupKind; contents: BackupContents 
           on this phone.
         </Text>
       )}
-      <Text variant="caption" centered>
-        Keep the folder “{backupFolderName(kind, savedAt)}” somewhere other than this phone.
-      </Text>
+      <Column gap="none">
+        <Text variant="caption" centered>
+          Keep its folder somewhere other than this phone:
+        </Text>
+        <Text variant="label" centered>
+          {backupFolderName(kind, savedAt)}
+        </Text>
+      </Column>
       <Button label="Done" onPress={close} />
     </Notice>
   );

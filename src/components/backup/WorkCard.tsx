@@ -18,6 +18,7 @@ const labels = {
   copying: "Copying photo",
   checking: "Checking photo",
   restoring: "Restoring photo",
+  exporting: "Copying file",
 };
 
 /** Shows how far the work has come, if there is any, and offers to cancel it. */

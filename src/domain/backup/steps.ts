@@ -4,7 +4,7 @@ import type { Progress } from "../progress";
 /** Where long work on a backup stands. Once it is finishing, it can no longer be cancelled. */
 export type Step =
   | { name: "key" | "writing" | "reading"; percent: number }
-  | { name: "saving" | "copying" | "checking" | "restoring"; progress: Progress }
+  | { name: "saving" | "copying" | "checking" | "restoring" | "exporting"; progress: Progress }
   | { name: "starting" | "finishing" };
 
 /** Hears of each step before it is taken. Throwing `Cancelled` from it stops the work. */

@@ -7,14 +7,14 @@ import {
 } from "@/domain/backup/passphrase";
 
 /** Does the work that a passphrase is for, and calls `onWrong` if it is not the right one. */
-export type TryPassphrase = (passphrase: string, onWrong: () => void) => Promise<void>;
+export type TryPassphrase = (passphrase: string, onWrong: () => void) => unknown;
 
 export interface PassphraseForm {
   /** A new one is typed twice. */
   isNew: boolean;
   control: Control<PassphraseInput>;
   focusRepeated: () => void;
-  submit: () => Promise<void>;
+  submit: () => Promise<unknown>;
   clear: () => void;
 }
 

@@ -5,7 +5,7 @@ import { readPassphraseCheck } from "@/db/passphraseCheck";
 import type { BackupContents } from "@/domain/backup/contents";
 import type { PassphraseCheck } from "@/domain/backup/seal";
 import type { PickedFolder } from "@/services/backupFolders";
-import { useAction } from "../useAction";
+import { useServices } from "@/state/ServicesProvider";
 import { type JournalQuery, useJournalQuery } from "../useJournalQuery";
 import { usePickFolder } from "../usePickFolder";
 import { useStayWhile } from "../useStayWhile";
@@ -27,10 +27,8 @@ export interface Saving {
 }
 
 export function useSaveBackup(): Saving {
+  const services = useServices();
   const pickFolder = usePickFolder();
-  const create = useAction(createKey);
-  const recall = useAction(recallKey);
-  const save = useAction(saveBackup);
   const work = useLongWork();
   const [saved, setSaved] = useState<BackupContents>();
   const [keptPlace, setKeptPlace] = useState<PickedFolder | null>(null);
@@ -40,25 +38,20 @@ export function useSaveBackup(): Saving {
     const place = keptPlace ?? (await pickFolder());
     if (!place) return;
     setKeptPlace(null);
-    await work.run(async (onStep) => {
-      const key = await (known ? recall(passphrase, known, onStep) : create(passphrase, onStep));
-      if (!key.ok) return;
-      if (!key.value) {
-        setKeptPlace(place);
-        return onWrong();
-      }
-      const outcome = await save(place, key.value, onStep);
-      if (outcome.ok) setSaved(outcome.value);
+    work.start(async (onStep) => {
+      const key = known
+        ? await recallKey(services, passphrase, known, onStep)
+        : await createKey(services, passphrase, onStep);
+      if (key) return setSaved(await saveBackup(services, place, key, onStep));
+      setKeptPlace(place);
+      onWrong();
     });
   };
 
   async function saveReadable(): Promise<void> {
     const place = await pickFolder();
     if (!place) return;
-    await work.run(async (onStep) => {
-      const outcome = await save(place, null, onStep);
-      if (outcome.ok) setSaved(outcome.value);
-    });
+    work.start(async (onStep) => setSaved(await saveBackup(services, place, null, onStep)));
   }
 
   return { work, saved, hasPlace: keptPlace !== null, saveSealed, saveReadable };
