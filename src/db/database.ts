@@ -1,8 +1,8 @@
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
-import { Damage } from "@/domain/failures";
+import { Damage, isDamage, isStorageFull, Refusal } from "@/domain/failures";
 import type { SqlDriver, SqlValue } from "./driver";
 import { migrate, readVersion } from "./migrate";
-import { createQueue } from "./queue";
+import { createQueue, type Queue } from "./queue";
 import { inTransaction } from "./transaction";
 
 /** The handle that queries run on. */
@@ -17,7 +17,7 @@ export interface Database {
   open: () => Promise<void>;
   /** Lets go of the file. Nothing touches it until `meanwhile` has ended. */
   close: (meanwhile?: () => Promise<void>) => Promise<void>;
-  /** Reads every page and index, and rejects if any is damaged. */
+  /** Reads every page, index and reference, and rejects if any is damaged. */
   check: () => Promise<void>;
   /** Runs between writes, so it never sees half of one. */
   read: Access;
@@ -45,13 +45,14 @@ export function createDatabase(driver: SqlDriver, migrations: readonly string[])
     { casing: "snake_case" },
   );
   const inTurn = createQueue();
+  const watched: Queue = (job) => inTurn(() => watchingForDamage(driver, job));
   return {
     isBlank: () => inTurn(async () => (await readVersion(driver)) === 0),
-    open: () => inTurn(() => setUp(driver, migrations)),
+    open: () => watched(() => setUp(driver, migrations)),
     close: (meanwhile) => inTurn(() => driver.close().then(meanwhile)),
     check: () => inTurn(() => checkIntegrity(driver)),
-    read: (work) => inTurn(() => work(tx)),
-    write: (work) => inTurn(() => inTransaction(driver, () => work(tx))),
+    read: (work) => watched(() => work(tx)),
+    write: (work) => watched(() => inTransaction(driver, () => work(tx))),
     vacuum: () => inTurn(() => driver.runScript("vacuum")),
     purgeLog: () => inTurn(() => driver.runScript("pragma wal_checkpoint(truncate)")),
   };
@@ -71,4 +72,20 @@ async function setUp(driver: SqlDriver, migrations: readonly string[]): Promise<
 async function checkIntegrity(driver: SqlDriver): Promise<void> {
   const [row] = await driver.runQuery("pragma integrity_check(1)", []);
   if (row?.[0] !== "ok") throw new Damage("The database failed its integrity check.");
+  const brokenReferences = await driver.runQuery("pragma foreign_key_check", []);
+  if (brokenReferences.length > 0) throw new Damage("The database has broken references.");
+}
+
+/** Damage often shows as another failure, such as a broken constraint. Only a check can tell. */
+async function watchingForDamage<Result>(
+  driver: SqlDriver,
+  job: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await job();
+  } catch (error) {
+    if (error instanceof Refusal || isStorageFull(error) || isDamage(error)) throw error;
+    const finding = await checkIntegrity(driver).catch((failure: unknown) => failure);
+    throw isDamage(finding) ? finding : error;
+  }
 }

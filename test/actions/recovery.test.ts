@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import { sweepPhotoFiles } from "@/actions/photos/photoFiles";
 import { exportSetAside } from "@/actions/recovery/exportSetAside";
 import { openJournal, reopenJournal } from "@/actions/recovery/openJournal";
@@ -6,7 +7,14 @@ import { startNewJournal } from "@/actions/recovery/startNewJournal";
 import { readSettings } from "@/db/settings";
 import { isDamage } from "@/domain/failures";
 import { givenPerson, launch } from "../support/builders";
-import { damageFile, damageTable, emptied, PAGE_BYTES, withPageZeroed } from "../support/damage";
+import {
+  damageFile,
+  damageTable,
+  emptied,
+  garbleId,
+  PAGE_BYTES,
+  withPageZeroed,
+} from "../support/damage";
 import { snapshotOf } from "../support/faults";
 import {
   checkFolder,
@@ -87,6 +95,29 @@ describe("a full journal", () => {
 
     expect(await reopenJournal(services).catch(isDamage)).toBe(true);
   });
+});
+
+test("damage that shows only as a broken constraint is noticed", async () => {
+  const maya = await givenPerson(services, { contactsAgo: [3] });
+  await exportCopy(services);
+  await garbleId(services, "interactions_by_person", maya);
+  await openJournal(services);
+
+  expect(await noticesDamage(services, restore)).toBe(true);
+});
+
+test("damage that stops an upgrade is noticed", async () => {
+  damageFile(services, () => readFileSync("test/fixtures/release-1/journal.db"));
+  const [[cover]] = await select(services, "select max(cover_photo_id) from people");
+  await garbleId(services, "people", cover);
+
+  expect(await launchNoticesDamage(services)).toBe(true);
+});
+
+test("a write that a sound database refuses is not taken for damage", async () => {
+  const writing = services.db.write((tx) => tx.run("insert into settings (id) values (1)"));
+
+  expect(await writing.catch(isDamage)).toBe(false);
 });
 
 test("an empty database with no photos is a first run", async () => {
@@ -186,14 +217,24 @@ describe("with 40 photos", () => {
       expect(others).toEqual({ ".nomedia": new Uint8Array(), ...Object.fromEntries(photos) });
     });
 
-    test("leaves no half of an export that fails", async () => {
+    test("exports the others when one file cannot be read, and counts it", async () => {
       const [journal] = await services.setAside.list();
-      jest.spyOn(journal, "read").mockRejectedValue(new Error("no space left on device"));
+      jest.spyOn(journal, "read").mockRejectedValueOnce(new Error("input/output error"));
 
-      await expect(exportSetAside(services, services.backupFolders.folder)).rejects.toThrow(
-        "has no room",
-      );
+      const { unreadable } = await exportSetAside(services, services.backupFolders.folder);
 
+      expect(unreadable).toBe(1);
+      expect([...services.backupFolders.files.keys()]).toEqual([".nomedia", ...photos.keys()]);
+    });
+
+    test("leaves no half of an export that fails", async () => {
+      function runOutOfRoom({ progress }) {
+        if (progress.current === 20) throw new Error("no space left on device");
+      }
+
+      const exporting = exportSetAside(services, services.backupFolders.folder, runOutOfRoom);
+
+      await expect(exporting).rejects.toThrow("has no room");
       expect(services.backupFolders.files.size).toBe(0);
     });
   });

@@ -16,12 +16,25 @@ export const withPageZeroed = (page) => (file) =>
 
 /** Zeroes the first page of a table or an index. */
 export async function damageTable(services, name) {
+  return damageFile(services, withPageZeroed(await firstPageOf(services, name)));
+}
+
+/** Changes one letter of an id in one table or index alone. SQLite reads on without a word. */
+export async function garbleId(services, name, id) {
+  const start = ((await firstPageOf(services, name)) - 1) * PAGE_BYTES;
+  damageFile(services, (file) => {
+    const at = Buffer.from(file).indexOf(id, start);
+    return file.fill("z".charCodeAt(0), at, at + 1);
+  });
+}
+
+async function firstPageOf(services, name) {
   const [[page]] = await select(
     services,
     "select rootpage from sqlite_schema where name = ?",
     name,
   );
-  return damageFile(services, withPageZeroed(page));
+  return page;
 }
 
 /** Makes one photo's file refuse to be deleted. Returns how to let it go. */
