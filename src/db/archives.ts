@@ -10,7 +10,7 @@ import { builtForWhom } from "./whom";
 type NewArchive = typeof archives.$inferInsert;
 
 const cover = sql`(
-  select json_object('id', id, 'fileUri', file_uri) from photos
+  select json_object('id', id, 'fileUri', file_uri, 'width', width, 'height', height) from photos
   where archive_id = archives.id and id = coalesce(archives.cover_photo_id, id)
   order by position nulls last, sequence limit 1
 )`.mapWith((json: string) => JSON.parse(json) as Archive["cover"]);

@@ -3,7 +3,7 @@ import type { TimeTogether, TrackerSnapshot } from "./archiveSnapshots";
 import { type DateText, dateTextSchema } from "./days";
 import type { KeyDate } from "./keyDates";
 import { NAME_LIMIT } from "./people";
-import type { PhotoFile } from "./photos";
+import type { SizedPhoto } from "./photos";
 import { longText, optionalLine, requiredLine } from "./text";
 
 export const FAREWELL_REASONS = ["died", "grew-apart", "moved", "had-to-leave", "other"] as const;
@@ -28,7 +28,7 @@ export interface ListedArchive extends Omit<ArchiveWords, "letter"> {
   id: string;
   personId: string | null;
   /** The chosen cover, or else the first photo. */
-  cover: PhotoFile | null;
+  cover: SizedPhoto | null;
   /** A covered archive shows no name, title or photo until it is opened. */
   isCovered: boolean;
   /** False for a draft in which nothing has been written or chosen yet. */

@@ -7,6 +7,8 @@ export const PHOTO_OWNER_TYPES = ["person", "archive"] as const;
 export const PHOTO_FOLDER = "photos";
 export const MAX_PHOTO_EDGE = 2048;
 export const CAPTION_LIMIT = 280;
+// Faces are mostly near the top, so a cover takes only this share of what it cuts from there.
+const CUT_FROM_TOP = 0.2;
 
 export interface PhotoOwner {
   ownerType: (typeof PHOTO_OWNER_TYPES)[number];
@@ -29,7 +31,8 @@ export interface PhotoFile {
   fileUri: string;
 }
 
-export type Photo = PhotoFile & PhotoOwner & PhotoDetails & Size;
+export type SizedPhoto = PhotoFile & Size;
+export type Photo = SizedPhoto & PhotoOwner & PhotoDetails;
 
 /** A temporary copy of a photo in the phone's library. */
 export interface PickedPhoto {
@@ -46,6 +49,15 @@ export const photoSchema = z.object({
 export function fitInside({ width, height }: Size, box: Size): Size {
   const scale = Math.min(box.width / width, box.height / height);
   return { width: Math.round(width * scale), height: Math.round(height * scale) };
+}
+
+/**
+ * The height of the box in which a cover photo is centred, where its frame's height is 1.
+ * The box hangs below the frame, which so shows the upper part of a tall photo.
+ */
+export function coverBoxHeight({ width, height }: Size, frameAspectRatio: number): number {
+  const cut = Math.max(0, (frameAspectRatio * height) / width - 1);
+  return 1 + cut * (1 - 2 * CUT_FROM_TOP);
 }
 
 /** EXIF writes `2019:07:14 18:02:33`. It may be missing, or all zeros. */

@@ -15,6 +15,8 @@ beforeEach(async () => {
 
 const thumbnails = () => screen.queryAllByRole("button", { name: /^Photo \d+$/ });
 const willPick = (picked) => jest.spyOn(services.photoLibrary, "pick").mockResolvedValue(picked);
+const failToLoad = () =>
+  fireEvent(screen.getByTestId("picture"), "error", { nativeEvent: { error: "No such file" } });
 
 function onSecondImport(outcome) {
   const { importImage } = services.photos;
@@ -222,9 +224,6 @@ describe("a missing file", () => {
     await openApp(services, herPage);
   });
 
-  const failToLoad = () =>
-    fireEvent(screen.getByTestId("picture"), "error", { nativeEvent: { error: "No such file" } });
-
   test("shows a placeholder that removes its row", async () => {
     failToLoad();
 
@@ -245,4 +244,14 @@ describe("a missing file", () => {
   test("leaves nothing to play", () => {
     expect(screen.getByRole("button", { name: "Play slideshow" })).toBeDisabled();
   });
+});
+
+test("an archive's card does not offer to remove a cover whose file is missing", async () => {
+  await givenPhotos(services, await givenArchive(services), 1, "archive");
+  await openApp(services, { url: "/archives" });
+
+  failToLoad();
+
+  expect(screen.getByRole("button", { name: /The garden years/ })).toBeVisible();
+  expect(screen.queryByText("Remove")).toBeNull();
 });

@@ -1,6 +1,6 @@
 import { array, assert, constantFrom, nat, property } from "fast-check";
 import { foldPhotos, inEvenRows, inRowsOfFour } from "@/domain/photoGrid";
-import { fitInside } from "@/domain/photos";
+import { coverBoxHeight, fitInside } from "@/domain/photos";
 import { inPages } from "@/print/photoLayout";
 
 const upTo = (count) => Array.from({ length: count }, (_, index) => index + 1);
@@ -78,5 +78,17 @@ describe("on paper", () => {
     [upright, { width: 150, height: 200 }],
   ])("%j lies whole in a square", (photo, size) => {
     expect(fitInside(photo, { width: 200, height: 200 })).toEqual(size);
+  });
+});
+
+describe("in a frame twice as wide as it is high, a cover", () => {
+  test("that is three frames high loses a fifth of the other two from its top", () => {
+    const cutFromTop = (3 - coverBoxHeight({ width: 1000, height: 1500 }, 2)) / 2;
+
+    expect(cutFromTop).toBeCloseTo(0.4);
+  });
+
+  test("that is a panorama keeps its whole height", () => {
+    expect(coverBoxHeight({ width: 3000, height: 700 }, 2)).toBe(1);
   });
 });

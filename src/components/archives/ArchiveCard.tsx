@@ -32,7 +32,7 @@ export function ArchiveCard({ archive }: { archive: ListedArchive }): ReactNode 
   }
   return (
     <Card style={styles.card}>
-      <ArchiveCover cover={cover} style={styles.cover}>
+      <ArchiveCover cover={cover} aspectRatio={1.9} style={styles.cover}>
         <Touchable aria-hidden tabIndex={-1} onPress={open} style={StyleSheet.absoluteFill} />
       </ArchiveCover>
       <Touchable onPress={open} style={styles.words}>
@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.small,
     gap: 0,
   },
-  cover: { aspectRatio: 1.9, borderRadius: radius.field },
+  cover: { borderRadius: radius.field },
   words: { padding: space.gap },
 });

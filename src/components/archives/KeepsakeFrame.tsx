@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Archive } from "@/domain/archives";
 import { dedicationOf } from "@/domain/farewellWording";
@@ -24,6 +24,7 @@ interface Props {
 /** A page that opens on the archive's cover. Once that has scrolled away, a title bar takes over. */
 export function KeepsakeFrame({ archive, children }: Props): ReactNode {
   const { cover } = archive;
+  const { width } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const [isPastCover, setIsPastCover] = useState(false);
   const [height, setHeight] = useState(0);
@@ -43,7 +44,7 @@ export function KeepsakeFrame({ archive, children }: Props): ReactNode {
           setIsPastCover(nativeEvent.contentOffset.y > COVER_HEIGHT - barHeight)
         }
       >
-        <ArchiveCover cover={cover} style={styles.cover}>
+        <ArchiveCover cover={cover} aspectRatio={width / COVER_HEIGHT}>
           {cover && (
             <Touchable
               aria-label="Cover photo"
@@ -92,7 +93,6 @@ export function KeepsakeFrame({ archive, children }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cover: { height: COVER_HEIGHT },
   content: { padding: space.screen },
   bar: {
     position: "absolute",

@@ -1,11 +1,10 @@
-import { useNavigation } from "expo-router";
-import { type ReactNode, useEffect, useState } from "react";
+import type { ReactNode } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { removePhoto } from "@/actions/photos/removePhoto";
 import type { PhotoFile } from "@/domain/photos";
 import { useAction } from "@/hooks/useAction";
 import { useConfirmedDelete } from "@/hooks/useConfirmedDelete";
-import { useServices } from "@/state/ServicesProvider";
+import { usePhotoFile } from "@/hooks/usePhotoFile";
 import { radius } from "@/theme/metrics";
 import { themedStyles } from "@/theme/themed";
 import { Icon } from "@/ui/Icon";
@@ -22,15 +21,14 @@ interface Props extends Pick<PictureProps, "fit" | "size"> {
 
 /** A photo, or the placeholder if its file is gone. */
 export function PhotoFrame({ photo, fit, size = "full", style, children }: Props): ReactNode {
-  const uri = useServices().photos.uriOf(photo.fileUri);
-  const [failedUri, setFailedUri] = useState<string | null>(null);
+  const { uri, isMissing, onError } = usePhotoFile(photo);
   return (
     <View style={[useStyles().frame, style]}>
-      {uri === failedUri ? (
-        <MissingPhoto id={photo.id} onRetry={() => setFailedUri(null)} />
+      {isMissing ? (
+        <MissingPhoto id={photo.id} />
       ) : (
         <>
-          <Picture uri={uri} fit={fit} size={size} onError={() => setFailedUri(uri)} />
+          <Picture uri={uri} fit={fit} size={size} onError={onError} />
           {children}
         </>
       )}
@@ -38,11 +36,8 @@ export function PhotoFrame({ photo, fit, size = "full", style, children }: Props
   );
 }
 
-function MissingPhoto({ id, onRetry }: { id: string; onRetry: () => void }): ReactNode {
+function MissingPhoto({ id }: { id: string }): ReactNode {
   const styles = useStyles();
-  const navigation = useNavigation();
-  // A restore may have brought the file back since this screen was last in front.
-  useEffect(() => navigation.addListener("focus", onRetry), [navigation, onRetry]);
   const remove = useAction(removePhoto);
   const askAndRemove = useConfirmedDelete({
     verb: "Remove",
