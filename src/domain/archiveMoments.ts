@@ -2,7 +2,15 @@ import { z } from "zod";
 import { CONTACT_NOTE_LIMIT, type ContactKind, contactKindLabels } from "./contacts";
 import { type Day, dayToText, isDateText } from "./days";
 import { dotted } from "./itemWording";
-import { byDate, dayOrYear, formatKeyDate, type KeyDate, notTooLongAgo } from "./keyDates";
+import {
+  byDate,
+  dayOrYear,
+  formatKeyDate,
+  type KeyDate,
+  notTooLongAgo,
+  precisionOf,
+} from "./keyDates";
+import { isEnding } from "./offeredDates";
 import { longText } from "./text";
 
 export interface MomentDetails {
@@ -55,5 +63,11 @@ export function tellStory(keyDates: KeyDate[], moments: ArchiveMoment[]): StoryE
     const { id, date, text } = moment;
     return { type: "moment", id, date, when: whenOf(moment), text };
   });
-  return [...dated, ...lived].sort(byDate);
+  return [...dated, ...lived].sort((a, b) => byDate(placeOf(a), placeOf(b)));
+}
+
+/** A bare year comes before its days, but "Died, 2026" has to follow that year's visits. */
+function placeOf({ type, date, text }: StoryEntry): { date: string } {
+  const endsItsYear = type === "key-date" && precisionOf(date) === "year" && isEnding(text);
+  return { date: endsItsYear ? `${date}-13` : date };
 }

@@ -13,13 +13,17 @@ export interface OfferedDate {
 const BORN = "Born";
 const MET = "We met";
 const LAST_IN_TOUCH = "Last in touch";
+const DIED = "Died";
+const MOVED = "Moved away";
+const LEFT = "The day I left";
+const NEW_BEGINNING = "A new beginning";
 
 // The first contact in the journal is never offered: it is only when the journal began.
 const LABELS: Record<FarewellReason, string[]> = {
-  died: [BORN, MET, LAST_IN_TOUCH, "Died"],
+  died: [BORN, MET, LAST_IN_TOUCH, DIED],
   "grew-apart": [BORN, MET, LAST_IN_TOUCH],
-  moved: [BORN, MET, "Moved away"],
-  "had-to-leave": [MET, "The day I left", "A new beginning"],
+  moved: [BORN, MET, MOVED],
+  "had-to-leave": [MET, LEFT, NEW_BEGINNING],
   other: [BORN, MET, LAST_IN_TOUCH],
 };
 
@@ -34,7 +38,19 @@ export function offeredDates(
   return LABELS[reason]
     .filter((label) => label !== MET || person?.type !== "family")
     .map((label) => offerFor(label, person))
-    .filter((offer) => !chosen.some((one) => one.label === offer.label || one.date === offer.date));
+    .filter(
+      (offer) => !chosen.some((one) => beginsAs(one.label, offer.label) || one.date === offer.date),
+    );
+}
+
+/** True of a key date that belongs to the end of the time together. */
+export function isEnding(label: string): boolean {
+  return [LAST_IN_TOUCH, DIED, MOVED, LEFT, NEW_BEGINNING].some((one) => beginsAs(label, one));
+}
+
+/** "Died at home" is still the date that was offered as "Died". */
+function beginsAs(label: string, offered: string): boolean {
+  return new RegExp(`^${offered}\\b`, "i").test(label);
 }
 
 function offerFor(label: string, person: Known | null): OfferedDate {

@@ -24,6 +24,19 @@ test("the story runs through key dates and moments by date", () => {
   ]);
 });
 
+test.each([
+  ["We met", ["We met", "Chips", "The first spring"]],
+  ["Died", ["Chips", "Died", "The first spring"]],
+  ["Died at home", ["Chips", "Died at home", "The first spring"]],
+])("with only the year of “%s”, the story runs %j", (label, order) => {
+  const moments = [
+    { date: "2026-12-31", text: "Chips", kind: "visit" },
+    { date: "2027", text: "The first spring", kind: null },
+  ];
+
+  expect(tellStory([{ label, date: "2026" }], moments).map(({ text }) => text)).toEqual(order);
+});
+
 test("the closest notes are offered first, and the others keep their order", () => {
   const notes = [2, 5, 4, 5].map((warmth, id) => ({ id, warmth }));
 

@@ -108,6 +108,12 @@ describe("the dates on offer", () => {
     expect(labels("had-to-leave", father, [])).toEqual(["The day I left", "A new beginning"]);
   });
 
+  test("leave out one whose label the user has added to", () => {
+    const chosen = [{ label: "Died at home", date: "2027" }];
+
+    expect(labels("died", father, chosen)).toEqual(["Born", "Last in touch"]);
+  });
+
   test("leave out what the archive has, under any label", () => {
     const chosen = [
       { label: "Born in Whitby", date: "1954-06-12" },
