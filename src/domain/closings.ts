@@ -11,11 +11,14 @@ export interface Closing {
   on: DateText;
 }
 
-/** The two that an open item offers at once. Its own page has all three. */
-export const likelyClosings: Record<TrackerKind, ClosingKind[]> = {
-  words: ["said", "let-go"],
-  experiences: ["done", "let-go"],
-};
+/** Those that an open item offers at once, the likeliest first. Its own page has all three. */
+export function likelyClosings(
+  kind: TrackerKind,
+  hasLetter: boolean,
+): [ClosingKind, ...ClosingKind[]] {
+  if (kind === "experiences") return ["done", "let-go"];
+  return hasLetter ? ["said", "let-go"] : ["let-go"];
+}
 
 /** A saved day stays valid when the clock has been set back behind it. */
 export function closingSchema(today: Day, saved?: Closing): z.ZodType<Closing, Closing> {

@@ -169,6 +169,31 @@ test("an open item's own page offers every closing", async () => {
   expect(screen.getByText("Done in their memory · March 10, 2027")).toBeVisible();
 });
 
+test("the page of unsaid words starts on “Said in my letter”", async () => {
+  await tap(/^Sorry/);
+
+  expect(screen.getByRole("radio", { name: "Said in my letter" })).toBeChecked();
+});
+
+describe("with no letter, it", () => {
+  beforeEach(async () => {
+    await tap("Edit archive");
+    await type("Letter", "");
+    await tap("Done");
+  });
+
+  test("leads to writing one", async () => {
+    await tap("Write a letter");
+
+    expect(screen.getByPlaceholderText("Dear…")).toBeVisible();
+  });
+
+  test("does not suggest that something was said in it", () => {
+    expect(screen.getByText("Let it go")).toBeVisible();
+    expect(screen.queryByText("Said in my letter")).toBeNull();
+  });
+});
+
 describe("a closed item", () => {
   beforeEach(() => tap("Said in my letter: Sorry"));
 

@@ -3,7 +3,7 @@ import { Controller } from "react-hook-form";
 import { closeItem } from "@/actions/archives/closeItem";
 import type { Archive } from "@/domain/archives";
 import type { KeptItem } from "@/domain/archiveSnapshots";
-import { CLOSING_KINDS, closingSchema } from "@/domain/closings";
+import { CLOSING_KINDS, closingSchema, likelyClosings } from "@/domain/closings";
 import { dayToText } from "@/domain/days";
 import { closingLabel } from "@/domain/snapshotWording";
 import { goBack } from "@/hooks/navigation";
@@ -20,9 +20,10 @@ import { Page } from "../common/Page";
 export function ClosingForm({ archive, item }: { archive: Archive; item: KeptItem }): ReactNode {
   const today = useToday();
   const close = useAction(closeItem);
+  const [likeliest] = likelyClosings(item.kind, archive.letter !== "");
   const form = useEditorForm({
     schema: closingSchema(today, item.closing),
-    initial: item.closing ?? { kind: "done", on: dayToText(today) },
+    initial: item.closing ?? { kind: likeliest, on: dayToText(today) },
     save: (closing) => close(archive.id, item.place, closing),
   });
   const options = CLOSING_KINDS.map((value) => ({

@@ -20,12 +20,13 @@ import { Touchable } from "@/ui/Touchable";
 interface Props {
   archiveId: string;
   reason: FarewellReason;
+  hasLetter: boolean;
   item: KeptItem;
 }
 
 // Nothing else of an item can change.
 const looksTheSame = (a: Props, b: Props): boolean =>
-  a.reason === b.reason && a.item.closing === b.item.closing;
+  a.reason === b.reason && a.hasLetter === b.hasLetter && a.item.closing === b.item.closing;
 
 export const KeptItemRow = memo(function KeptItemRow(props: Props): ReactNode {
   const { archiveId, reason, item } = props;
@@ -60,7 +61,7 @@ export const KeptItemRow = memo(function KeptItemRow(props: Props): ReactNode {
   );
 }, looksTheSame);
 
-function ClosingOffers({ archiveId, reason, item }: Props): ReactNode {
+function ClosingOffers({ archiveId, reason, hasLetter, item }: Props): ReactNode {
   const today = useToday();
   const close = useAction(closeItem);
 
@@ -75,7 +76,7 @@ function ClosingOffers({ archiveId, reason, item }: Props): ReactNode {
 
   return (
     <Row gap="small" wrap style={styles.offers}>
-      {likelyClosings[item.kind].map((kind) => (
+      {likelyClosings(item.kind, hasLetter).map((kind) => (
         <ChoicePill
           key={kind}
           label={closingLabel(kind, reason)}

@@ -13,7 +13,7 @@ const SHOWN_AT_FIRST = 12;
 
 /** The snapshot of a person's trackers: every item, under its tracker's title. */
 export function KeptTrackers({
-  archive: { id, reason, trackerSnapshot },
+  archive: { id, reason, letter, trackerSnapshot },
 }: {
   archive: Archive;
 }): ReactNode {
@@ -29,7 +29,7 @@ export function KeptTrackers({
                     {item.trackerTitle}
                   </Text>
                 )}
-                <KeptItemRow archiveId={id} reason={reason} item={item} />
+                <KeptItemRow archiveId={id} reason={reason} hasLetter={letter !== ""} item={item} />
               </View>
             ))}
           </RowCard>

@@ -57,6 +57,14 @@ function Keepsake({ archive }: { archive: Archive }): ReactNode {
       )}
       {pendingWords && <WaitingEdit archiveId={id} />}
       {letter !== "" && <LetterCard letter={letter} />}
+      {letter === "" && !pendingWords && (
+        <Button
+          label="Write a letter"
+          icon="add"
+          emphasis="quiet"
+          onPress={() => router.navigate(`/archives/${id}/write`)}
+        />
+      )}
       <BackupOffer justFinishedAt={archive.finishedAt} />
       <Story archiveId={id} keyDates={archive.keyDates} />
       <KeptTrackers archive={archive} />
