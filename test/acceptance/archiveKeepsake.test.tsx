@@ -228,6 +228,10 @@ describe("a dated note", () => {
     await tap("Save");
   });
 
+  test("says where it went, since that may be far out of view", () => {
+    expect(screen.getByRole("alert")).toHaveTextContent("Kept at the foot of this archive.");
+  });
+
   test("stands under its date", () => {
     expect(screen.getByRole("button", { name: /One year on/ })).toHaveTextContent(/March 1, 2027/);
   });

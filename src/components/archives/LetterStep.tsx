@@ -35,8 +35,8 @@ export function LetterStep({ archive, writer }: Props): ReactNode {
         writer={writer}
         onCursor={(position) => (cursor.current = position)}
       />
-      <Prompt reason={reason} />
       <UnsaidWords items={unsaid} writer={writer} onBringIn={bringIn} />
+      <Prompt reason={reason} />
     </>
   );
 }

@@ -7,10 +7,11 @@ import { type Archive, archiveNoteSchema } from "@/domain/archives";
 import { dayToText } from "@/domain/days";
 import { placeholdersFor } from "@/domain/farewellWording";
 import { useArchive } from "@/hooks/archives";
-import { useRouteId } from "@/hooks/navigation";
+import { goBack, useRouteId } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
 import { useEditorForm } from "@/hooks/useEditorForm";
 import { useToday } from "@/state/now";
+import { showToast } from "@/state/toast";
 import { Button } from "@/ui/Button";
 import { ScrollBody } from "@/ui/ScrollBody";
 
@@ -28,6 +29,10 @@ function NewNoteForm({ archive: { id, reason } }: { archive: Archive }): ReactNo
     schema: archiveNoteSchema,
     initial: { date: dayToText(useToday()), text: "" },
     save: (details) => addNote(id, details),
+    onSaved() {
+      showToast("Kept at the foot of this archive.");
+      goBack();
+    },
   });
   return (
     <Page overline="Since then" title="Add a note">
