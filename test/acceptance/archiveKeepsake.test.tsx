@@ -1,9 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { changeKeyDates } from "@/actions/archives/changeKeyDates";
+import { savePrivateNote } from "@/actions/trackers/privateNote";
 import { openApp, pick, relaunch, tap, type } from "../support/app";
 import { archiveOf, givenArchive, momentTextsOf } from "../support/archives";
+import { givenPerson } from "../support/builders";
 import { givenTomas, tapThrough } from "../support/farewell";
 import { createTestServices } from "../support/services";
+import { givenTracker } from "../support/trackers";
 
 let services, id, keepsake;
 beforeEach(async () => {
@@ -191,6 +194,26 @@ describe("with no letter, it", () => {
   test("does not suggest that something was said in it", () => {
     expect(screen.getByText("Let it go")).toBeVisible();
     expect(screen.queryByText("Said in my letter")).toBeNull();
+  });
+});
+
+describe("a long private note", () => {
+  const note = "x".repeat(2000);
+  beforeEach(async () => {
+    const personId = await givenPerson(services);
+    const { itemIds } = await givenTracker(services, { personId, items: ["Sorry"] });
+    await savePrivateNote(services, itemIds[0], note);
+    await relaunch(services, { url: `/archives/${await givenArchive(services, { personId })}` });
+  });
+
+  test("shows two lines", () => {
+    expect(screen.getByText(note)).toHaveProp("numberOfLines", 2);
+  });
+
+  test("can be read whole", async () => {
+    await tap("Read the whole note");
+
+    expect(screen.getByText(note)).not.toHaveProp("numberOfLines", 2);
   });
 });
 

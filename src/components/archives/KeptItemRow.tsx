@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { memo, type ReactNode } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { closeItem } from "@/actions/archives/closeItem";
 import type { FarewellReason } from "@/domain/archives";
@@ -11,11 +11,15 @@ import { useAction } from "@/hooks/useAction";
 import { useToday } from "@/state/now";
 import { showToast } from "@/state/toast";
 import { space } from "@/theme/metrics";
+import { TextButton } from "@/ui/Button";
 import { ChoicePill } from "@/ui/ChoicePill";
 import { Icon } from "@/ui/Icon";
 import { Column, Row } from "@/ui/Layout";
 import { Text } from "@/ui/Text";
 import { Touchable } from "@/ui/Touchable";
+
+const FOLDED_LINES = 2;
+const FOLDS_ABOVE_CHARACTERS = 160;
 
 interface Props {
   archiveId: string;
@@ -30,33 +34,47 @@ const looksTheSame = (a: Props, b: Props): boolean =>
 
 export const KeptItemRow = memo(function KeptItemRow(props: Props): ReactNode {
   const { archiveId, reason, item } = props;
-  const { text, privateNote, closing, place } = item;
+  const { text, privateNote = "", closing, place } = item;
   const ending = endingOf(item, reason);
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const isFolded = !isUnfolded && privateNote.length > FOLDS_ABOVE_CHARACTERS;
   const words = (
     <Column gap="none" grow>
       <Text>{text}</Text>
-      {privateNote ? <Text color="secondary">{privateNote}</Text> : null}
+      {privateNote !== "" && (
+        <Text color="secondary" numberOfLines={isFolded ? FOLDED_LINES : undefined}>
+          {privateNote}
+        </Text>
+      )}
       {ending !== "" && <Text variant="caption">{ending}</Text>}
     </Column>
   );
 
-  if (!wasLeftOpen(item)) return <Row style={styles.row}>{words}</Row>;
   return (
     <>
-      <Touchable
-        accessibilityHint="Sets how and when it ended"
-        onPress={() =>
-          router.navigate(
-            `/archives/${archiveId}/closing?tracker=${place.tracker}&item=${place.item}`,
-          )
-        }
-      >
-        <Row style={styles.row}>
-          {words}
-          <Icon name="chevron-forward" size={18} color="caption" />
+      {wasLeftOpen(item) ? (
+        <Touchable
+          accessibilityHint="Sets how and when it ended"
+          onPress={() =>
+            router.navigate(
+              `/archives/${archiveId}/closing?tracker=${place.tracker}&item=${place.item}`,
+            )
+          }
+        >
+          <Row style={styles.row}>
+            {words}
+            <Icon name="chevron-forward" size={18} color="caption" />
+          </Row>
+        </Touchable>
+      ) : (
+        <Row style={styles.row}>{words}</Row>
+      )}
+      {isFolded && (
+        <Row style={styles.unfold}>
+          <TextButton label="Read the whole note" onPress={() => setIsUnfolded(true)} />
         </Row>
-      </Touchable>
-      {!closing && <ClosingOffers {...props} />}
+      )}
+      {wasLeftOpen(item) && !closing && <ClosingOffers {...props} />}
     </>
   );
 }, looksTheSame);
@@ -90,5 +108,6 @@ function ClosingOffers({ archiveId, reason, hasLetter, item }: Props): ReactNode
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.gap },
+  unfold: { marginTop: -space.gap },
   offers: { marginTop: -space.tiny, paddingBottom: space.gap },
 });
