@@ -37,6 +37,12 @@ export function closingLine(kind: TrackerKind, item: ListedItem, today: Day): st
   return item.letGoOn === null ? "" : dotted(letGoLabel(item.letGoOn, today), item.letGoReason);
 }
 
+/** What stands beside "2/4". At rest, it does not suggest that more is to come. */
+export function progressLabel({ kind, status, isAtRest }: Tracker): string {
+  if (status === "complete") return "Complete";
+  return isAtRest ? doneLabels[kind] : `${doneLabels[kind]} so far`;
+}
+
 /** The last line of a tracker's card. At rest, it never quotes an item. */
 export function trackerFootnote(tracker: Tracker): string {
   const { status, lastDoneOn, letGo, nextItem, isAtRest } = tracker;

@@ -29,6 +29,7 @@ export const ITEM_OUTCOME_LIMIT = 280;
 export const PRIVATE_NOTE_LIMIT = 2000;
 const STORED_NOTE_LIMIT = 100_000;
 const DAYS_IN_CENTURY = 36_525;
+const STARTED_AT_ITEMS = 3;
 
 export interface TrackerDetails {
   title: string;
@@ -159,6 +160,11 @@ export function itemSchema(today: Day, saved: ItemDetails): z.ZodType<ItemDetail
 /** How many items it has, with those that were let go. */
 export function countItems({ total, letGo }: Tracker): number {
   return total + letGo;
+}
+
+/** Starters help with the first few items. After that they only crowd the list. */
+export function needsStarters(tracker: Tracker): boolean {
+  return !tracker.isAtRest && countItems(tracker) < STARTED_AT_ITEMS;
 }
 
 export function completionMessage(tracker: Completion): string {

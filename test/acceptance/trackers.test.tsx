@@ -124,6 +124,15 @@ describe("adding items", () => {
     expect(screen.queryByText("Need a start?")).toBeNull();
   });
 
+  test.each([
+    ["One\nTwo", 1],
+    ["One\nTwo\nThree", 0],
+  ])("after %j, the starters show %i times", async (items, times) => {
+    await addItem(items);
+
+    expect(screen.queryAllByText("Need a start?")).toHaveLength(times);
+  });
+
   test("pasted lines become one item each", async () => {
     await addItem("- Thanks\r\n\r\n- Sorry");
 

@@ -1,4 +1,4 @@
-import { plannedLabel, trackerFootnote } from "@/domain/itemWording";
+import { plannedLabel, progressLabel, trackerFootnote } from "@/domain/itemWording";
 import { completionMessage } from "@/domain/trackers";
 import { TODAY } from "../support/builders";
 
@@ -26,4 +26,12 @@ test("a tracker with an item let go is not said to have had every one shared", (
   const tracker = { title: "Summer", kind: "experiences", letGo: 1 };
 
   expect(completionMessage(tracker)).toBe("“Summer” is complete. Nothing in it is waiting now.");
+});
+
+test.each([
+  ["inProgress", false, "Shared so far"],
+  ["inProgress", true, "Shared"],
+  ["complete", false, "Complete"],
+])("the figure of a tracker that is %s, at rest: %s, is labelled %s", (status, isAtRest, label) => {
+  expect(progressLabel({ kind: "experiences", status, isAtRest })).toBe(label);
 });

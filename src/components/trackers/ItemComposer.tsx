@@ -70,7 +70,7 @@ export function ItemComposer({ ref, tracker, onAdded }: Props): ReactNode {
           <TextBox
             ref={input}
             label="New item"
-            placeholder={placeholders[tracker.kind]}
+            placeholder={tracker.isAtRest ? "Something to add" : placeholders[tracker.kind]}
             value={typed}
             onChangeText={setTyped}
             isFaulty={Boolean(fault)}

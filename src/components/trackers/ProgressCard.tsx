@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { dotted } from "@/domain/itemWording";
-import { doneLabels, type Tracker } from "@/domain/trackers";
+import { dotted, progressLabel } from "@/domain/itemWording";
+import type { Tracker } from "@/domain/trackers";
 import { formatNumber, formatShortDate } from "@/domain/wording";
 import { useToday } from "@/state/now";
 import { Card } from "@/ui/Card";
@@ -20,7 +20,7 @@ const CLOSED = {
 
 export function ProgressCard({ tracker }: { tracker: Tracker }): ReactNode {
   const today = useToday();
-  const { done, total, letGo, kind, lastDoneOn, status } = tracker;
+  const { done, total, letGo, lastDoneOn, status } = tracker;
   if (total === 0) {
     const { heading, message } = status === "closed" ? CLOSED : EMPTY;
     return (
@@ -42,7 +42,7 @@ export function ProgressCard({ tracker }: { tracker: Tracker }): ReactNode {
         </Text>
         <Column gap="none" style={styles.words}>
           <Text variant="link" color="secondary">
-            {status === "complete" ? "Complete" : `${doneLabels[kind]} so far`}
+            {progressLabel(tracker)}
           </Text>
           {details !== "" && <Text variant="caption">{details}</Text>}
         </Column>

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { type ReactNode, useRef, useState } from "react";
 import { useKeyboardState } from "react-native-keyboard-controller";
-import { itemStarters, type TrackerWithItems } from "@/domain/trackers";
+import { itemStarters, needsStarters, type TrackerWithItems } from "@/domain/trackers";
 import { PillButton, TextButton } from "@/ui/Button";
 import { Row } from "@/ui/Layout";
 import { Section } from "@/ui/Section";
@@ -17,7 +17,7 @@ export function TrackerBoard({ tracker }: { tracker: TrackerWithItems }): ReactN
   return (
     <>
       <ItemList tracker={tracker} addedId={addedId}>
-        {!tracker.isAtRest && !isAdding && (
+        {needsStarters(tracker) && !isAdding && (
           <Section title="Need a start?">
             <Row gap="small" wrap>
               {itemStarters[tracker.kind].map((starter) => (
