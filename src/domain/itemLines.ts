@@ -5,7 +5,8 @@ import { countCharacters, tidyLine, tidyText } from "./text";
 import { countItems, ITEM_TEXT_LIMIT, type Tracker, TRACKER_ITEMS_LIMIT } from "./trackers";
 import { counted, formatNumber } from "./wording";
 
-const PASTE_LIMIT = 100_000;
+// More than this cannot fit, so it is refused without being read.
+const LONGEST_LIST = TRACKER_ITEMS_LIMIT * ITEM_TEXT_LIMIT;
 const SAYS_SOMETHING = /[\p{L}\p{N}\p{Extended_Pictographic}\u{1F1E6}-\u{1F1FF}]/u;
 
 function readLines(typed: string): ListLine[] {
@@ -22,7 +23,7 @@ function readLines(typed: string): ListLine[] {
 /** Turns typed or pasted text into one item for each line. */
 export const itemLinesSchema: z.ZodType<ListLine[], string> = z
   .string()
-  .max(PASTE_LIMIT, "That is too much to add at once. Paste a shorter list.")
+  .max(LONGEST_LIST, "That is too much to add at once. Paste a shorter list.")
   .transform(readLines)
   .superRefine((lines, context) => {
     if (lines.length === 0) context.addIssue("Write something to add.");
