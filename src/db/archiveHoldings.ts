@@ -9,6 +9,7 @@ import {
 import type { ListedArchive } from "@/domain/archives";
 import type { Day } from "@/domain/days";
 import type { Unarchived } from "@/domain/personDeletion";
+import type { Photo } from "@/domain/photos";
 import { findDraftWorthKeeping } from "./archiveDrafts";
 import { listArchiveMoments } from "./archiveMoments";
 import { listArchives } from "./archives";
@@ -39,6 +40,14 @@ export async function readHoldings(
     theirCoverFile: (await findProfile(tx, personId))?.coverPath ?? null,
     theirNotes: await listContactNotes(tx, personId),
   };
+}
+
+/** True of a person's photo that their draft shows, but would copy only when it is finished. */
+export async function isAwaitedByDraft(tx: Tx, photo: Photo, today: Day): Promise<boolean> {
+  const draft = await findDraftWorthKeeping(tx, photo.ownerId);
+  if (!draft) return false;
+  const { photos } = defaultsToTake(draft, await readHoldings(tx, draft), today);
+  return photos.some(({ id }) => id === photo.id);
 }
 
 // A gathering's note stays with the others who were there.

@@ -5,8 +5,10 @@ import { reorderItems } from "react-native-reorderable-list";
 import { addPhotos } from "@/actions/photos/addPhotos";
 import { orderPhotos } from "@/actions/photos/orderPhotos";
 import { pickPhotos, requestPhotoAccess } from "@/actions/photos/pickPhotos";
+import { isAwaitedByDraft } from "@/db/archiveHoldings";
 import { findPhoto, listPhotos } from "@/db/photos";
 import { readSettings } from "@/db/settings";
+import { dayOf } from "@/domain/days";
 import type { Photo, PhotoOwner, PickedPhoto } from "@/domain/photos";
 import type { Progress } from "@/domain/progress";
 import { onSystemScreen } from "@/state/lock";
@@ -20,6 +22,12 @@ export function usePhotos(ownerId: string): JournalQuery<Photo[]> {
 
 export function usePhoto(id: string): JournalQuery<Photo> {
   return useJournalQuery(["photo", id], (tx) => findPhoto(tx, id));
+}
+
+export function useIsAwaitedByDraft(photo: Photo): JournalQuery<boolean> {
+  return useJournalQuery(["photo-awaited", photo.id], (tx, now) =>
+    isAwaitedByDraft(tx, photo, dayOf(now)),
+  );
 }
 
 /** All the photos of this one's owner. They stay when it is removed itself. */

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { openApp, pick, relaunch, tap, type, wait } from "../support/app";
-import { givenArchive } from "../support/archives";
+import { givenArchive, givenDraft } from "../support/archives";
 import { givenPerson } from "../support/builders";
 import { givenPhotos, loseFile, somePicked } from "../support/photos";
 import { isKeptAwake } from "../support/photoScreens";
@@ -215,6 +215,31 @@ describe("a cover chosen for a new person", () => {
     expect(services.photos.files.size).toBe(0);
     expect(discardCopies).toHaveBeenCalledWith(somePicked(1));
   });
+});
+
+test("a single photo that cannot be read is not counted out", async () => {
+  willPick(somePicked(1));
+  jest.spyOn(services.photos, "importImage").mockRejectedValue(new Error("Could not decode"));
+  await openApp(services, herPage);
+
+  await tap("Add photos");
+
+  expect(screen.getByRole("alert")).toHaveTextContent(
+    "The photo was not saved. It could not be read or stored.",
+  );
+});
+
+test.each([
+  ["died", "photos and from their farewell draft."],
+  ["had-to-leave", "photos only."],
+])("beside a draft for the reason %s, removing a photo says “%s”", async (reason, words) => {
+  const [photo] = await givenPhotos(services, maya, 1);
+  await givenDraft(services, maya, { reason });
+  await openApp(services, { url: `/photos/${photo}/edit` });
+
+  await tap("Remove photo");
+
+  expect(services.device.confirm.mock.lastCall[0].message).toContain(words);
 });
 
 describe("a missing file", () => {

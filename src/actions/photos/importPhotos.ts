@@ -23,7 +23,7 @@ export async function importPhotos(
 ): Promise<string[]> {
   const savedIds: string[] = [];
   const shortfall = (reason: string): Refusal =>
-    new Refusal(`Saved ${savedIds.length} of ${counted(picked.length, "photo")}. ${reason}`);
+    new Refusal(`${describeSaved(savedIds.length, picked.length)} ${reason}`);
 
   for (const [index, photo] of picked.entries()) {
     onProgress?.({ current: index + 1, total: picked.length });
@@ -35,9 +35,15 @@ export async function importPhotos(
       if (isStorageFull(error)) throw shortfall("Your phone’s storage is full.");
     }
   }
-  if (savedIds.length < picked.length)
-    throw shortfall(`${picked.length - savedIds.length} could not be read or stored.`);
-  return savedIds;
+  if (savedIds.length === picked.length) return savedIds;
+  const failed = picked.length === 1 ? "It" : picked.length - savedIds.length;
+  throw shortfall(`${failed} could not be read or stored.`);
+}
+
+function describeSaved(saved: number, picked: number): string {
+  return picked === 1
+    ? "The photo was not saved."
+    : `Saved ${saved} of ${counted(picked, "photo")}.`;
 }
 
 async function importPhoto(

@@ -11,7 +11,7 @@ import { Page } from "@/components/common/Page";
 import { PhotoFrame } from "@/components/photos/PhotoFrame";
 import { fitInside, type Photo, photoSchema } from "@/domain/photos";
 import { goBack, useRouteId } from "@/hooks/navigation";
-import { usePhoto } from "@/hooks/photos";
+import { useIsAwaitedByDraft, usePhoto } from "@/hooks/photos";
 import { useAction } from "@/hooks/useAction";
 import { useEditorForm } from "@/hooks/useEditorForm";
 import { showToast } from "@/state/toast";
@@ -35,6 +35,7 @@ function PhotoForm({ photo }: { photo: Photo }): ReactNode {
   const saveChanges = useAction(editPhoto);
   const setCover = useAction(chooseCover);
   const remove = useAction(removePhoto);
+  const reach = useIsAwaitedByDraft(photo).data ? "and from their farewell draft" : "only";
   const form = useEditorForm({
     schema: photoSchema,
     initial: photo,
@@ -74,7 +75,7 @@ function PhotoForm({ photo }: { photo: Photo }): ReactNode {
         <DeleteButton
           verb="Remove"
           noun="photo"
-          consequence={`It is removed from this ${photo.ownerType}’s photos only. Your phone’s library is not changed.`}
+          consequence={`It is removed from this ${photo.ownerType}’s photos ${reach}. Your phone’s library is not changed.`}
           action={() => remove(photo.id)}
           onDone={() => form.leave(goBack)}
         />
