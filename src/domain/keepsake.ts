@@ -1,7 +1,7 @@
 import { lightFormat } from "date-fns/lightFormat";
 import { type ArchiveMoment, type StoryEntry, tellStory } from "./archiveMoments";
 import type { Archive, ArchiveNote } from "./archives";
-import { groupSnapshot, type SnapshotGroup } from "./archiveSnapshots";
+import { groupSnapshot, type SnapshotGroup, wasLeftOpen } from "./archiveSnapshots";
 import { dedicationOf } from "./farewellWording";
 import type { Photo } from "./photos";
 import { endingOf } from "./snapshotWording";
@@ -54,7 +54,8 @@ export function keepsakeOf(
   const groups = groupSnapshot(archive.trackerSnapshot, archive.reason);
   const isDone = ({ items }: SnapshotGroup): boolean => items[0]?.doneOn !== null;
   const inWords = ({ heading, items }: SnapshotGroup): ItemGroup => ({
-    heading,
+    // "Still with you" would speak to whoever is handed the pages.
+    heading: items.some(wasLeftOpen) ? "What stayed unfinished" : heading,
     items: items.map((item) => ({
       text: item.text,
       trackerTitle: item.trackerTitle,

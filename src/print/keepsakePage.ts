@@ -45,7 +45,8 @@ export function keepsakePage(
       <body>
         ${coverPage(keepsake, area)}
         ${chapter(letter.map(paragraph))}
-        ${chapter([...rail, ...items], { title: story.length > 0 ? "Key dates and moments" : "" })}
+        ${chapter(rail, { title: "Key dates and moments" })}
+        ${chapter(items)}
         ${chapter(album, { title: "Photos", isWide: true })}
         ${chapter(notes.map(laterNote), { title: "Later notes" })}
       </body>
