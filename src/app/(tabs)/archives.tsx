@@ -10,6 +10,7 @@ import { FloatingAdd } from "@/ui/FloatingAdd";
 import { Notice } from "@/ui/Notice";
 import { Screen } from "@/ui/Screen";
 import { useTabPadding } from "@/ui/tabSpace";
+import { underTitle } from "@/ui/underTitle";
 
 export default function ArchivesTab(): ReactNode {
   const query = useArchives();
@@ -28,7 +29,8 @@ export default function ArchivesTab(): ReactNode {
               </View>
             )}
             maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={padding}
+            style={underTitle.scroller}
+            contentContainerStyle={[underTitle.content, padding]}
             ListEmptyComponent={
               <Notice
                 icon="leaf-outline"

@@ -63,7 +63,9 @@ export function ArchiveEditor({ archive }: { archive: Archive }): ReactNode {
         }
         footer={
           <Row gap="small" wrap>
-            {isEdited && <Button label="Discard edit" emphasis="quiet" onPress={askAndDiscard} />}
+            {isEdited && (
+              <Button label="Discard edit" emphasis="quiet" grow onPress={askAndDiscard} />
+            )}
             <Button label="Done" grow onPress={finish} />
           </Row>
         }

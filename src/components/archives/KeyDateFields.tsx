@@ -19,7 +19,13 @@ export function KeyDateFields({ control }: Props): ReactNode {
   const error = formState.isSubmitted ? fieldState.error?.message : undefined;
   return (
     <>
-      <FormText control={control} name="label" label="What happened" placeholder="The day we met" />
+      <FormText
+        control={control}
+        name="label"
+        label="What happened"
+        placeholder="The day we met"
+        wraps
+      />
       <DayOrYearField
         ways={["date", "year", "yearless"]}
         allowsFuture

@@ -61,6 +61,7 @@ function Line({ writer, name, mayBeEmpty, ...field }: LineProps): ReactNode {
   return (
     <TextField
       {...field}
+      wraps
       value={text}
       error={isLeftEmpty ? undefined : faultIn(name, text)}
       onChangeText={(typed) => writer.write({ [name]: typed })}

@@ -21,7 +21,13 @@ export function TrackerFields({
 }): ReactNode {
   return (
     <>
-      <FormText control={control} name="title" label="Title" placeholder="Before the summer" />
+      <FormText
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="Before the summer"
+        wraps
+      />
       <Controller
         control={control}
         name="kind"
