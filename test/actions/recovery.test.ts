@@ -240,6 +240,15 @@ describe("with 40 photos", () => {
   });
 });
 
+test("a new journal, which has crash reports off, keeps none of the old one's", async () => {
+  services.errors.allowCrashReports(true);
+  services.errors.report(new TypeError());
+
+  await startNewJournal(services);
+
+  expect(services.crashQueue.reports).toEqual([]);
+});
+
 test("on a phone with no passcode a new journal starts unlocked", async () => {
   jest.spyOn(services.authenticator, "isAvailable").mockResolvedValue(false);
 

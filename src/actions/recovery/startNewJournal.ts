@@ -14,7 +14,7 @@ export interface NewJournal {
  * locked can no longer be read, so the new one is, if the phone has a passcode.
  */
 export async function startNewJournal(services: Services): Promise<NewJournal> {
-  const { authenticator, clock, db, setAside } = services;
+  const { authenticator, clock, crashQueue, db, setAside } = services;
   const lockEnabled = await authenticator.isAvailable();
   await withPhotoFiles(async () => {
     await db.close(() => setAside.moveJournal(lightFormat(clock.now(), "yyyy-MM-dd-HHmmss")));
@@ -23,6 +23,7 @@ export async function startNewJournal(services: Services): Promise<NewJournal> {
   await commit(services, async ({ tx }) => {
     await updateSettings(tx, { lockEnabled, namesInNotifications: !lockEnabled });
     await updateDeviceState(tx, { welcomed: true, changedSinceBackupAt: null });
+    await crashQueue.clear();
   });
   return { lockEnabled };
 }
