@@ -45,8 +45,8 @@ export function useRecovery(reopen: () => Promise<boolean>): Recovery {
 
   async function openNewJournal({ lockEnabled }: NewJournal): Promise<void> {
     forgetJournal();
-    const aboutLock = lockEnabled ? " App lock is on, in case it was before." : "";
-    if (await reopen()) showToast(`The damaged files are set aside in Settings.${aboutLock}`);
+    const aboutLock = lockEnabled ? " App lock is now on." : "";
+    if (await reopen()) showToast(`The damaged files are in Settings.${aboutLock}`);
   }
 
   async function startAnew(): Promise<void> {

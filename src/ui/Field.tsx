@@ -1,9 +1,9 @@
-import { type ReactNode, use, useEffect, useRef } from "react";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import { radius, space } from "@/theme/metrics";
 import { themedStyles } from "@/theme/themed";
 import { useAnnouncement } from "./announcement";
-import { ShownErrors } from "./errorReveal";
+import { useErrorFrame } from "./errorReveal";
 import { Icon, type IconName } from "./Icon";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
@@ -35,16 +35,7 @@ export function Field({
 
 export function FieldError({ message }: { message: string }): ReactNode {
   useAnnouncement(message);
-
-  const shownErrors = use(ShownErrors);
-  const frame = useRef<View>(null);
-  useEffect(() => {
-    const view = frame.current;
-    if (!view) return;
-    shownErrors?.add(view);
-    return () => void shownErrors?.delete(view);
-  }, [shownErrors]);
-
+  const frame = useErrorFrame();
   return (
     <View ref={frame} collapsable={false}>
       <Text variant="caption" color="danger" role="alert">

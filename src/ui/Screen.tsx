@@ -77,10 +77,12 @@ export function Screen({ overline, title, leading, trailing, children }: ScreenP
 /** A screen with no title bar and one thing in the middle. */
 export function CenteredScreen({ children }: { children: ReactNode }): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
-  const padding = { paddingTop: top + space.screen, paddingBottom: bottom + space.screen };
+  const padding = { paddingTop: space.screen, paddingBottom: bottom + space.screen };
   return (
     <Backdrop>
-      <ScrollView contentContainerStyle={[styles.centered, padding]}>{children}</ScrollView>
+      <ScrollView style={{ marginTop: top }} contentContainerStyle={[styles.centered, padding]}>
+        {children}
+      </ScrollView>
     </Backdrop>
   );
 }

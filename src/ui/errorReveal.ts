@@ -1,4 +1,4 @@
-import { createContext, type RefObject, useEffect, useState } from "react";
+import { createContext, type RefObject, use, useEffect, useRef, useState } from "react";
 import type { View } from "react-native";
 import { create } from "zustand";
 
@@ -7,6 +7,19 @@ const ROOM_ABOVE = 180;
 
 /** The errors on show in a scrolling body. */
 export const ShownErrors = createContext<Set<View> | null>(null);
+
+/** Returns the ref for the view around an error, by which its scrolling body finds it. */
+export function useErrorFrame(): RefObject<View | null> {
+  const shownErrors = use(ShownErrors);
+  const frame = useRef<View>(null);
+  useEffect(() => {
+    const view = frame.current;
+    if (!view) return;
+    shownErrors?.add(view);
+    return () => void shownErrors?.delete(view);
+  }, [shownErrors]);
+  return frame;
+}
 
 const useRefusals = create(() => 0);
 

@@ -136,10 +136,10 @@ describe("a journal that is damaged at launch", () => {
     expect(authenticate).toHaveBeenCalledTimes(1);
   });
 
-  test("gives way to a new journal that says why it is locked", async () => {
+  test("gives way to a new journal that says that the lock is on", async () => {
     await tap("Start a new journal");
 
-    expect(screen.getByRole("alert", { name: /App lock is on, in case/ })).toBeVisible();
+    expect(screen.getByRole("alert", { name: /App lock is now on/ })).toBeVisible();
   });
 });
 

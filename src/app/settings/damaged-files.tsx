@@ -36,7 +36,7 @@ function Choices({ holdings }: { holdings: string }): ReactNode {
   if (work.step) return <WorkCard title="Exporting the files" work={work} />;
   return (
     <>
-      <WorkFailure work={work} />
+      {work.failure !== null && <WorkFailure message={work.failure} />}
       {exported && (
         <Notice icon="checkmark-outline" title="Exported" message={describeExport(exported)} />
       )}

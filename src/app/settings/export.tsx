@@ -7,7 +7,7 @@ export default function ExportReadableCopy(): ReactNode {
   const saving = useSaveBackup();
   return (
     <SavingPage
-      title="Export a readable copy"
+      title="Readable copy"
       kind="readable copy"
       saving={saving}
       onSave={saving.saveReadable}

@@ -24,9 +24,10 @@ interface Props {
 
 /** Choosing, unlocking, checking and restoring a backup. It needs no journal until the last step. */
 export function RestoreFlow(props: Props): ReactNode {
+  const { work } = props.restoring;
   return (
     <ScrollBody>
-      <WorkFailure work={props.restoring.work} />
+      {work.failure !== null && <WorkFailure message={work.failure} />}
       <PhaseCard {...props} />
     </ScrollBody>
   );

@@ -31,7 +31,7 @@ export function SavingPage({ title, kind, saving, onSave, children }: Props): Re
   return (
     <Page overline="Your data" title={title}>
       <ScrollBody footer={isReady && <Button label={label} onPress={onSave} />}>
-        <WorkFailure work={work} />
+        {work.failure !== null && <WorkFailure message={work.failure} />}
         {isReady && children}
         {isReady && <FolderFacts kind={kind} />}
         <WorkCard title={`Saving your ${kind}`} work={work} />

@@ -1,23 +1,26 @@
-import type { ReactNode } from "react";
-import type { LongWork } from "@/hooks/backup/useLongWork";
+import { type ReactNode, useEffect } from "react";
+import { View } from "react-native";
 import { useAnnouncement } from "@/ui/announcement";
 import { Card } from "@/ui/Card";
+import { revealFirstError, useErrorFrame } from "@/ui/errorReveal";
 import { IconTile } from "@/ui/Icon";
 import { Column, Row } from "@/ui/Layout";
 import { Text } from "@/ui/Text";
 
-/** Says why the work failed, if it did, until it is tried again. */
-export function WorkFailure({ work: { failure } }: { work: LongWork }): ReactNode {
-  useAnnouncement(failure);
-  if (failure === null) return null;
+export function WorkFailure({ message }: { message: string }): ReactNode {
+  const frame = useErrorFrame();
+  useAnnouncement(message);
+  useEffect(() => revealFirstError(), []);
   return (
-    <Card>
-      <Row>
-        <IconTile name="alert-circle-outline" color="danger" />
-        <Column grow>
-          <Text role="alert">{failure}</Text>
-        </Column>
-      </Row>
-    </Card>
+    <View ref={frame} collapsable={false}>
+      <Card>
+        <Row>
+          <IconTile name="alert-circle-outline" color="danger" />
+          <Column grow>
+            <Text role="alert">{message}</Text>
+          </Column>
+        </Row>
+      </Card>
+    </View>
   );
 }

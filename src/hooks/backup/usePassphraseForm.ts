@@ -5,6 +5,7 @@ import {
   enterPassphraseSchema,
   type PassphraseInput,
 } from "@/domain/backup/passphrase";
+import { revealFirstError } from "@/ui/errorReveal";
 
 /** Does the work that a passphrase is for, and calls `onWrong` if it is not the right one. */
 export type TryPassphrase = (passphrase: string, onWrong: () => void) => unknown;
@@ -14,7 +15,7 @@ export interface PassphraseForm {
   isNew: boolean;
   control: Control<PassphraseInput>;
   focusRepeated: () => void;
-  submit: () => Promise<unknown>;
+  submit: () => Promise<void>;
   clear: () => void;
 }
 
@@ -28,11 +29,16 @@ export function usePassphraseForm(isNew: boolean, tryPassphrase: TryPassphrase):
     setError("passphrase", { message: "That is not the passphrase. Check it and try again." });
   }
 
+  async function submit(): Promise<void> {
+    await handleSubmit(({ passphrase }) => tryPassphrase(passphrase, sayItIsWrong))();
+    revealFirstError();
+  }
+
   return {
     isNew,
     control,
     focusRepeated: () => setFocus("repeated"),
-    submit: () => handleSubmit(({ passphrase }) => tryPassphrase(passphrase, sayItIsWrong))(),
+    submit,
     clear: () => reset(),
   };
 }
