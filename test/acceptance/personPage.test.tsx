@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 import { logContact } from "@/actions/contacts/logContact";
 import { replacePersonCover } from "@/actions/photos/replacePersonCover";
 import { tickItem } from "@/actions/trackers/tickItem";
@@ -67,6 +68,34 @@ describe("the page", () => {
     await openMaya({ birthday: "1991-03-10" });
 
     expect(screen.getByText("Birthday today, turning 36")).toBeVisible();
+  });
+});
+
+describe("on a narrow phone with the largest text", () => {
+  const usual = Dimensions.get("window");
+  beforeAll(() => Dimensions.set({ window: { ...usual, width: 320, fontScale: 2 } }));
+  afterAll(() => Dimensions.set({ window: usual }));
+
+  test("the overline keeps to the relationship", async () => {
+    await openMaya({ type: "colleague" });
+
+    expect(screen.getByText("Colleague")).toBeVisible();
+  });
+
+  test("the header still says when the last contact was", async () => {
+    await openMaya({ contactsAgo: [1] });
+
+    expect(screen.getByText("Last contact yesterday")).toBeVisible();
+  });
+
+  test("reminders can still be resumed", async () => {
+    const maya = await openMaya();
+    await tap("Change stage");
+    await tap("Take some space", "switch");
+
+    await tap("Resume reminders");
+
+    expect(await profileOf(services, maya)).toMatchObject({ rest: null });
   });
 });
 

@@ -20,7 +20,7 @@ export default function PatternPeople(): ReactNode {
   const people =
     pattern?.people ?? group?.notes.map(({ person, evidence }) => ({ person, detail: evidence }));
   return (
-    <Page overline="You may have missed" title={group?.title ?? "Your circle"}>
+    <Page overline="Reports" title={group?.title ?? "Your circle"}>
       <Loaded query={summary}>
         {() =>
           people ? (

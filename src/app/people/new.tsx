@@ -12,7 +12,7 @@ export default function NewPerson(): ReactNode {
     <LoadedPage query={useSettings()} noun="page">
       {({ defaultReminderDays }) => (
         <Page
-          overline={previous ? `Added ${previous.name}` : "Someone who matters"}
+          overline={previous ? `Added ${previous.name}` : "People"}
           title={previous ? "Add another" : "Add a person"}
         >
           <NewPersonForm

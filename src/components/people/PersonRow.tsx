@@ -40,13 +40,13 @@ export const PersonRow = memo(function PersonRow({ person }: { person: PersonEnt
       <Card style={styles.card}>
         <Avatar person={person} size={48} />
         <Column gap="tiny" grow>
-          <Row gap="small">
+          <Row gap="tiny" wrap style={styles.line}>
             <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
               {label}
             </Text>
             {isDue && <Chip label="Due" strong />}
           </Row>
-          <Row gap="tiny" wrap style={styles.status}>
+          <Row gap="tiny" wrap style={styles.line}>
             <StageChip stage={person.stage} />
             {status.map((text) => (
               <Text key={text} variant="caption">
@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
   },
   // Otherwise one long word keeps its whole width, and pushes the badge over the score.
   name: { minWidth: 0 },
-  status: { columnGap: space.small },
+  line: { columnGap: space.small },
 });

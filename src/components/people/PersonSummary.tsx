@@ -6,7 +6,7 @@ import type { PersonProfile } from "@/domain/peopleList";
 import { birthdayToday, describeLastContact, describeOverdue } from "@/domain/personWording";
 import { isDue } from "@/domain/reminders";
 import { useSnooze } from "@/hooks/reminders";
-import { useIsRoomy } from "@/hooks/useIsRoomy";
+import { useHasRoom } from "@/hooks/useHasRoom";
 import { useNow } from "@/state/now";
 import { space } from "@/theme/metrics";
 import { TextButton } from "@/ui/Button";
@@ -25,13 +25,18 @@ interface Props {
   person: PersonProfile;
 }
 
+// Between face and ring, a line needs this wide a screen, and more with its text button beside it.
+const ONE_ROW_WIDTH = 240;
+const ROOMY_WIDTH = 390;
+
 /** The header of a person's page. For someone at rest, nothing in it urges contact. */
 export function PersonSummary({ person }: Props): ReactNode {
   const { id, rest, reminder, lastContactDay } = person;
   const now = useNow();
   const today = dayOf(now);
   const snooze = useSnooze();
-  const isRoomy = useIsRoomy();
+  const isRoomy = useHasRoom(ROOMY_WIDTH);
+  const isOneRow = useHasRoom(ONE_ROW_WIDTH);
   const due = isDue(reminder, now);
   const standing = due
     ? describeOverdue(reminder, today)
@@ -42,26 +47,30 @@ export function PersonSummary({ person }: Props): ReactNode {
     <TextButton label="Change stage" onPress={() => router.navigate(`/people/${id}/stage`)} />
   );
   const snoozeButton = due && <TextButton label="Snooze" onPress={() => snooze(id)} />;
+  const lines = (
+    <Column gap={isRoomy ? "none" : "tiny"} grow={isOneRow}>
+      <Row gap="small">
+        <StageChip stage={person.stage} />
+        {isRoomy && stageButton}
+      </Row>
+      {rest !== "farewell" && (
+        <Row gap="small" style={isRoomy && due && styles.tucked}>
+          <Text variant="caption">{standing}</Text>
+          {isRoomy && snoozeButton}
+        </Row>
+      )}
+      {rest === "space" && <Text variant="caption">You are taking some space</Text>}
+    </Column>
+  );
 
   return (
     <Card>
-      <Row gap="small">
+      <Row gap="small" style={styles.spread}>
         <Face person={person} />
-        <Column gap={isRoomy ? "none" : "tiny"} grow>
-          <Row gap="small">
-            <StageChip stage={person.stage} />
-            {isRoomy && stageButton}
-          </Row>
-          {rest !== "farewell" && (
-            <Row gap="small" style={isRoomy && due && styles.tucked}>
-              <Text variant="caption">{standing}</Text>
-              {isRoomy && snoozeButton}
-            </Row>
-          )}
-          {rest === "space" && <Text variant="caption">You are taking some space</Text>}
-        </Column>
+        {isOneRow && lines}
         {rest !== "farewell" && <Health person={person} />}
       </Row>
+      {!isOneRow && lines}
       {birthday !== null && <BirthdayLine text={birthday} />}
       <ContactButtons person={person} />
       {!isRoomy && (
@@ -103,6 +112,7 @@ function Health({ person }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  spread: { justifyContent: "space-between" },
   links: { justifyContent: "space-evenly", columnGap: space.card },
   // A text button is far taller than its words, and two lines of them would drift apart.
   tucked: { marginVertical: -space.small },

@@ -6,6 +6,7 @@ import { isDue } from "@/domain/reminders";
 import type { RestReason } from "@/domain/rest";
 import { useSetSpace } from "@/hooks/people";
 import { useNotificationPermission } from "@/hooks/reminders";
+import { useHasRoom } from "@/hooks/useHasRoom";
 import { useNow } from "@/state/now";
 import { TextButton } from "@/ui/Button";
 import { IconTile } from "@/ui/Icon";
@@ -45,22 +46,24 @@ export function ReminderRow({ person }: { person: PersonProfile }): ReactNode {
   );
 }
 
+// On a narrower screen, or with larger text, Resume goes beneath the words.
+const RESUME_BESIDE_FROM_WIDTH = 240;
+
 function PausedRow({ personId, rest }: { personId: string; rest: RestReason }): ReactNode {
   const setSpace = useSetSpace(personId);
+  const fitsBeside = useHasRoom(RESUME_BESIDE_FROM_WIDTH);
+  const resume = rest === "space" && (
+    <TextButton label="Resume" spokenLabel="Resume reminders" onPress={() => setSpace(false)} />
+  );
   return (
-    <ListRow
-      leading={<IconTile name="notifications-off-outline" />}
-      title={rest === "farewell" ? "No reminders" : "Reminders paused"}
-      detail={pauseReasons[rest]}
-      trailing={
-        rest === "space" && (
-          <TextButton
-            label="Resume"
-            spokenLabel="Resume reminders"
-            onPress={() => setSpace(false)}
-          />
-        )
-      }
-    />
+    <>
+      <ListRow
+        leading={<IconTile name="notifications-off-outline" />}
+        title={rest === "farewell" ? "No reminders" : "Reminders paused"}
+        detail={pauseReasons[rest]}
+        trailing={fitsBeside && resume}
+      />
+      {!fitsBeside && resume}
+    </>
   );
 }

@@ -1,9 +1,10 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet } from "react-native";
 import type { Face } from "@/domain/reports/bond";
 import type { Standing } from "@/domain/reports/standing";
 import { describeTrend } from "@/domain/reports/trend";
+import { useHasRoom } from "@/hooks/useHasRoom";
 import { Icon } from "@/ui/Icon";
 import { Row } from "@/ui/Layout";
 import { ListRow } from "@/ui/ListRow";
@@ -12,7 +13,7 @@ import { Avatar } from "../people/Avatar";
 import { Sparkline } from "./Sparkline";
 
 /** On a narrower screen, or with larger text, the name needs the sparkline's room. */
-const SPARKLINE_FROM_WIDTH = 280;
+const SPARKLINE_FROM_WIDTH = 340;
 
 export function openReport(personId: string): void {
   router.navigate(`/people/${personId}/report`);
@@ -20,7 +21,7 @@ export function openReport(personId: string): void {
 
 export function StandingRow({ standing }: { standing: Standing }): ReactNode {
   const { person, status, concern, trend, score } = standing;
-  const { width, fontScale } = useWindowDimensions();
+  const showsSparkline = useHasRoom(SPARKLINE_FROM_WIDTH);
   return (
     <ListRow
       leading={<Avatar person={person} size={40} />}
@@ -29,7 +30,7 @@ export function StandingRow({ standing }: { standing: Standing }): ReactNode {
       trailing={
         score !== null && (
           <Row gap="tiny">
-            {width / fontScale >= SPARKLINE_FROM_WIDTH && (
+            {showsSparkline && (
               <Sparkline trend={trend} color={concern ? "drifting" : "secondary"} />
             )}
             <Text variant="rowTitle" style={styles.score}>

@@ -12,15 +12,18 @@ import { PersonTrackers } from "@/components/trackers/PersonTrackers";
 import { type Person, relationshipLabels } from "@/domain/people";
 import { counted } from "@/domain/wording";
 import { useRouteId } from "@/hooks/navigation";
-import { useIsRoomy } from "@/hooks/useIsRoomy";
+import { useHasRoom } from "@/hooks/useHasRoom";
 import { usePersonPage } from "@/hooks/usePersonPage";
 import { IconButton } from "@/ui/IconButton";
 import { ScrollBody } from "@/ui/ScrollBody";
 import { Section } from "@/ui/Section";
 
+// On a narrower screen, the overline would be cut short.
+const INTERVAL_FROM_WIDTH = 375;
+
 export default function PersonPage(): ReactNode {
   const id = useRouteId();
-  const isRoomy = useIsRoomy();
+  const isRoomy = useHasRoom(INTERVAL_FROM_WIDTH);
   return (
     <LoadedPage query={usePersonPage(id)} noun="person">
       {(person) => (
