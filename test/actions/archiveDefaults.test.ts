@@ -160,3 +160,11 @@ describe("a draft that is finished after its person was deleted", () => {
     expect(await momentTextsOf(services, draft)).toEqual(["A whole bag of chips"]);
   });
 });
+
+test("a photo that was chosen and then left out is the only one missing", async () => {
+  await includePhotos(services, draft, tomas, photos);
+
+  await leaveOutPhoto(services, draft, photos[1]);
+
+  expect(await filesOf(services, draft)).toEqual([fileOf(photos[0])]);
+});

@@ -4,10 +4,11 @@ import { deleteGathering } from "@/actions/contacts/deleteGathering";
 import { editContact } from "@/actions/contacts/editContact";
 import { logContact } from "@/actions/contacts/logContact";
 import { deletePerson } from "@/actions/people/deletePerson";
-import { findCompany } from "@/db/gatherings";
+import { findCompany, findContactToEdit } from "@/db/gatherings";
 import { aContact, ago, givenPerson, profileOf, TODAY } from "../support/builders";
 import { givenPeople, timelineOf } from "../support/contacts";
 import { countRows, countStatements, createTestServices, select } from "../support/services";
+import { givenItem } from "../support/trackers";
 
 let services, dad, mum, ella, noor, dinner;
 beforeEach(async () => {
@@ -159,4 +160,21 @@ test("company is offered by times together, then by latest contact", async () =>
   const { company } = await services.db.read((tx) => findCompany(tx, dad));
 
   expect(company.map(({ name }) => name)).toEqual(["Mum", "Ella", "Zoë", "Noor"]);
+});
+
+test("the editor counts a person's own ticks apart from the whole gathering's", async () => {
+  const item = await givenItem(services, { personId: dad });
+  await logContact(services, [dad, noor], aContact(), [item]);
+  const [noors] = await timeline(noor);
+
+  expect(await services.db.read((tx) => findContactToEdit(tx, noors.id))).toMatchObject({
+    person: { name: "Noor" },
+    ticks: { own: 0, all: 1 },
+  });
+});
+
+test("the editor finds no contact once it is deleted", async () => {
+  await deleteContact(services, dinner.id);
+
+  expect(await services.db.read((tx) => findContactToEdit(tx, dinner.id))).toBeUndefined();
 });

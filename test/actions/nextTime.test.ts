@@ -136,3 +136,13 @@ describe("the trackers of someone at rest", () => {
     ]);
   });
 });
+
+test("a next-time tracker that is given to someone else becomes an ordinary one", async () => {
+  await givenQuestion(services, maya, "How was Lisbon?");
+  const [tracker] = await trackersOf(maya);
+  const ravi = await givenPerson(services, { name: "Ravi" });
+
+  await editTracker(services, tracker.id, { ...tracker, personId: ravi });
+
+  expect(await trackersOf(ravi)).toMatchObject([{ isForNextTime: false }]);
+});

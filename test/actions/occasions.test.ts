@@ -229,3 +229,29 @@ describe.each([
     expect(services.reminders.fired()).toEqual([]);
   });
 });
+
+test("two birthdays on one day are both announced", async () => {
+  await givenPerson(services, { name: "Ravi", birthday: "--03-14" });
+
+  await savePreferences(services, { birthdayNotices: true });
+
+  expect(occasions()).toHaveLength(2);
+});
+
+test.each([
+  ["items", givenDatedItem],
+  ["days to remember", givenDayToRemember],
+])("two %s on one day are both announced", async (_kind, givenOne) => {
+  await givenOne();
+  await givenOne();
+
+  expect(occasions()).toHaveLength(2);
+});
+
+test("a weekly look that is chosen on Sunday night starts the Sunday after", async () => {
+  services.clock.set(new Date("2027-03-14T19:00"));
+
+  await savePreferences(services, { weeklyLook: true });
+
+  expect(occasions()).toMatchObject([{ dueAt: new Date("2027-03-21T18:00") }]);
+});

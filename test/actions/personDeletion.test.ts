@@ -63,3 +63,10 @@ describe("the question before deleting a person", () => {
     expect(await question()).toContain("So do the notes on their page.");
   });
 });
+
+test("of three notes, the two that a draft will take are not counted as lost", async () => {
+  await givenNote(services, tomas, "The long way home");
+  await givenDraft(services, tomas);
+
+  expect(await question()).toContain(" 1 note that no archive holds");
+});

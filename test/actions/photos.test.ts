@@ -1,11 +1,12 @@
 import { deletePerson } from "@/actions/people/deletePerson";
 import { editPhoto } from "@/actions/photos/editPhoto";
 import { orderPhotos } from "@/actions/photos/orderPhotos";
+import { replacePersonCover } from "@/actions/photos/replacePersonCover";
 import { listPhotos } from "@/db/photos";
 import { givenArchive } from "../support/archives";
-import { givenPerson } from "../support/builders";
+import { givenPerson, profileOf } from "../support/builders";
 import { backUp, restore } from "../support/journal";
-import { givenPhotos } from "../support/photos";
+import { givenPhotos, somePicked } from "../support/photos";
 import { createTestServices } from "../support/services";
 
 let services;
@@ -109,5 +110,43 @@ describe("an archive's photos, put in order,", () => {
     await restore(services);
 
     expect(await idsOf(archive)).toEqual([c, a, b]);
+  });
+});
+
+test.each([
+  ["cannot be decoded", "Saved 2 of 3 photos. 1 could not be read or stored."],
+  ["No space left on device", "Saved 0 of 3 photos. Your phone’s storage is full."],
+])("when the first of three fails with “%s”, the user hears “%s”", async (failure, message) => {
+  jest.spyOn(services.photos, "importImage").mockRejectedValueOnce(new Error(failure));
+
+  await expect(givenPhotos(services, await givenPerson(services), 3)).rejects.toThrow(message);
+});
+
+test("the picker's copies, which have their location, go once they are imported", async () => {
+  const discardCopies = jest.spyOn(services.photoLibrary, "discardCopies");
+
+  await givenPhotos(services, await givenPerson(services), 2);
+
+  expect(discardCopies).toHaveBeenCalledWith(somePicked(2));
+});
+
+describe("a picked cover", () => {
+  let maya;
+  beforeEach(async () => {
+    maya = await givenPerson(services);
+    await replacePersonCover(services, maya, somePicked(1)[0]);
+  });
+
+  test("is one of their photos", async () => {
+    const { coverPhotoId } = await profileOf(services, maya);
+
+    expect(await idsOf(maya)).toEqual([coverPhotoId]);
+  });
+
+  test("stays among their photos when it is no longer the cover", async () => {
+    await replacePersonCover(services, maya, null);
+
+    expect(await profileOf(services, maya)).toMatchObject({ coverPhotoId: null });
+    expect(await idsOf(maya)).toHaveLength(1);
   });
 });

@@ -171,3 +171,21 @@ test("it takes the same number of statements for 1 person as for 20", async () =
 
   expect(await countStatements(services, march)).toBe(forOne);
 });
+
+test.each([
+  ["today's list has tomorrow's contact too", TODAY, 2],
+  ["yesterday's list has none of today's", TODAY - 1, 0],
+])("after a flight west, %s", async (_result, day, count) => {
+  services.clock.advanceDays(1);
+  await givenPerson(services, { contactsAgo: [0, 1] });
+
+  expect(await entriesOn(day)).toHaveLength(count);
+});
+
+test("a month has none of the year's other moments", async () => {
+  const maya = await givenPerson(services);
+  await logContact(services, maya, aContact({ at: ago(1), warmth: 5, note: "In March" }));
+  await logContact(services, maya, aContact({ at: ago(20), warmth: 5, note: "In February" }));
+
+  expect((await march()).moments).toMatchObject([{ words: "In March" }]);
+});

@@ -144,3 +144,20 @@ describe("someone at rest", () => {
     expect(await search(services, "may")).toMatchObject({ hasResting: false });
   });
 });
+
+test.each([
+  [{}, 5, true],
+  [{ people: 6 }, 6, false],
+])("with the limits %j, %i of six names are shown", async (limits, shown, hasMorePeople) => {
+  await givenPeople(services, ["Ana", "Anders", "Andy", "Anika", "Anne", "Anton"]);
+
+  const results = await search(services, "an", { limits });
+
+  expect(results).toMatchObject({ people: Array(shown).fill({}), hasMorePeople });
+});
+
+test("the name of someone at rest comes last", async () => {
+  await takeSpace(services, maya);
+
+  expect(await namesFor("a")).toEqual(["Ravi", "Maya"]);
+});

@@ -105,3 +105,34 @@ describe("words written down 70 days and three contacts ago", () => {
     expect((await readReport(services, maya)).person.trackerIds).toEqual({});
   });
 });
+
+test.each([
+  [6, { words: "A long walk" }],
+  [7, null],
+])("a moment %i days ago makes the week's moment %j", async (days, moment) => {
+  const contact = aContact({ at: ago(days), warmth: 5, note: "A long walk" });
+  await logContact(services, await givenPerson(services), contact);
+
+  expect(await readTab(services)).toMatchObject({ moment });
+});
+
+test.each([
+  [[], false],
+  [[1], true],
+])(
+  "with a second person's contacts %j, there is enough to report: %s",
+  async (contactsAgo, isEnough) => {
+    await givenPerson(services, { contactsAgo: [1] });
+    await givenPerson(services, { contactsAgo });
+
+    expect((await readTab(services)).hasEnoughContacts).toBe(isEnough);
+  },
+);
+
+test("each stage counts its own people", async () => {
+  for (const stage of ["active", "distant", "distant"]) await givenPerson(services, { stage });
+
+  const { stageCounts } = await readTab(services);
+
+  expect(stageCounts.map(({ count }) => count)).toEqual([1, 0, 0, 2, 0]);
+});

@@ -62,3 +62,9 @@ test("paging reaches each contact once, also where a page ends within one instan
 
   expect(pages.flat().map(({ note }) => note)).toEqual(notes);
 });
+
+test("someone whose only contact lies far ahead has no last time", async () => {
+  await logOn("2027-03-10T09:00");
+
+  expect(await recentOn("2027-03-01")).toMatchObject({ lastTime: undefined, others: [{}] });
+});

@@ -1,10 +1,11 @@
 import { assert, nat, property, string } from "fast-check";
 import { closestFirst } from "@/domain/archiveDefaults";
 import { tellStory } from "@/domain/archiveMoments";
-import { withParagraphs } from "@/domain/archives";
+import { stepOfEdit, withParagraphs } from "@/domain/archives";
 import { groupSnapshot, unsaidItems } from "@/domain/archiveSnapshots";
 import { letterPrompts } from "@/domain/farewellWording";
 import { endingOf, timeTogetherLine } from "@/domain/snapshotWording";
+import { someWords } from "../support/archives";
 
 test("the story runs through key dates and moments by date", () => {
   const keyDates = [
@@ -118,4 +119,22 @@ describe("paragraphs brought into a letter", () => {
       }),
     );
   });
+});
+
+test.each([
+  ["no waiting edit", null, "letter"],
+  ["a new title waiting", someWords({ title: "The lake" }), "title"],
+  ["a new letter waiting", someWords({ letter: "Dear Tomas" }), "letter"],
+  ["a new letter and no title waiting", someWords({ title: "", letter: "Dear Tomas" }), "title"],
+  [
+    "a new letter and too long a name waiting",
+    someWords({ personName: "a".repeat(61), letter: "Dear" }),
+    "title",
+  ],
+])("with %s, the editor opens where it is needed", (_edit, pendingWords, step) => {
+  expect(stepOfEdit({ ...someWords(), pendingWords })).toBe(step);
+});
+
+test("words brought in at the end of a letter leave no blank lines over", () => {
+  expect(withParagraphs("Dear Tomas,\n", 12, ["Sorry"]).letter).toBe("Dear Tomas,\n\nSorry");
 });

@@ -29,3 +29,17 @@ test("the report is the same whatever the message says", () => {
 test("a thrown text is reported by its type alone", () => {
   expect(crashReportOf("Dear Dad")).toEqual({ type: "string", frames: [] });
 });
+
+test("a stack in which the message cannot be found is dropped whole", () => {
+  const error = Object.assign(hermesError("Dear Rose"), { message: "Reworded" });
+
+  expect(crashReportOf(error).frames).toEqual([]);
+});
+
+test("a report keeps 30 frames of an endless recursion", () => {
+  const error = Object.assign(new Error("Deep"), {
+    stack: `Error: Deep${"\n    at main.jsbundle:10:20".repeat(100)}`,
+  });
+
+  expect(crashReportOf(error).frames).toEqual(Array(30).fill("main.jsbundle:10:20"));
+});

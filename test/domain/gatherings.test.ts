@@ -1,4 +1,4 @@
-import { listNames, offerCompany } from "@/domain/gatherings";
+import { listNames, offerCompany, stillInJournal } from "@/domain/gatherings";
 
 test.each([
   [["Ella"], "Ella"],
@@ -32,4 +32,8 @@ describe("the company on offer", () => {
   test("keeps someone who was chosen and is no longer among the likeliest", () => {
     expect(offered({ chosenIds: ["ed"] })).toEqual(["ana", "cy", "ed"]);
   });
+});
+
+test("someone who was chosen and then deleted is no longer among the company", () => {
+  expect(stillInJournal(["ana", "gone"], [{ id: "ana" }, { id: "bo" }])).toEqual(["ana"]);
 });

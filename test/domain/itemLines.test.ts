@@ -56,6 +56,10 @@ test.each([
   ["Arabic digits", "١. Thanks\n٢. Sorry"],
   ["Chinese numbering", "1、Thanks\n2、Sorry"],
   ["emoji numbers", "1️⃣ Thanks\n2️⃣ Sorry"],
+  ["bold and struck lines", "__Thanks__\n~~Sorry~~"],
+  ["later Roman numerals", "viii. Thanks\nix. Sorry"],
+  ["an outline's tenth part", "10.1. Thanks\n10.2. Sorry"],
+  ["numbers with a dash", "1- Thanks\n2- Sorry"],
 ])("%s give two open items with no marks", (_source, typed) => {
   expect(linesIn(typed)).toEqual([
     { text: "Thanks", isDone: false },
@@ -124,6 +128,10 @@ test.each([
   "🌻",
   "🇵🇹",
   "谢谢",
+  "Tea ✓ cake • jam 👉 home",
+  "Mark [x] or [ ] with :white_check_mark:",
+  "She wrote [08/01/2027, 10:15] Maya: sorry",
+  "Say it *now*",
 ])("%j is kept whole", (typed) => {
   expect(itemsIn(typed)).toEqual(typed.split("\n"));
 });
@@ -166,4 +174,12 @@ test("whatever is pasted, each item is one that the editor and a restore accept 
     }),
     { numRuns: 1000, seed: 1 },
   );
+});
+
+test.each([
+  ["1. May\n2. May", ["1. May", "2. May"]],
+  ["1. May I come?\n2. Sorry", ["May I come?", "Sorry"]],
+  ["-ish\nWell-being\nCheck-up", ["-ish", "Well-being", "Check-up"]],
+])("whether %j has marks depends on all its lines", (typed, items) => {
+  expect(itemsIn(typed)).toEqual(items);
 });

@@ -1,11 +1,21 @@
 import { assert, constantFrom, integer, property } from "fast-check";
 import { dayFromText as day, dayToText } from "@/domain/days";
-import { describeDays, describeTotals, mostOftenOf, warmestOf } from "@/domain/lookBack/lookBack";
+import {
+  describeDays,
+  describeTotals,
+  foundAgainOf,
+  mostOftenOf,
+  thingsLabel,
+  warmestOf,
+} from "@/domain/lookBack/lookBack";
 import {
   comparedRange,
   comparedTitle,
+  countedPart,
   monthsOf,
   periodAround,
+  periodTitle,
+  quartersOf,
   weeksOf,
 } from "@/domain/lookBack/periods";
 
@@ -92,4 +102,67 @@ test("a month's colours are also said in words", () => {
   expect(describeDays({ first: 10, last: 20 }, { 9: 1, 10: 5, 15: 2, 20: 5 })).toBe(
     "3 days in touch: 1 cool, 2 close",
   );
+});
+
+test("the warmest are three, by warmth, then by count and then by name", () => {
+  const company = [
+    ["Di", 4, 3],
+    ["Cy", 4, 3],
+    ["Ed", 4, 9],
+    ["Flo", 5, 3],
+  ].map(([name, meanWarmth, contacts]) => ({ name, meanWarmth, contacts }));
+
+  expect(warmestOf(company).map(({ name }) => name)).toEqual(["Flo", "Ed", "Cy"]);
+});
+
+test("those found again are three, by their gap and then by name", () => {
+  const gaps = [
+    ["Di", 70],
+    ["Cy", 70],
+    ["Ed", 80],
+    ["Flo", 200],
+  ].map(([name, gapDays]) => ({ name, gapDays, reminderDays: 7 }));
+
+  expect(foundAgainOf(gaps).map(({ name }) => name)).toEqual(["Flo", "Ed", "Cy"]);
+});
+
+test.each([
+  [0, 1, "thing shared"],
+  [2, 1, "things said or shared"],
+  [0, 0, "things said or shared"],
+])("%i said and %i shared are counted as “%s”", (said, shared, label) => {
+  expect(thingsLabel({ said, shared })).toBe(label);
+});
+
+test.each([
+  [{ 21: 5 }, "no contact logged"],
+  [{ 20: 5 }, "1 day in touch, close"],
+])("days 10 to 20 with the warmths %j are spoken as “%s”", (warmths, words) => {
+  expect(describeDays({ first: 10, last: 20 }, warmths)).toBe(words);
+});
+
+test.each([
+  ["month", "December 2026"],
+  ["year", "2026"],
+])("a %s is titled %s", (length, title) => {
+  expect(periodTitle(periodAround(day("2026-12-03"), length))).toBe(title);
+});
+
+test("each quarter ends with its third month", () => {
+  const quarters = quartersOf(periodAround(day("2026-12-03"), "year"));
+
+  expect(quarters.map(({ last }) => dayToText(last))).toEqual([
+    "2026-03-31",
+    "2026-06-30",
+    "2026-09-30",
+    "2026-12-31",
+  ]);
+});
+
+test.each([
+  [15, 16],
+  [20, 21],
+  [21, 20],
+])("on day %i, a period that ends on day 20 counts contacts up to day %i", (today, last) => {
+  expect(countedPart({ first: 10, last: 20 }, today)).toEqual({ first: 10, last });
 });

@@ -81,3 +81,17 @@ test("a row that is read again unchanged stays the same object, so it is not dra
 
   expect(replaceEqualDeep(first, read(ago(0)))).toBe(first);
 });
+
+test.each([
+  ["score", null, ["Bo", "Cy", "Ana"]],
+  ["lastContact", null, ["Cy", "Bo", "Ana"]],
+  ["score", "farewell", ["Ana", "Bo", "Cy"]],
+])("sorted by %s, people whose rest is %s stand as %j", (order, rest, names) => {
+  const people = [
+    { name: "Ana", rest, score: 90, lastContactDay: TODAY },
+    { name: "Bo", rest, score: 20, lastContactDay: TODAY - 10 },
+    { name: "Cy", rest, score: 60, lastContactDay: TODAY - 100 },
+  ];
+
+  expect(arrangePeople(people, "all", order).map(({ name }) => name)).toEqual(names);
+});

@@ -1,5 +1,5 @@
 import { assert, constantFrom, date, property } from "fast-check";
-import { outsideQuietHours } from "@/domain/quietHours";
+import { describeQuietHours, outsideQuietHours } from "@/domain/quietHours";
 
 test.each([
   ["21:00", "09:00", "2027-03-10T20:59", "2027-03-10T20:59"],
@@ -7,6 +7,8 @@ test.each([
   ["21:00", "09:00", "2027-03-10T08:59", "2027-03-10T09:00"],
   ["21:00", "09:00", "2027-03-10T09:00", "2027-03-10T09:00"],
   ["13:00", "15:30", "2027-03-10T14:00", "2027-03-10T15:30"],
+  ["13:15", "15:30", "2027-03-10T13:15", "2027-03-10T15:30"],
+  ["13:15", "15:30", "2027-03-10T16:00", "2027-03-10T16:00"],
   ["09:00", "09:00", "2027-03-10T03:00", "2027-03-10T03:00"],
   ["21:00", "09:00", "2027-03-27T23:00", "2027-03-28T09:00"],
 ])("with quiet from %s to %s, %s becomes %s", (quietStart, quietEnd, time, moved) => {
@@ -25,4 +27,11 @@ test("on the night that clocks go back, a time never moves backwards", () => {
       expect(moved.getTime()).toBeGreaterThanOrEqual(instant.getTime());
     }),
   );
+});
+
+test.each([
+  ["09:30", "21:00 to 09:30"],
+  ["21:00", "None"],
+])("quiet hours from 21:00 until %s read “%s”", (quietEnd, words) => {
+  expect(describeQuietHours({ quietStart: "21:00", quietEnd }, true)).toBe(words);
 });

@@ -75,3 +75,16 @@ test("scanning a corpus finds what looking at each text finds, and never matches
     { seed: 1 },
   );
 });
+
+test.each([
+  ["Søren’s sœur Æsa", "soren's soeur aesa"],
+  ["Đorđe and Işıl", "dorde and isil"],
+  ["ΟΔΟΣ", "οδοσ"],
+  ["‘a’ “b”", `'a' "b"`],
+])("%s can be found from a plain keyboard, as %s", (written, typed) => {
+  expect(fold(written)).toBe(typed);
+});
+
+test("an excerpt that is all match has no empty parts", () => {
+  expect(excerpt("Lisbon", "lisbon")).toEqual([{ text: "Lisbon", isMatch: true }]);
+});
