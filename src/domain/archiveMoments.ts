@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { CONTACT_NOTE_LIMIT, type ContactKind, contactKindLabels } from "./contacts";
 import { type Day, dayToText, isDateText } from "./days";
-import { dotted } from "./itemWording";
 import {
   byDate,
   dayOrYear,
@@ -12,6 +11,7 @@ import {
 } from "./keyDates";
 import { isEnding } from "./offeredDates";
 import { longText } from "./text";
+import { dotted } from "./wording";
 
 export interface MomentDetails {
   /** `1994-06-10`, or only a year. */

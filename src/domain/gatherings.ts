@@ -10,7 +10,7 @@ import type { Day } from "./days";
 import { type NextTime, nextTimeSchema } from "./nextTime";
 import type { FindablePerson } from "./search/names";
 import { compareNames } from "./text";
-import { counted } from "./wording";
+import { counted, joinedWithAnd } from "./wording";
 
 /** A contact with those that were logged together with it. Most have none. */
 export interface Gathering {
@@ -91,6 +91,5 @@ export function listNames(names: readonly string[]): string {
     const unlisted = parts.splice(MOST_NAMES_LISTED - 1);
     parts.push(counted(unlisted.length, "other"));
   }
-  const last = parts.pop() ?? "";
-  return parts.length === 0 ? last : `${parts.join(", ")} and ${last}`;
+  return joinedWithAnd(parts);
 }

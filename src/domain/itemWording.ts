@@ -8,7 +8,7 @@ import {
   type TrackerItem,
   type TrackerKind,
 } from "./trackers";
-import { formatFullDate, formatNumber, formatShortDate, formatWeekday } from "./wording";
+import { dotted, formatFullDate, formatNumber, formatShortDate, formatWeekday } from "./wording";
 
 /** "Tomorrow", "Tuesday", "Jan 20", and once it has passed, "Was for Jan 20". */
 export function plannedLabel(day: Day, today: Day): string {
@@ -25,10 +25,6 @@ export function doneLabel(kind: TrackerKind, day: Day, today: Day): string {
 
 export function letGoLabel(day: Day, today: Day): string {
   return `Let go on ${formatShortDate(day, today)}`;
-}
-
-export function dotted(...parts: (string | null | false)[]): string {
-  return parts.filter(Boolean).join(" · ");
 }
 
 /** "Said on Dec 2 · She laughed" or "Let go on Jan 2 · It stopped mattering". Empty while open. */

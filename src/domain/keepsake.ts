@@ -1,10 +1,10 @@
-import { lightFormat } from "date-fns/lightFormat";
 import { type ArchiveMoment, type StoryEntry, tellStory } from "./archiveMoments";
 import type { Archive, ArchiveNote } from "./archives";
 import { groupSnapshot, type SnapshotGroup, wasLeftOpen } from "./archiveSnapshots";
 import { dedicationOf } from "./farewellWording";
 import type { Photo } from "./photos";
 import { endingOf } from "./snapshotWording";
+import { stamped } from "./wording";
 
 export const PDF_PHOTO_LIMIT = 100;
 
@@ -90,12 +90,11 @@ export function withChosenParts(keepsake: Keepsake, choice: PartChoice): Keepsak
 // A file's name holds 255 bytes, and a character takes up to four.
 const TITLE_IN_NAME = 50;
 
-/** It ends in the time, because iOS refuses a name that is taken. */
 export function pdfFileName(
   { title, isCovered }: Pick<Keepsake, "title" | "isCovered">,
   now: Date,
 ): string {
   const words = isCovered ? "" : title.replace(/[^\p{L}\p{M}\p{N}’]+/gu, " ");
   const name = Array.from(words.trim()).slice(0, TITLE_IN_NAME).join("").trim() || "Keepsake";
-  return `${name} ${lightFormat(now, "yyyy-MM-dd HH-mm-ss")}.pdf`;
+  return `${stamped(name, now)}.pdf`;
 }

@@ -1,9 +1,8 @@
-import { lightFormat } from "date-fns/lightFormat";
 import { PHOTO_FOLDER } from "./photos";
-import { counted } from "./wording";
+import { counted, stamped } from "./wording";
 
 export function exportFolderName(now: Date, index: number): string {
-  const name = `Stillnear damaged files ${lightFormat(now, "yyyy-MM-dd HH-mm-ss")}`;
+  const name = stamped("Stillnear damaged files", now);
   return index === 0 ? name : `${name} (${index + 1})`;
 }
 

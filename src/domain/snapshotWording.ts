@@ -2,8 +2,7 @@ import type { FarewellReason } from "./archives";
 import type { FrozenItem, TimeTogether } from "./archiveSnapshots";
 import type { ClosingKind } from "./closings";
 import { type DateText, dayFromText } from "./days";
-import { dotted } from "./itemWording";
-import { counted, formatFullDate, formatSpan } from "./wording";
+import { counted, dotted, formatFullDate, formatSpan } from "./wording";
 
 const fullDate = (date: DateText): string => formatFullDate(dayFromText(date));
 

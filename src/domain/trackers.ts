@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { type Day, pastDaySchema } from "./days";
 import { longText, optionalLine, requiredLine } from "./text";
+import { dotted } from "./wording";
 
 export const TRACKER_KINDS = ["words", "experiences"] as const;
 export type TrackerKind = (typeof TRACKER_KINDS)[number];
@@ -180,5 +181,5 @@ function closingWords({ kind, isAtRest, isForNextTime, letGo }: Completion): str
 
 /** "Words to share · Maya" */
 export function trackerContext({ kind, personName }: Tracker): string {
-  return [trackerKindLabels[kind], personName].filter(Boolean).join(" · ");
+  return dotted(trackerKindLabels[kind], personName);
 }

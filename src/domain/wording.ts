@@ -1,3 +1,4 @@
+import { lightFormat } from "date-fns/lightFormat";
 import { type Day, utcMidnight, yearOf } from "./days";
 
 // Days are formatted in UTC, so that a formatter stays right when the phone changes time zone.
@@ -77,4 +78,19 @@ export function formatSpan(days: number): string {
 
 export function capitalized(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** "Call · Yesterday". An empty part is left out. */
+export function dotted(...parts: (string | null | false)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
+
+/** "Ana, Bo and Cy" */
+export function joinedWithAnd(parts: readonly (string | number)[]): string {
+  return parts.length > 1 ? `${parts.slice(0, -1).join(", ")} and ${parts.at(-1)}` : parts.join("");
+}
+
+/** A file's or folder's name. It ends in the time, because iOS refuses a name that is taken. */
+export function stamped(name: string, now: Date): string {
+  return `${name} ${lightFormat(now, "yyyy-MM-dd HH-mm-ss")}`;
 }

@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 import type { DraftStep } from "@/domain/archives";
 import { dedicationOf } from "@/domain/farewellWording";
-import { dotted } from "@/domain/itemWording";
 import { countCharacters, tidyText } from "@/domain/text";
-import { counted } from "@/domain/wording";
+import { counted, dotted } from "@/domain/wording";
 import { Card, RowCard } from "@/ui/Card";
 import { LinkRow } from "@/ui/LinkRow";
 import { Text } from "@/ui/Text";

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import type { StoryEntry } from "@/domain/archiveMoments";
-import { dotted } from "@/domain/itemWording";
 import { anniversaryOf } from "@/domain/keyDates";
+import { dotted } from "@/domain/wording";
 import { useToday } from "@/state/now";
 import { Rail } from "@/ui/Rail";
 import { Folded } from "./Folded";

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { dotted } from "@/domain/itemWording";
 import { formatTakenAt, type Photo, photoLabel } from "@/domain/photos";
+import { dotted } from "@/domain/wording";
 import { radius, space } from "@/theme/metrics";
 import { CardSlice } from "@/ui/Card";
 import { DragHandle } from "@/ui/DragHandle";

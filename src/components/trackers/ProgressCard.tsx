@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
-import { dotted, progressLabel } from "@/domain/itemWording";
+import { progressLabel } from "@/domain/itemWording";
 import type { Tracker } from "@/domain/trackers";
-import { formatNumber, formatShortDate } from "@/domain/wording";
+import { dotted, formatNumber, formatShortDate } from "@/domain/wording";
 import { useToday } from "@/state/now";
 import { Card } from "@/ui/Card";
 import { Column, Row } from "@/ui/Layout";

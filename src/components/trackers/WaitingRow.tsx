@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from "react";
-import { dotted, plannedLabel } from "@/domain/itemWording";
+import { plannedLabel } from "@/domain/itemWording";
 import type { WaitingItem } from "@/domain/trackers";
+import { dotted } from "@/domain/wording";
 import { useToday } from "@/state/now";
 import { Row } from "@/ui/Layout";
 import { Text } from "@/ui/Text";

@@ -1,7 +1,7 @@
 import type { Bytes } from "../bytes";
 import { dayOf } from "../days";
 import { formatTimeOfDay, timeOfDayAt } from "../quietHours";
-import { counted, formatFullDate } from "../wording";
+import { counted, formatFullDate, joinedWithAnd } from "../wording";
 import type { Backup } from "./format";
 
 /** What a backup holds, for the user to check. */
@@ -48,13 +48,13 @@ export function describeContents({
   archives,
   photos,
 }: BackupContents): string {
-  const records = [
+  return joinedWithAnd([
     counted(people, "person", "people"),
     counted(contacts, "contact"),
     counted(trackers, "tracker"),
     counted(archives, "archive"),
-  ];
-  return `${records.join(", ")} and ${counted(photos, "photo")}`;
+    counted(photos, "photo"),
+  ]);
 }
 
 /** "March 10, 2027 at 12:00 PM" */

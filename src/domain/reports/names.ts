@@ -1,4 +1,5 @@
 import { type Namesake, tellApart } from "../namesakes";
+import { joinedWithAnd } from "../wording";
 
 const NAMED = 2;
 
@@ -16,8 +17,4 @@ export function someNames(names: readonly string[]): string {
   const rest = names.length - NAMED;
   const parts = rest > 1 ? [...names.slice(0, NAMED), `${rest} more`] : names;
   return joinedWithAnd(parts);
-}
-
-export function joinedWithAnd(parts: readonly (string | number)[]): string {
-  return parts.length > 1 ? `${parts.slice(0, -1).join(", ")} and ${parts.at(-1)}` : parts.join("");
 }

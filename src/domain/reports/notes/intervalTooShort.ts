@@ -1,7 +1,7 @@
 import { REMINDER_DAYS } from "../../people";
+import { joinedWithAnd } from "../../wording";
 import { median } from "../arithmetic";
 import { latestGapLengths } from "../bond";
-import { joinedWithAnd } from "../names";
 import { areEven, describePace, hasEnded } from "../rhythm";
 import type { NoteRule } from "./note";
 
