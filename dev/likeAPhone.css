@@ -8,3 +8,8 @@
 textarea {
   field-sizing: content;
 }
+
+/* A switch's knob stays white when it is on. */
+div:has(+ input[role="switch"]) {
+  background-color: white !important;
+}

@@ -15,7 +15,7 @@ interface HeadingProps {
 export function SectionHeading({ title, count, action }: HeadingProps): ReactNode {
   const styles = useStyles();
   return (
-    <Row gap="small" style={styles.heading}>
+    <Row gap="small" wrap={Boolean(action)} style={styles.heading}>
       <Text
         variant="overline"
         role="heading"
@@ -49,6 +49,6 @@ export function Section({
 const useStyles = themedStyles((colors) => ({
   // A heading is as tall as a button, which is most of the space that a section needs above it.
   section: { marginTop: -space.small },
-  heading: { minHeight: touchSize },
+  heading: { minHeight: touchSize, alignContent: "center", rowGap: 0 },
   rule: { flex: 1, height: 1, backgroundColor: colors.line },
 }));

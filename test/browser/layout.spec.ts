@@ -28,3 +28,16 @@ test("a toast leaves the Add button free", async ({ page }) => {
 
   await expect.poll(() => gapBetween(toast, button(page, "Add a person"))).toBeGreaterThan(0);
 });
+
+test("with too little room, a section's button moves down and its heading stays whole", async ({
+  page,
+}) => {
+  await tap(button(page, /^Amara Okafor,/));
+  const heading = page.getByRole("heading", { name: "Timeline" });
+  const { height } = await heading.boundingBox();
+
+  // As narrow, beside its text, as a small phone is at the largest text size.
+  await page.setViewportSize({ width: 180, height: 844 });
+
+  expect(await heading.boundingBox()).toMatchObject({ height });
+});
