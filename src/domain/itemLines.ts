@@ -1,5 +1,11 @@
 import { z } from "zod";
-import { type ListLine, withoutEmphasis, withoutMarks, withoutUnspacedBullets } from "./listMarks";
+import {
+  type ListLine,
+  withoutEmphasis,
+  withoutMarks,
+  withoutUnspacedBullets,
+  withPlainLinks,
+} from "./listMarks";
 import { withoutNumbering } from "./listNumbers";
 import { countCharacters, tidyLine, tidyText } from "./text";
 import { countItems, ITEM_TEXT_LIMIT, type Tracker, TRACKER_ITEMS_LIMIT } from "./trackers";
@@ -16,7 +22,10 @@ function readLines(typed: string): ListLine[] {
   // Marks are taken off twice, because a box can also follow a number: "1. [x] Call".
   return withoutNumbering(withoutUnspacedBullets(lines))
     .map(withoutMarks)
-    .map(({ text, isDone }) => ({ text: tidyLine(withoutEmphasis(text.trim())), isDone }))
+    .map(({ text, isDone }) => ({
+      text: tidyLine(withoutEmphasis(withPlainLinks(text.trim()))),
+      isDone,
+    }))
     .filter(({ text }) => saysSomething(text));
 }
 

@@ -69,3 +69,10 @@ const BOLD_WORDS = /(^|\s)\*\*([^\s*][^*]*)\*\*/g;
 export function withoutEmphasis(text: string): string {
   return text.replace(EMPHASISED_LINE, "$2").replace(BOLD_WORDS, "$1$2");
 }
+
+const MARKDOWN_LINK = /\[([^[\]]+)\](?=\(https?:)/g;
+
+/** "[Tickets](https://…)" becomes "Tickets (https://…)". */
+export function withPlainLinks(text: string): string {
+  return text.replace(MARKDOWN_LINK, "$1 ");
+}

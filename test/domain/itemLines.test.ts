@@ -151,6 +151,12 @@ test("Markdown's bold loses its stars inside a line too", () => {
   ]);
 });
 
+test("a Markdown link keeps its words and its address", () => {
+  expect(itemsIn("- Buy [tickets](https://example.com/a_b) [soon]")).toEqual([
+    "Buy tickets (https://example.com/a_b) [soon]",
+  ]);
+});
+
 test("280 emoji after a bullet fit", () => {
   expect(itemsIn(`- ${"🌻".repeat(280)}`)).toHaveLength(1);
 });
