@@ -30,7 +30,7 @@ export function ArchiveEditor({ archive }: { archive: Archive }): ReactNode {
   const askAndDelete = useConfirmedDelete({
     noun: "archive",
     consequence:
-      "Its letter, notes, key dates, moments and snapshots go for good, with any photo that only it shows. The person, their stage and their own photos stay.",
+      "Its letter, notes, key dates, moments and copies of trackers go for good, with any photo that only it shows. The person, their stage and their own photos stay.",
     action: () => writer.afterSaving(() => remove(archive.id)),
     onDone: () => writer.leave(closeArchive),
   });
@@ -63,9 +63,7 @@ export function ArchiveEditor({ archive }: { archive: Archive }): ReactNode {
         }
         footer={
           <Row gap="small" wrap>
-            {isEdited && (
-              <Button label="Discard edit" emphasis="quiet" grow onPress={askAndDiscard} />
-            )}
+            {isEdited && <Button label="Discard edit" emphasis="quiet" onPress={askAndDiscard} />}
             <Button label="Done" grow onPress={finish} />
           </Row>
         }

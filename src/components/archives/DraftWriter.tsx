@@ -86,7 +86,7 @@ export function DraftWriter({ archive }: { archive: Archive }): ReactNode {
         footer={
           next ? (
             <Row gap="small" wrap>
-              <Button label="Finish now" emphasis="quiet" grow onPress={() => goTo("review")} />
+              <Button label="Finish now" emphasis="quiet" onPress={() => goTo("review")} />
               <Button label="Continue" grow onPress={() => goTo(next)} />
             </Row>
           ) : (
