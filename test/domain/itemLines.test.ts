@@ -116,7 +116,6 @@ test.each([
   "-ish is her favourite word",
   "-5 degrees in Oslo\n-10 in Tromsø",
   "*Really* listen\n*Never* interrupt",
-  "[x](https://example.org)",
   "Dinner, [Jan 20 at 7:30]",
   "J. Smith's wedding\nA. Jones's party",
   "3.5 km along the shore\n3.6 km back",
@@ -154,6 +153,12 @@ test("Markdown's bold loses its stars inside a line too", () => {
 test("a Markdown link keeps its words and its address", () => {
   expect(itemsIn("- Buy [tickets](https://example.com/a_b) [soon]")).toEqual([
     "Buy tickets (https://example.com/a_b) [soon]",
+  ]);
+});
+
+test("a link whose word is “x” is not a tick", () => {
+  expect(linesIn("[x](https://example.org)")).toEqual([
+    { text: "x (https://example.org)", isDone: false },
   ]);
 });
 
