@@ -5,7 +5,7 @@ import { replacePersonCover } from "@/actions/photos/replacePersonCover";
 import { tickItem } from "@/actions/trackers/tickItem";
 import { readPersonPage } from "../../dev/bench/screenReads";
 import { doubleTap, openApp, settle, tap, type } from "../support/app";
-import { givenArchive } from "../support/archives";
+import { givenArchive, givenDraft } from "../support/archives";
 import { aContact, givenPerson, profileOf } from "../support/builders";
 import { givenPhotos, somePicked } from "../support/photos";
 import { countRows, countStatements, createTestServices, select } from "../support/services";
@@ -36,9 +36,15 @@ describe("the page", () => {
     expect(inPageOrder(parts)).toEqual(parts);
   });
 
-  test("of someone in farewell leads with their archive", async () => {
+  test.each([
+    ["in farewell leads with their archive", (personId) => givenArchive(services, { personId })],
+    [
+      "whose farewell is being written leads with the draft",
+      (personId) => givenDraft(services, personId),
+    ],
+  ])("of someone %s", async (_result, givenFarewell) => {
     const maya = await givenPerson(services);
-    await givenArchive(services, { personId: maya, title: "The garden years" });
+    await givenFarewell(maya);
 
     await openPageOf(maya);
 

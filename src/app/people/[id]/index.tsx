@@ -10,6 +10,7 @@ import { PersonPhotos } from "@/components/photos/PersonPhotos";
 import { PersonSuggestion } from "@/components/reports/SuggestionCard";
 import { PersonTrackers } from "@/components/trackers/PersonTrackers";
 import { type Person, relationshipLabels } from "@/domain/people";
+import type { PersonProfile } from "@/domain/peopleList";
 import { counted } from "@/domain/wording";
 import { useRouteId } from "@/hooks/navigation";
 import { useHasRoom } from "@/hooks/useHasRoom";
@@ -39,7 +40,7 @@ export default function PersonPage(): ReactNode {
           }
         >
           <ScrollBody>
-            {person.stage === "farewell" && <PersonArchives personId={id} />}
+            {leadsWithArchive(person) && <PersonArchives personId={id} />}
             <PersonSummary person={person} />
             <Timeline personId={id} />
             <PersonPhotos personId={id} />
@@ -48,13 +49,17 @@ export default function PersonPage(): ReactNode {
               <PersonSuggestion personId={id} />
               <PersonFacts person={person} />
             </Section>
-            {person.stage !== "farewell" && <PersonArchives personId={id} />}
+            {!leadsWithArchive(person) && <PersonArchives personId={id} />}
             <CreateArchiveRow personId={id} />
           </ScrollBody>
         </Page>
       )}
     </LoadedPage>
   );
+}
+
+function leadsWithArchive({ rest }: PersonProfile): boolean {
+  return rest === "farewell" || rest === "draft";
 }
 
 function overlineFor({ type, stage, reminderDays }: Person, isRoomy: boolean): string {
