@@ -9,6 +9,7 @@ import { commit } from "@/actions/commit";
 import { deletePerson } from "@/actions/people/deletePerson";
 import { editPerson } from "@/actions/people/editPerson";
 import { replanReminders } from "@/actions/steps/replanReminders";
+import { tidyUp } from "@/actions/tidyUp";
 import { updateArchive } from "@/db/archives";
 import { isDue } from "@/domain/reminders";
 import { archiveOf, givenArchive, givenDraft, someWords } from "../support/archives";
@@ -49,6 +50,12 @@ describe("a draft that was only opened", () => {
 
     expect(await archiveOf(services, draft)).toBeUndefined();
     expect(await archiveOf(services, other)).toBeDefined();
+  });
+
+  test("is kept on a return to the app, since the writer may still be open", async () => {
+    await tidyUp(services, "return");
+
+    expect(await archiveOf(services, draft)).toBeDefined();
   });
 
   test("is still untouched after spaces and a look at the later steps", async () => {

@@ -96,6 +96,14 @@ test("a tracker completed by a backdated contact is dated by its latest item", a
   expect(await select(services, "select completed_at from trackers")).toEqual([[ago(0).getTime()]]);
 });
 
+test("an item that is already done keeps its day when a later contact names it", async () => {
+  await logContact(services, maya, aContact({ at: ago(8) }), [thanks]);
+
+  await logContact(services, maya, aContact({ at: ago(3) }), [thanks]);
+
+  expect((await itemOf(services, thanks)).doneOn).toBe(TODAY - 8);
+});
+
 test("a contact is not saved if its items cannot be ticked", async () => {
   fillDisk(services, /update "tracker_items"/);
 
