@@ -1,5 +1,5 @@
-import { generateSQLiteDrizzleJson } from "drizzle-kit/api";
 import { readdirSync, readFileSync } from "node:fs";
+import { generateSQLiteDrizzleJson } from "drizzle-kit/api";
 import * as schema from "@/db/schema";
 
 const FOLDER = "src/db/migrations/meta";

@@ -1,7 +1,7 @@
 import { describeContents, describeSavedAt, isWholeJpeg } from "@/domain/backup/contents";
 import { backupFolderName } from "@/domain/backup/folderName";
-import { isAffordable, KEY_COST, keyCostSchema } from "@/domain/backup/keyCost";
 import { LIST_NAMES } from "@/domain/backup/format";
+import { isAffordable, KEY_COST, keyCostSchema } from "@/domain/backup/keyCost";
 import { mapRecords } from "@/domain/backup/mapRecords";
 import { shouldOfferBackup } from "@/domain/backup/offer";
 import { choosePassphraseSchema, enterPassphraseSchema } from "@/domain/backup/passphrase";
