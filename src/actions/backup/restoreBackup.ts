@@ -24,8 +24,8 @@ export async function restoreBackup(
       onStep?.({ name: "finishing" });
       await replaceJournal(services, backup, passphraseCheck);
     });
-    // A restored reminder does not know of a notification that was pending, and would repeat it.
-    await syncNotifications(services, { renewAll: true });
+    // A commit waits only briefly for this, and a restore can change every notification.
+    await syncNotifications(services);
     await scrubDatabase(services);
   } finally {
     await clearLeftovers(services);
