@@ -32,20 +32,37 @@ test("a large sideways photo is stored upright at 1536 × 2048, and outlives a r
   await expect(image).toHaveJSProperty("naturalHeight", 2048);
 });
 
-test("a swipe in the slideshow skips, and does not also count as a tap", async ({ page }) => {
-  await tap(button(page, /^Maya,/));
-  await tap(button(page, "Play slideshow"));
-  await tap(button(page, "Pause"));
-  const place = page.getByText(/^\d of 3/);
-  const before = await place.textContent();
+test.describe("a swipe in a paused slideshow", () => {
+  test.beforeEach(async ({ page }) => {
+    await tap(button(page, /^Maya,/));
+    await tap(button(page, "Play slideshow"));
+    await tap(button(page, "Pause"));
+  });
 
-  await page.mouse.move(300, 400);
-  await page.mouse.down();
-  await page.mouse.move(100, 400, { steps: 10 });
-  await page.mouse.up();
+  async function swipeLeft(page) {
+    await page.mouse.move(300, 400);
+    await page.mouse.down();
+    await page.mouse.move(100, 400, { steps: 10 });
+    await page.mouse.up();
+  }
 
-  await expect(place).not.toHaveText(before);
-  await expect(button(page, "Resume")).toBeVisible();
+  test("skips, and does not also count as a tap", async ({ page }) => {
+    const place = page.getByText(/^\d of 3/);
+    const before = await place.textContent();
+
+    await swipeLeft(page);
+
+    await expect(place).not.toHaveText(before);
+    await expect(button(page, "Resume")).toBeVisible();
+  });
+
+  test("does not swallow the tap after it", async ({ page }) => {
+    await swipeLeft(page);
+
+    await tap(page.getByTestId("tap-area").first());
+
+    await expect(button(page, "Pause")).toBeVisible();
+  });
 });
 
 test("a letter typed key by key is whole after a reload", async ({ page }) => {

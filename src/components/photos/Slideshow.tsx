@@ -1,6 +1,7 @@
 import { useIsFocused } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
+import { useSharedValue } from "react-native-reanimated";
 import type { Photo } from "@/domain/photos";
 import { useSlideTimer } from "@/hooks/useSlideTimer";
 import { useStayAwake } from "@/hooks/useStayAwake";
@@ -15,13 +16,18 @@ const TURNS = ["previous", "current", "next"] as const;
 
 export function Slideshow({ photos, seconds }: { photos: Photo[]; seconds: number }): ReactNode {
   useStayAwake(useIsFocused());
-  const [hasSwiped, setHasSwiped] = useState(false);
+  // Not state: a quick swipe ends before the next render.
+  const hasSwiped = useSharedValue(false);
   const store = useServices().photos;
   const durationMs = seconds * 1000;
   const { position, isPlaying, togglePause, skip } = useSlideTimer(durationMs);
   const photoAt = (place: number): Photo | undefined => photos.at(place % photos.length);
   const current = photoAt(position);
   if (!current) return null;
+
+  const swipe = sidewaysSwipe(skip)
+    .onBegin(() => hasSwiped.set(false))
+    .onStart(() => hasSwiped.set(true));
 
   // A `Touchable` and not a tap gesture, so that a double tap on "Play slideshow" does not pause.
   const tapArea = (
@@ -30,8 +36,7 @@ export function Slideshow({ photos, seconds }: { photos: Photo[]; seconds: numbe
       accessible={false}
       tabIndex={-1}
       testID="tap-area"
-      onPressIn={() => setHasSwiped(false)}
-      onPress={() => !hasSwiped && togglePause()}
+      onPress={() => !hasSwiped.get() && togglePause()}
       style={StyleSheet.absoluteFill}
     />
   );
@@ -65,7 +70,7 @@ export function Slideshow({ photos, seconds }: { photos: Photo[]; seconds: numbe
     <Theatre
       photos={photos}
       current={current}
-      swipe={sidewaysSwipe(skip).onStart(() => setHasSwiped(true))}
+      swipe={swipe}
       tapArea={tapArea}
       captionLines={isPlaying ? CAPTION_LINES : undefined}
       controls={controls}
