@@ -2,13 +2,11 @@ import { useLocalSearchParams } from "expo-router";
 import { listPhotosDated } from "@/db/datedPhotos";
 import { listDayEntries } from "@/db/dayEntries";
 import { readLookBack } from "@/db/lookBack";
-import { readSettings } from "@/db/settings";
 import { type Day, dayFromText, dayOf, isDateText } from "@/domain/days";
 import type { DayEntry, LookBack } from "@/domain/lookBack/lookBack";
 import { type Period, periodAround } from "@/domain/lookBack/periods";
-import type { Photo } from "@/domain/photos";
 import { useToday } from "@/state/now";
-import { useServices } from "@/state/ServicesProvider";
+import { type Slides, useSlidesAmong } from "./photos";
 import { type JournalQuery, useJournalQuery } from "./useJournalQuery";
 
 /** The `date` in the screen's address. It is today if there is none, or it lies ahead. */
@@ -33,10 +31,6 @@ export function useDayEntries(day: Day): JournalQuery<DayEntry[]> {
   return useJournalQuery(["day-entries", day], (tx, now) => listDayEntries(tx, day, dayOf(now)));
 }
 
-export function useDatedSlides(period: Period): JournalQuery<{ photos: Photo[]; seconds: number }> {
-  const store = useServices().photos;
-  return useJournalQuery(["dated-slides", period], async (tx) => ({
-    photos: (await listPhotosDated(tx, period)).filter(({ fileUri }) => store.exists(fileUri)),
-    seconds: (await readSettings(tx)).slideSeconds,
-  }));
+export function useDatedSlides(period: Period): JournalQuery<Slides> {
+  return useSlidesAmong(["dated-slides", period], (tx) => listPhotosDated(tx, period));
 }

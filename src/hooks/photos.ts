@@ -6,6 +6,7 @@ import { addPhotos } from "@/actions/photos/addPhotos";
 import { orderPhotos } from "@/actions/photos/orderPhotos";
 import { pickPhotos, requestPhotoAccess } from "@/actions/photos/pickPhotos";
 import { isAwaitedByDraft } from "@/db/archiveHoldings";
+import type { Tx } from "@/db/database";
 import { findPhoto, listPhotos } from "@/db/photos";
 import { readSettings } from "@/db/settings";
 import { dayOf } from "@/domain/days";
@@ -65,12 +66,25 @@ export function useMovePhoto(archiveId: string): (from: number, to: number) => v
   );
 }
 
-export function useSlides(ownerId: string): JournalQuery<{ photos: Photo[]; seconds: number }> {
+export interface Slides {
+  photos: Photo[];
+  seconds: number;
+}
+
+/** Those of the listed photos that have a file to play. */
+export function useSlidesAmong(
+  key: unknown[],
+  list: (tx: Tx) => Promise<Photo[]>,
+): JournalQuery<Slides> {
   const store = useServices().photos;
-  return useJournalQuery(["slides", ownerId], async (tx) => ({
-    photos: (await listPhotos(tx, ownerId)).filter(({ fileUri }) => store.sizeOf(fileUri) > 0),
+  return useJournalQuery(key, async (tx) => ({
+    photos: (await list(tx)).filter(({ fileUri }) => store.sizeOf(fileUri) > 0),
     seconds: (await readSettings(tx)).slideSeconds,
   }));
+}
+
+export function useSlides(ownerId: string): JournalQuery<Slides> {
+  return useSlidesAmong(["slides", ownerId], (tx) => listPhotos(tx, ownerId));
 }
 
 /** Opens the phone's library, or the page that explains why it cannot be opened. */

@@ -1,4 +1,3 @@
-import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { LoadedPage, NotFoundPage } from "@/components/common/Loaded";
 import { Slideshow } from "@/components/photos/Slideshow";
@@ -6,17 +5,14 @@ import { useDatedSlides, useRoutePeriod } from "@/hooks/lookBack";
 
 export default function PeriodSlideshow(): ReactNode {
   return (
-    <>
-      <Stack.Screen options={{ animation: "fade", gestureEnabled: false }} />
-      <LoadedPage query={useDatedSlides(useRoutePeriod())} noun="slideshow">
-        {(show) =>
-          show.photos.length > 0 ? (
-            <Slideshow {...show} />
-          ) : (
-            <NotFoundPage message="There are no photos from then to play." />
-          )
-        }
-      </LoadedPage>
-    </>
+    <LoadedPage query={useDatedSlides(useRoutePeriod())} noun="slideshow">
+      {(show) =>
+        show.photos.length > 0 ? (
+          <Slideshow {...show} />
+        ) : (
+          <NotFoundPage message="There are no photos from then to play." />
+        )
+      }
+    </LoadedPage>
   );
 }

@@ -48,6 +48,7 @@ function Routes({ settings, welcomed }: { settings: Settings; welcomed: boolean 
           {/* A swipe reads the chart or skips a photo, so it must not also go back. */}
           <Stack.Screen name="people/[id]/report" options={{ fullScreenGestureEnabled: false }} />
           <Stack.Screen name="slideshow/[id]" options={FULL_SCREEN_PHOTO} />
+          <Stack.Screen name="look-back/slideshow" options={FULL_SCREEN_PHOTO} />
           <Stack.Screen name="photos/[id]/index" options={FULL_SCREEN_PHOTO} />
         </Stack.Protected>
         <Stack.Protected guard={!welcomed}>
