@@ -4,6 +4,7 @@ import type { Contact } from "@/domain/contacts";
 import { instantForPickedDay } from "@/domain/days";
 import { checked, existing } from "@/domain/failures";
 import { type ContactEdit, contactEditSchema, editOf } from "@/domain/gatherings";
+import { idsOf } from "@/domain/ids";
 import type { Services } from "@/services/services";
 import { commit } from "../commit";
 import { followContactChange } from "../steps/followContactChange";
@@ -44,8 +45,4 @@ export function editContact(
     await moveTicksWithContacts(tx, idsOf(kept), { at, day });
     await followContactChange(change, Math.min(contact.day, day), [...earlierPeople, ...newPeople]);
   });
-}
-
-function idsOf(contacts: Contact[]): string[] {
-  return contacts.map(({ id }) => id);
 }

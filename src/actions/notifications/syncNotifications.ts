@@ -1,5 +1,6 @@
 import { forgetNotifications, listFiredAmong, recordNotifications } from "@/db/notifications";
 import { createQueue } from "@/db/queue";
+import { idsOf } from "@/domain/ids";
 import { notificationIdOf, type WantedNotification } from "@/domain/notifications";
 import type { HeldNotification } from "@/services/reminderScheduler";
 import type { Services } from "@/services/services";
@@ -51,7 +52,6 @@ async function findStillTrue(
   held: HeldNotification[],
   earlierToday: WantedNotification[],
 ): Promise<string[]> {
-  const idsOf = (some: HeldNotification[]): string[] => some.map(({ id }) => id);
   const todaysTexts = new Map(earlierToday.map((one) => [notificationIdOf(one), one.text]));
   const occasions = held.filter(({ id, text }) => todaysTexts.get(id) === text);
   return [...idsOf(occasions), ...(await db.read((tx) => listFiredAmong(tx, idsOf(held))))];

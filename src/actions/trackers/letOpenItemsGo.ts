@@ -1,5 +1,6 @@
 import { updateItems, updateOpenItems } from "@/db/trackerItems";
 import { checked } from "@/domain/failures";
+import { idsOf } from "@/domain/ids";
 import { letGoSchema, OPEN, type TrackerItem } from "@/domain/trackers";
 import type { Services } from "@/services/services";
 import { commit } from "../commit";
@@ -31,8 +32,4 @@ export function undoLettingGo(services: Services, items: LettingGo): Promise<voi
       await settleTrackersOf(tx, await updateItems(tx, ids, { ...OPEN, letGoReason }, "letGo"));
     }
   });
-}
-
-function idsOf(items: LettingGo): string[] {
-  return items.map(({ id }) => id);
 }

@@ -1,3 +1,4 @@
+import { idsOf } from "../ids";
 import type { ListName, Records } from "./format";
 
 /** Says what is wrong if a record stands twice, or refers to one that is not there. */
@@ -64,8 +65,4 @@ function findBrokenReference(records: Records): string | undefined {
       return `record ${index + 1} of “${from}” refers to one that is not in “${to}”`;
   }
   return undefined;
-}
-
-function idsOf(list: { id: string }[]): string[] {
-  return list.map(({ id }) => id);
 }
