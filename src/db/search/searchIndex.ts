@@ -3,6 +3,7 @@ import type { Corpus } from "@/domain/search/corpus";
 import { type FindablePerson, makeFindable } from "@/domain/search/names";
 import { sourceLabels, type SourceName } from "@/domain/search/results";
 import type { Tx } from "../database";
+import { isAmong } from "../isAmong";
 import { listPeople } from "../people";
 import { readCorpus } from "./readCorpus";
 import { type Source, SOURCES } from "./sources";
@@ -45,9 +46,7 @@ export async function readSearchIndex(tx: Tx): Promise<SearchIndex> {
 /** The keys of what was written about these people, or of everything. */
 export async function readKeys(tx: Tx, source: Source, personIds?: string[]): Promise<Set<number>> {
   const { from, personId, shownKey = sql`entry.rowid` } = source;
-  const isWanted = personIds
-    ? sql`${personId} in (select value from json_each(${JSON.stringify(personIds)}))`
-    : sql`true`;
+  const isWanted = personIds ? isAmong(personId, personIds) : sql`true`;
   const [row] = await tx.values<[string]>(
     sql`select json_group_array(${shownKey}) from ${from} where ${isWanted}`,
   );
