@@ -41,6 +41,12 @@ export function latestBirthday(birthday: Birthday, today: Day): Day {
   return thisYears <= today ? thisYears : birthdayIn(yearOf(today) - 1, birthday);
 }
 
+/** The age turned in this day's year. Null when the year of birth is unknown, or is not yet past. */
+export function ageTurned(birthday: Birthday, day: Day): number | null {
+  const age = yearOf(day) - yearOf(birthdayToDay(birthday));
+  return hasYear(birthday) && age > 0 ? age : null;
+}
+
 /** 29 February is observed on the 28th in other years. */
 function birthdayIn(year: number, birthday: Birthday): Day {
   const month = Number(birthday.slice(-5, -3));

@@ -1,4 +1,4 @@
-import { birthdayToDay, hasYear, nextBirthday } from "./birthdays";
+import { ageTurned, nextBirthday } from "./birthdays";
 import { type Day, dayOf, daysSince, yearOf } from "./days";
 import type { ListedPerson } from "./peopleList";
 import type { ReminderStatus } from "./reminders";
@@ -41,8 +41,8 @@ export function birthdayToday(
   today: Day,
 ): string | null {
   if (birthday === null || rest !== null || nextBirthday(birthday, today) !== today) return null;
-  const age = hasYear(birthday) ? yearOf(today) - yearOf(birthdayToDay(birthday)) : 0;
-  return age > 0 ? `Birthday today, turning ${formatNumber(age)}` : "Birthday today";
+  const age = ageTurned(birthday, today);
+  return age === null ? "Birthday today" : `Birthday today, turning ${formatNumber(age)}`;
 }
 
 /** "Due yesterday", "Due 10 days ago", "Due 5 months ago" */

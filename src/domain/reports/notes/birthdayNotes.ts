@@ -1,11 +1,5 @@
-import {
-  type Birthday,
-  birthdayToDay,
-  hasYear,
-  latestBirthday,
-  nextBirthday,
-} from "../../birthdays";
-import { type Day, dayOf, DAYS_IN_WEEK, yearOf } from "../../days";
+import { ageTurned, type Birthday, latestBirthday, nextBirthday } from "../../birthdays";
+import { type Day, dayOf, DAYS_IN_WEEK } from "../../days";
 import { counted, formatMonthDay, formatShortDate } from "../../wording";
 import { onDay, timeAgo } from "../phrases";
 import { type NoteRule, REACH_OUT, WRITE_IT_DOWN } from "./note";
@@ -16,7 +10,6 @@ const NEWS_FOR_DAYS = 28;
 
 interface ComingBirthday {
   day: Day;
-  /** Null when the year of birth is unknown, or it is the day of birth itself. */
   age: number | null;
 }
 
@@ -24,8 +17,7 @@ export function comingBirthday(birthday: Birthday | null, today: Day): ComingBir
   if (birthday === null) return null;
   const day = nextBirthday(birthday, today);
   if (day - today > SOON_DAYS) return null;
-  const age = yearOf(day) - yearOf(birthdayToDay(birthday));
-  return { day, age: hasYear(birthday) && age > 0 ? age : null };
+  return { day, age: ageTurned(birthday, day) };
 }
 
 export const birthdaySoon: NoteRule = ({ name, birthday }, today) => {
