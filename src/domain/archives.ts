@@ -1,6 +1,7 @@
 import { z } from "zod";
 import type { TimeTogether, TrackerSnapshot } from "./archiveSnapshots";
 import { type DateText, dateTextSchema } from "./days";
+import { faultOf } from "./failures";
 import type { KeyDate } from "./keyDates";
 import { NAME_LIMIT } from "./people";
 import type { SizedPhoto } from "./photos";
@@ -76,7 +77,7 @@ export const archiveNoteSchema = z.object({
 
 /** Why this text could not be saved in a finished archive, if it could not. */
 export function faultIn(part: keyof ArchiveWords, text: string): string | undefined {
-  return archiveWordsSchema.shape[part].safeParse(text).error?.issues[0]?.message;
+  return faultOf(archiveWordsSchema.shape[part], text);
 }
 
 export function stepWithFault({ title, personName, letter }: ArchiveWords): DraftStep | null {

@@ -13,6 +13,11 @@ export function checked<Output>(schema: z.ZodType<Output>, input: unknown): Outp
   return result.data;
 }
 
+/** What `checked` would refuse the input with, if it would. */
+export function faultOf(schema: z.ZodType, input: unknown): string | undefined {
+  return schema.safeParse(input).error?.issues[0]?.message;
+}
+
 /** Returns a record that was looked up, or refuses because it is gone. */
 export function existing<Found>(record: Found | null | undefined, noun: string): Found {
   if (record === null || record === undefined) {

@@ -1,6 +1,7 @@
 import type { z } from "zod";
 import type { DatedContact } from "./contacts";
 import { type Day, pastDaySchema } from "./days";
+import { faultOf } from "./failures";
 import type { PersonEntry } from "./peopleList";
 import { formatShortDate } from "./wording";
 
@@ -42,7 +43,7 @@ export function lastInTouchFault(
   today: Day,
   lastContactDay: Day | null,
 ): string | undefined {
-  return lastInTouchSchema(today, lastContactDay).safeParse(day).error?.issues[0]?.message;
+  return faultOf(lastInTouchSchema(today, lastContactDay), day);
 }
 
 export function belongsInCatchUp({ rest, lastContactDay, isDue }: PersonEntry): boolean {

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { finishPrivateNote, savePrivateNote } from "@/actions/trackers/privateNote";
+import { faultOf } from "@/domain/failures";
 import { privateNoteSchema, type TrackerItem } from "@/domain/trackers";
 import { useAction } from "./useAction";
 import { type Autosave, useAutosave } from "./useAutosave";
@@ -26,7 +27,7 @@ export function usePrivateNote({ id, privateNote }: TrackerItem): PrivateNote {
   return {
     ...autosave,
     text,
-    excess: privateNoteSchema.safeParse(text).error?.issues[0]?.message,
+    excess: faultOf(privateNoteSchema, text),
     write(next) {
       setTyped(next);
       save(id, next);
