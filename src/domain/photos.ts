@@ -1,7 +1,7 @@
 import { z } from "zod";
-import { type DateText, dateTextSchema, dayFromText, isDateText } from "./days";
+import { type DateText, dateTextSchema, isDateText } from "./days";
 import { optionalLine } from "./text";
-import { formatFullDate } from "./wording";
+import { formatDateText } from "./wording";
 
 export const PHOTO_OWNER_TYPES = ["person", "archive"] as const;
 export const PHOTO_FOLDER = "photos";
@@ -73,5 +73,5 @@ export function photoLabel({ caption }: PhotoDetails, index: number): string {
 
 /** Empty for a photo with no date. */
 export function formatTakenAt({ takenAt }: PhotoDetails): string {
-  return takenAt === null ? "" : formatFullDate(dayFromText(takenAt));
+  return takenAt === null ? "" : formatDateText(takenAt);
 }

@@ -1,10 +1,8 @@
 import type { FarewellReason } from "./archives";
 import type { FrozenItem, TimeTogether } from "./archiveSnapshots";
 import type { ClosingKind } from "./closings";
-import { type DateText, dayFromText } from "./days";
-import { counted, dotted, formatFullDate, formatSpan } from "./wording";
-
-const fullDate = (date: DateText): string => formatFullDate(dayFromText(date));
+import { dayFromText } from "./days";
+import { counted, dotted, formatDateText, formatSpan } from "./wording";
 
 /** A closing as it is offered. */
 export function closingLabel(kind: ClosingKind, reason: FarewellReason): string {
@@ -15,11 +13,11 @@ export function closingLabel(kind: ClosingKind, reason: FarewellReason): string 
 /** "Said in my letter · April 11, 2027". It is empty for an item that is still open. */
 export function endingOf(item: FrozenItem, reason: FarewellReason): string {
   const { doneOn, outcome, letGo, closing } = item;
-  if (doneOn !== null) return dotted(fullDate(doneOn), outcome);
-  if (letGo) return dotted("Let go", fullDate(letGo.on), letGo.why);
+  if (doneOn !== null) return dotted(formatDateText(doneOn), outcome);
+  if (letGo) return dotted("Let go", formatDateText(letGo.on), letGo.why);
   if (!closing) return "";
   const label = closing.kind === "let-go" ? "Let go" : closingLabel(closing.kind, reason);
-  return dotted(label, fullDate(closing.on));
+  return dotted(label, formatDateText(closing.on));
 }
 
 /** "13 contacts over 3 months in this journal" */

@@ -1,5 +1,5 @@
 import { lightFormat } from "date-fns/lightFormat";
-import { type Day, utcMidnight, yearOf } from "./days";
+import { type DateText, type Day, dayFromText, utcMidnight, yearOf } from "./days";
 
 // Days are formatted in UTC, so that a formatter stays right when the phone changes time zone.
 function dayFormatter(options: Intl.DateTimeFormatOptions): (day: Day) => string {
@@ -13,6 +13,8 @@ function dayFormatter(options: Intl.DateTimeFormatOptions): (day: Day) => string
 
 /** "December 3, 2026" */
 export const formatFullDate = dayFormatter({ year: "numeric", month: "long", day: "numeric" });
+/** The same, for a date that is stored as text. */
+export const formatDateText = (date: DateText): string => formatFullDate(dayFromText(date));
 /** "December 3" */
 export const formatMonthDay = dayFormatter({ month: "long", day: "numeric" });
 /** "Thursday, December 3" */

@@ -1,11 +1,10 @@
 import type { StoryEntry } from "@/domain/archiveMoments";
 import type { ArchiveNote } from "@/domain/archives";
-import { dayFromText } from "@/domain/days";
 import { type ItemGroup, type Keepsake, paragraphsOf } from "@/domain/keepsake";
 import type { EmbeddedFonts, Paper } from "@/domain/paper";
 import { fitInside, formatTakenAt, type Photo, type Size } from "@/domain/photos";
 import { countCharacters } from "@/domain/text";
-import { formatFullDate } from "@/domain/wording";
+import { formatDateText } from "@/domain/wording";
 import { type Markup, markup } from "./markup";
 import { hills, sprig } from "./ornaments";
 import { pageStyle, PHOTO_GAP } from "./pageStyle";
@@ -78,7 +77,7 @@ function storyStop({ type, when, text }: StoryEntry): Markup {
 }
 
 function laterNote({ date, text }: ArchiveNote): Markup {
-  return dated("note", formatFullDate(dayFromText(date)), text);
+  return dated("note", formatDateText(date), text);
 }
 
 // The date stays with the first paragraph, and any others may run on to the next page.

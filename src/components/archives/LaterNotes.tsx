@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
-import { dayFromText } from "@/domain/days";
-import { formatFullDate } from "@/domain/wording";
+import { formatDateText } from "@/domain/wording";
 import { useArchiveNotes } from "@/hooks/archives";
 import { Button } from "@/ui/Button";
 import { Card } from "@/ui/Card";
@@ -30,7 +29,7 @@ export const LaterNotes = memo(function LaterNotes({
                 >
                   <Card>
                     <Column gap="tiny">
-                      <Text variant="overline">{formatFullDate(dayFromText(date))}</Text>
+                      <Text variant="overline">{formatDateText(date)}</Text>
                       <Text variant="letter">{text}</Text>
                     </Column>
                   </Card>
